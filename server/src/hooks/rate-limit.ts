@@ -1,0 +1,48 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ApiError } from '../errors.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
+
+/** Requests per IP address, sized for an office of about 100 behind one address. */
+export const IP_LIMITS = {
+  places: { perMinute: 60, perDay: 300 },
+  route: { perMinute: 120, perDay: 600 },
+  photos: { perMinute: 600, perDay: 2000 },
+  sendCode: { perMinute: 10, perDay: 100 },
+  verifyCode: { perMinute: 30, perDay: 300 },
+  verifyPurchase: { perMinute: 30, perDay: 1000 },
+  account: { perMinute: 300, perDay: 10_000 },
+  notifications: { perMinute: 1200, perDay: 200_000 },
+};
+
+export type RateLimitGroup = keyof typeof IP_LIMITS;
+export type RateLimitHook = (request: FastifyRequest) => Promise<void>;
+
+/**
+ * Returns an `onRequest` hook with its own counters. It uses `createRateLimit`
+ * because the plugin's own hook applies only one time window to a request.
+ */
+export function createRateLimitHook(
+  app: FastifyInstance,
+  group: RateLimitGroup,
+  multiplier: number,
+): RateLimitHook {
+  const { perMinute, perDay } = IP_LIMITS[group];
+  const limiters = [
+    app.createRateLimit({ max: perMinute * multiplier, timeWindow: MINUTE_MS }),
+    app.createRateLimit({ max: perDay * multiplier, timeWindow: DAY_MS }),
+  ];
+  return async request => {
+    for (const countRequest of limiters) {
+      const usage = await countRequest(request);
+      if (!usage.isAllowed && usage.isExceeded) {
+        throw new ApiError(
+          'rate_limited',
+          'Too many requests from this IP address',
+          {
+            retryAfterS: usage.ttlInSeconds,
+          },
+        );
+      }
+    }
+  };
+}

@@ -1,0 +1,19 @@
+import { DEFAULT_LANGUAGE } from '../schemas/common.schemas.js';
+import { getRouteSchema } from '../schemas/directions.schemas.js';
+import type { App, RouteDependencies } from './types.js';
+
+export function registerDirectionsRoutes(
+  app: App,
+  { directionsService, limitRate }: RouteDependencies,
+): void {
+  app.get(
+    '/route',
+    { schema: getRouteSchema, onRequest: limitRate('route') },
+    ({ query }) =>
+      directionsService.getWalkingRoute({
+        origin: { lat: query.fromLat, lng: query.fromLng },
+        destination: { lat: query.toLat, lng: query.toLng },
+        language: query.language ?? DEFAULT_LANGUAGE,
+      }),
+  );
+}

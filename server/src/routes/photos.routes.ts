@@ -1,0 +1,29 @@
+import { getPhotoSchema, listPhotosSchema } from '../schemas/photos.schemas.js';
+import type { App, RouteDependencies } from './types.js';
+
+export function registerPhotosRoutes(
+  app: App,
+  { photosService, limitRate }: RouteDependencies,
+): void {
+  const onRequest = limitRate('photos');
+
+  app.get(
+    '/places/:placeId/photos',
+    { schema: listPhotosSchema, onRequest },
+    ({ params }) => photosService.listPhotos(params.placeId),
+  );
+
+  app.get(
+    '/photo',
+    { schema: getPhotoSchema, onRequest },
+    async ({ query }, reply) => {
+      const image = await photosService.getImage(query.ref, query.maxWidth);
+      reply.type(image.contentType).headers({
+        // `private` keeps Google's content out of shared caches.
+        'Cache-Control': 'private, max-age=86400, immutable',
+        'Cross-Origin-Resource-Policy': 'cross-origin',
+      });
+      return image.body;
+    },
+  );
+}
