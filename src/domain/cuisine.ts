@@ -1,0 +1,26 @@
+export const CUISINES = [
+  'ramen',
+  'sushi',
+  'japanese',
+  'curry',
+  'chinese',
+  'korean',
+  'southeast_asian',
+  'italian',
+  'burgers',
+  'mexican',
+  'mediterranean',
+  'grill',
+  'sandwiches',
+  'cafe',
+  'vegetarian',
+  'halal',
+] as const;
+
+export type Cuisine = (typeof CUISINES)[number];
+export type Category = Cuisine | 'restaurant';
+
+/** Maps a `category` that this app version does not know to 'restaurant'. */
+export function parseCategory(category: string): Category {
+  return CUISINES.find(cuisine => cuisine === category) ?? 'restaurant';
+}
