@@ -27,6 +27,8 @@ const routeStepSchema = z.object({
   distanceM: z.number(),
   endLat: z.number(),
   endLng: z.number(),
+  /** True if `instruction` was removed because it could identify the venue. */
+  isRedacted: z.boolean().optional(),
 });
 
 export const walkingRouteSchema = z.object({

@@ -1,0 +1,53 @@
+import { normalizeDegrees, normalizeSignedDegrees } from './geo';
+import { isFixAccurate, type LocationFix } from './locationFix';
+
+/** Below this speed, the GPS course is mostly noise. */
+const MIN_WALKING_SPEED_MPS = 0.5;
+
+const CLOCK_POSITION_COUNT = 12;
+
+const COMPASS_POINTS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
+
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
+
+/** Returns a rotation in [-180, 180), positive clockwise, for any two angles. */
+export function getShortestRotationDeg(fromDeg: number, toDeg: number): number {
+  return normalizeSignedDegrees(toDeg - fromDeg);
+}
+
+export function getCompassPoint(bearingDeg: number): CompassPoint {
+  const index = getSectorIndex(bearingDeg, COMPASS_POINTS.length);
+
+  return COMPASS_POINTS[index] ?? 'north';
+}
+
+/** Returns 1 to 12, where 12 is straight ahead and 3 is to the right. */
+export function getClockPosition(relativeBearingDeg: number): number {
+  const index = getSectorIndex(relativeBearingDeg, CLOCK_POSITION_COUNT);
+
+  return index === 0 ? CLOCK_POSITION_COUNT : index;
+}
+
+/** Returns the GPS course, or null unless `fix` shows that the user is moving. */
+export function getWalkingCourseDeg(fix: LocationFix): number | null {
+  const isMoving =
+    isFixAccurate(fix) && (fix.speedMps ?? 0) >= MIN_WALKING_SPEED_MPS;
+
+  return isMoving ? fix.courseDeg : null;
+}
+
+/** Divides the circle into equal sectors, with sector 0 centred on 0 degrees. */
+function getSectorIndex(angleDeg: number, sectorCount: number): number {
+  const sectorDeg = 360 / sectorCount;
+
+  return Math.round(normalizeDegrees(angleDeg) / sectorDeg) % sectorCount;
+}

@@ -1,0 +1,105 @@
+import { splitTokens } from './textNormalization';
+
+const BRACKETED_PATTERN = /[([{<【〔〈《][^)\]}>】〕〉》]*[)\]}>】〕〉》]?/g;
+
+/** What precedes a branch or a tagline. "สาขา" is Thai for "branch". */
+const SEPARATOR_PATTERN = /\s-|-\s|[–—~〜|/,、:;@•·]|\s(?:at|by|am|im)\s|สาขา/;
+
+/** What separates the words of a Japanese, Chinese, Korean or Thai name. */
+const WORD_SEPARATOR_PATTERN = /[\s・「」『』]/;
+
+/** Japanese, Chinese and Korean branch names end in "shop". */
+const BRANCH_ENDING_PATTERN = /[店점]$/;
+const MIN_BRAND_LENGTH = 2;
+
+const LATIN_RUN_PATTERN = /[\d ]*[a-z][ -~’]*/g;
+const LATIN_LETTER_PATTERN = /[a-z]/;
+const KANA_READING_PATTERN = /^\([ぁ-ー ]+\)$/;
+const UNSPACED_SCRIPT_PATTERN =
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
+
+/** Normalized articles, kinds of venue and legal forms, which short names omit. */
+const GENERIC_WORDS = new Set(
+  [
+    'the le la les el il der die das zum zur',
+    'restaurant restaurante ristorante trattoria osteria pizzeria brasserie',
+    'bistro cafe caffe coffee bar pub grill kitchen diner deli bakery',
+    'backerei gasthaus wirtshaus imbiss кафе ресторан',
+    'and co inc ltd gmbh',
+  ].flatMap(splitTokens),
+);
+
+/**
+ * Returns `normalizedName` and the shorter forms that directions may use for it.
+ * A needless variant costs a line of detail, whereas a missing one discloses
+ * the venue, so doubtful forms are included.
+ */
+export function getNameVariants(normalizedName: string): string[] {
+  const shortNames = getNameParts(normalizedName)
+    .flatMap(part => [part, ...splitByScript(part)])
+    .flatMap(name => [name, trimGenericWords(name), ...getUnspacedWords(name)]);
+
+  return [...new Set([normalizedName, ...shortNames])];
+}
+
+/** Returns the main part and its translations, without branches or keywords. */
+function getNameParts(name: string): string[] {
+  const [mainPart, ...otherParts] = [
+    ...name.replace(BRACKETED_PATTERN, '|').split(SEPARATOR_PATTERN),
+    ...(name.match(BRACKETED_PATTERN) ?? []),
+  ].filter(part => splitTokens(part).length > 0);
+  if (mainPart === undefined) {
+    return [];
+  }
+
+  // In "Pizzeria - Da Mario", the part after the separator is the name.
+  const isMainPartGeneric = trimGenericWords(mainPart) === '';
+  return [
+    mainPart,
+    ...otherParts.filter(
+      part => isMainPartGeneric || isTranslation(part, mainPart),
+    ),
+  ];
+}
+
+function isTranslation(part: string, mainPart: string): boolean {
+  return (
+    LATIN_LETTER_PATTERN.test(part) !== LATIN_LETTER_PATTERN.test(mainPart) ||
+    KANA_READING_PATTERN.test(part)
+  );
+}
+
+/** Splits a bilingual name into its Latin and its other runs. */
+function splitByScript(name: string): string[] {
+  return [
+    ...(name.match(LATIN_RUN_PATTERN) ?? []),
+    ...name.split(LATIN_RUN_PATTERN),
+  ];
+}
+
+/** Removes leading and trailing generic words: "the ivy cafe" becomes "ivy". */
+function trimGenericWords(name: string): string {
+  const tokens = splitTokens(name);
+  const genericFlags = tokens.map(token => GENERIC_WORDS.has(token));
+
+  return tokens
+    .slice(genericFlags.indexOf(false), genericFlags.lastIndexOf(false) + 1)
+    .join(' ');
+}
+
+/**
+ * In scripts without spaces, a space separates the brand from its cuisine and
+ * district, in no fixed order, so each word may be the brand.
+ */
+function getUnspacedWords(name: string): string[] {
+  const words = name.trim().split(WORD_SEPARATOR_PATTERN);
+  const [firstWord = ''] = words;
+  // Nothing marks where the brand ends in "一蘭渋谷店", but it comes first.
+  const brandPrefixes = BRANCH_ENDING_PATTERN.test(firstWord)
+    ? [splitTokens(firstWord).slice(0, MIN_BRAND_LENGTH).join('')]
+    : [];
+
+  return [...words, ...brandPrefixes].filter(word =>
+    UNSPACED_SCRIPT_PATTERN.test(word),
+  );
+}

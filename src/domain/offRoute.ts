@@ -1,0 +1,47 @@
+import type { Coordinates } from './coordinates';
+import { getDistanceM, isWithinLimit } from './geo';
+
+const MAX_ON_ROUTE_OFFSET_M = 40;
+const MIN_OFF_ROUTE_DURATION_MS = 10_000;
+const MIN_REROUTE_INTERVAL_MS = 20_000;
+
+/** A request from the same position would only return the same route. */
+const MIN_REROUTE_MOVEMENT_M = 20;
+
+export interface OffRouteState {
+  /** Start of the current off-route period; null while on the route. */
+  offRouteSinceMs: number | null;
+  /** The latest reroute request, whatever its outcome. */
+  rerouteRequest: { sentAtMs: number; origin: Coordinates | null } | null;
+  /** Origin of the latest successful reroute. */
+  rerouteOrigin: Coordinates | null;
+}
+
+export const INITIAL_OFF_ROUTE_STATE: OffRouteState = {
+  offRouteSinceMs: null,
+  rerouteRequest: null,
+  rerouteOrigin: null,
+};
+
+/** `offsetM` is the distance to the nearest point of the whole polyline. */
+export function isOffRoute(offsetM: number): boolean {
+  return !isWithinLimit(offsetM, MAX_ON_ROUTE_OFFSET_M);
+}
+
+export function isRerouteDue(
+  { offRouteSinceMs, rerouteRequest, rerouteOrigin }: OffRouteState,
+  position: Coordinates,
+  nowMs: number,
+): boolean {
+  const hasStayedOffRoute =
+    offRouteSinceMs !== null &&
+    nowMs - offRouteSinceMs >= MIN_OFF_ROUTE_DURATION_MS;
+  const hasIntervalElapsed =
+    rerouteRequest === null ||
+    nowMs - rerouteRequest.sentAtMs >= MIN_REROUTE_INTERVAL_MS;
+  const hasMoved =
+    rerouteOrigin === null ||
+    Math.round(getDistanceM(rerouteOrigin, position)) >= MIN_REROUTE_MOVEMENT_M;
+
+  return hasStayedOffRoute && hasIntervalElapsed && hasMoved;
+}
