@@ -1,0 +1,65 @@
+import axios from 'axios';
+import type { StorePurchase } from '../src/services/types';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface SignInMail {
+  email: string;
+  code: string;
+}
+
+export interface PurchaseRequest {
+  store: StorePurchase['store'];
+  storeAccountId: string;
+  accountToken: string;
+}
+
+export type SubscriptionState = 'active' | 'past_due' | 'ended';
+export type FailureMode = 'none' | 'error' | 'timeout';
+export type DevApi = ReturnType<typeof createDevApi>;
+
+/** Creates a client of the routes that only the development server has. */
+export function createDevApi(baseUrl: string) {
+  const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  return {
+    async getLatestMail() {
+      const response = await http.get<SignInMail | null>('/dev/mail/latest');
+      return response.data;
+    },
+    async createPurchase(request: PurchaseRequest) {
+      const response = await http.post<StorePurchase>(
+        '/dev/store/purchases',
+        request,
+      );
+      return response.data;
+    },
+    async listPurchases(storeAccountId: string) {
+      const response = await http.get<StorePurchase[]>('/dev/store/purchases', {
+        params: { storeAccountId },
+      });
+      return response.data;
+    },
+    /** Resolves to false if the store account has no subscription. */
+    async setSubscriptionState(
+      storeAccountId: string,
+      state: SubscriptionState,
+    ) {
+      const response = await http.put(
+        '/dev/store/subscription',
+        { storeAccountId, state },
+        { validateStatus: status => status === 204 || status === 404 },
+      );
+      return response.status === 204;
+    },
+    async getFailureMode() {
+      const response = await http.get<{ mode: FailureMode }>(
+        '/dev/google/failure',
+      );
+      return response.data.mode;
+    },
+    async setFailureMode(mode: FailureMode) {
+      await http.put('/dev/google/failure', { mode });
+    },
+  };
+}
