@@ -1,0 +1,43 @@
+import type { AppStoreConfig } from './clients/stores/app-store.client.js';
+import type { PlayStoreConfig } from './clients/stores/play-store.client.js';
+import type { MailConfig } from './clients/mail.client.js';
+import type { DailyBudgets } from './services/budget.service.js';
+import type { CodeLimits } from './services/sign-in.service.js';
+
+export interface Config {
+  databasePath: string;
+  /** HMAC key for sign-in codes and the email addresses that requested them. */
+  authSecret: string;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  corsOrigins: (string | RegExp)[];
+  /** Deadline for all the outside calls of one request. */
+  upstreamTimeoutMs: number;
+  /** Nearby searches per draw where a single search reaches Google's result cap. */
+  searchSampleCount: number;
+  ipLimitMultiplier: number;
+  codeLimits: CodeLimits;
+  dailyBudgets: DailyBudgets;
+  googleMaps: { apiKey: string; placesUrl: string; routesUrl: string };
+  mail: MailConfig;
+  appStore: AppStoreConfig;
+  playStore: PlayStoreConfig;
+}
+
+export const DEFAULT_CONFIG = {
+  trustedProxies: [],
+  corsOrigins: [],
+  // The app's own timeout is 10 s.
+  upstreamTimeoutMs: 7000,
+  searchSampleCount: 3,
+  ipLimitMultiplier: 1,
+  codeLimits: { perResendInterval: 1, perDay: 10 },
+  dailyBudgets: { searches: 3000, routes: 3000, photos: 8000 },
+} satisfies Partial<Config>;
+
+export const APPLICATION_ID = 'app.lunchward';
+
+export const GOOGLE_MAPS_URLS = {
+  placesUrl: 'https://places.googleapis.com',
+  routesUrl: 'https://routes.googleapis.com',
+};

@@ -1,0 +1,36 @@
+import { mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import Sqlite, { type Database } from 'better-sqlite3';
+import Postgrator from 'postgrator';
+
+/** Opens the database at `path`, creating it if necessary, and applies pending migrations. */
+export async function openDatabase(path: string): Promise<Database> {
+  mkdirSync(dirname(path), { recursive: true });
+  const database = new Sqlite(path);
+  database.pragma('journal_mode = WAL');
+  // In WAL mode, NORMAL keeps every commit when the process is killed.
+  database.pragma('synchronous = NORMAL');
+  database.pragma('foreign_keys = ON');
+  await migrateDatabase(database);
+  return database;
+}
+
+async function migrateDatabase(database: Database): Promise<void> {
+  const postgrator = new Postgrator({
+    driver: 'sqlite3',
+    migrationPattern: join(import.meta.dirname, 'migrations', '*.sql'),
+    execQuery: sql => {
+      const statement = database.prepare(sql);
+      if (statement.reader) {
+        return Promise.resolve({ rows: statement.all() });
+      }
+      statement.run();
+      return Promise.resolve({ rows: [] });
+    },
+    execSqlScript: script => {
+      database.transaction(() => database.exec(script))();
+      return Promise.resolve();
+    },
+  });
+  await postgrator.migrate();
+}

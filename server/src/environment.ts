@@ -1,0 +1,160 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { envSchema } from 'env-schema';
+import Type, { type Static } from 'typebox';
+import Value from 'typebox/value';
+import {
+  APPLICATION_ID,
+  DEFAULT_CONFIG,
+  GOOGLE_MAPS_URLS,
+  type Config,
+} from './config.js';
+
+const RequiredString = Type.String({ minLength: 1 });
+const CommaSeparatedList = Type.Unsafe<string[]>(
+  Type.String({ separator: ',', default: '' }),
+);
+const {
+  dailyBudgets,
+  ipLimitMultiplier,
+  searchSampleCount,
+  upstreamTimeoutMs,
+} = DEFAULT_CONFIG;
+
+export const listenVariables = {
+  HOST: Type.String({ default: '127.0.0.1' }),
+  PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 4000 }),
+};
+
+const EnvironmentSchema = Type.Object({
+  ...listenVariables,
+  LOG_LEVEL: Type.Enum(['error', 'warn', 'info'], { default: 'info' }),
+  DATABASE_PATH: RequiredString,
+  AUTH_SECRET: Type.String({ minLength: 32 }),
+  TRUSTED_PROXIES: CommaSeparatedList,
+  CORS_ORIGINS: CommaSeparatedList,
+  UPSTREAM_TIMEOUT_MS: Type.Integer({
+    minimum: 1000,
+    maximum: 9000,
+    default: upstreamTimeoutMs,
+  }),
+  SEARCH_SAMPLE_COUNT: Type.Integer({
+    minimum: 1,
+    maximum: 10,
+    default: searchSampleCount,
+  }),
+  IP_LIMIT_MULTIPLIER: Type.Number({
+    minimum: 0.1,
+    default: ipLimitMultiplier,
+  }),
+  DAILY_SEARCH_BUDGET: Type.Integer({
+    minimum: 0,
+    default: dailyBudgets.searches,
+  }),
+  DAILY_ROUTE_BUDGET: Type.Integer({
+    minimum: 0,
+    default: dailyBudgets.routes,
+  }),
+  DAILY_PHOTO_BUDGET: Type.Integer({
+    minimum: 0,
+    default: dailyBudgets.photos,
+  }),
+  GOOGLE_MAPS_API_KEY: RequiredString,
+  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
+  MAIL_FROM: RequiredString,
+  SUBSCRIPTION_PRODUCT_ID: RequiredString,
+  APP_STORE_ISSUER_ID: RequiredString,
+  APP_STORE_KEY_ID: RequiredString,
+  APP_STORE_PRIVATE_KEY_PATH: RequiredString,
+  APP_STORE_ROOT_CERTIFICATE_PATH: RequiredString,
+  PLAY_SERVICE_ACCOUNT_PATH: RequiredString,
+  PLAY_PUSH_AUDIENCE: RequiredString,
+  PLAY_PUSH_SERVICE_ACCOUNT_EMAIL: RequiredString,
+});
+export type Environment = Static<typeof EnvironmentSchema>;
+
+const ServiceAccountFileSchema = Type.Object({
+  client_email: RequiredString,
+  private_key: RequiredString,
+  token_uri: RequiredString,
+});
+
+/** Applies defaults and throws one error that names every missing or invalid variable. */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return envSchema<Environment>({
+    schema: EnvironmentSchema,
+    data: { ...variables },
+    env: false,
+  });
+}
+
+function loadFile<Content>(
+  environment: Environment,
+  variable: keyof Environment & `${string}_PATH`,
+  parse: (bytes: Buffer) => Content,
+): Content {
+  const path = environment[variable];
+  try {
+    return parse(readFileSync(path));
+  } catch {
+    // The cause is omitted because a parse error can quote the key in the file.
+    throw new Error(
+      `${variable} must be a readable file of the expected format: ${path}`,
+    );
+  }
+}
+
+export function loadConfig(environment: Environment): Config {
+  return {
+    databasePath: environment.DATABASE_PATH,
+    authSecret: environment.AUTH_SECRET,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    corsOrigins: environment.CORS_ORIGINS,
+    upstreamTimeoutMs: environment.UPSTREAM_TIMEOUT_MS,
+    searchSampleCount: environment.SEARCH_SAMPLE_COUNT,
+    ipLimitMultiplier: environment.IP_LIMIT_MULTIPLIER,
+    codeLimits: DEFAULT_CONFIG.codeLimits,
+    dailyBudgets: {
+      searches: environment.DAILY_SEARCH_BUDGET,
+      routes: environment.DAILY_ROUTE_BUDGET,
+      photos: environment.DAILY_PHOTO_BUDGET,
+    },
+    googleMaps: {
+      apiKey: environment.GOOGLE_MAPS_API_KEY,
+      ...GOOGLE_MAPS_URLS,
+    },
+    mail: { smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM },
+    appStore: {
+      productionUrl: 'https://api.storekit.apple.com',
+      sandboxUrl: 'https://api.storekit-sandbox.apple.com',
+      bundleId: APPLICATION_ID,
+      productId: environment.SUBSCRIPTION_PRODUCT_ID,
+      issuerId: environment.APP_STORE_ISSUER_ID,
+      keyId: environment.APP_STORE_KEY_ID,
+      privateKey: loadFile(
+        environment,
+        'APP_STORE_PRIVATE_KEY_PATH',
+        createPrivateKey,
+      ),
+      rootCertificate: loadFile(
+        environment,
+        'APP_STORE_ROOT_CERTIFICATE_PATH',
+        bytes => new X509Certificate(bytes),
+      ),
+    },
+    playStore: {
+      apiUrl: 'https://androidpublisher.googleapis.com',
+      certificatesUrl: 'https://www.googleapis.com/oauth2/v1/certs',
+      packageName: APPLICATION_ID,
+      productId: environment.SUBSCRIPTION_PRODUCT_ID,
+      serviceAccount: loadFile(
+        environment,
+        'PLAY_SERVICE_ACCOUNT_PATH',
+        bytes =>
+          Value.Parse(ServiceAccountFileSchema, JSON.parse(bytes.toString())),
+      ),
+      pushAudience: environment.PLAY_PUSH_AUDIENCE,
+      pushServiceAccountEmail: environment.PLAY_PUSH_SERVICE_ACCOUNT_EMAIL,
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type {
+  RouteQuery,
+  RoutesClient,
+} from '../clients/google-maps/routes.client.js';
+import { ApiError } from '../errors.js';
+import { getDistanceM } from '../geo.js';
+import type { Route } from '../schemas/directions.schemas.js';
+import type { BudgetService } from './budget.service.js';
+
+// Far beyond any lunch walk; longer requests are refused before they cost money.
+const MAX_DISTANCE_M = 20_000;
+
+export function createDirectionsService(
+  routesClient: RoutesClient,
+  budgetService: BudgetService,
+  timeoutMs: number,
+) {
+  return {
+    async getWalkingRoute(query: RouteQuery): Promise<Route> {
+      if (getDistanceM(query.origin, query.destination) > MAX_DISTANCE_M) {
+        throw new ApiError(
+          'no_route',
+          `The destination is over ${MAX_DISTANCE_M} m from the origin`,
+        );
+      }
+      budgetService.consumeBudget('routes');
+      const route = await routesClient.computeWalkingRoute(
+        query,
+        AbortSignal.timeout(timeoutMs),
+      );
+      if (!route) {
+        throw new ApiError(
+          'no_route',
+          'No walking route connects the origin and the destination',
+        );
+      }
+      return route;
+    },
+  };
+}

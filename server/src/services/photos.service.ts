@@ -1,0 +1,40 @@
+import type {
+  Image,
+  PhotosClient,
+} from '../clients/google-maps/photos.client.js';
+import { ApiError } from '../errors.js';
+import type { Photo } from '../schemas/photos.schemas.js';
+import type { BudgetService } from './budget.service.js';
+
+export function createPhotosService(
+  photosClient: PhotosClient,
+  budgetService: BudgetService,
+  timeoutMs: number,
+) {
+  return {
+    /** Uses no budget, since Google does not bill Place Details for `photos` alone. */
+    async listPhotos(placeId: string): Promise<Photo[]> {
+      const photos = await photosClient.listPhotos(
+        placeId,
+        AbortSignal.timeout(timeoutMs),
+      );
+      if (!photos) {
+        throw new ApiError('not_found', 'No place has this placeId');
+      }
+      return photos;
+    },
+
+    async getImage(ref: string, maxWidthPx: number): Promise<Image> {
+      budgetService.consumeBudget('photos');
+      const image = await photosClient.downloadImage(
+        ref,
+        maxWidthPx,
+        AbortSignal.timeout(timeoutMs),
+      );
+      if (!image) {
+        throw new ApiError('photo_not_found', 'ref is unknown or has expired');
+      }
+      return image;
+    },
+  };
+}
