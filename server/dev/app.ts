@@ -1,0 +1,48 @@
+import { buildApp } from '../src/app.js';
+import {
+  DEFAULT_CONFIG,
+  GOOGLE_MAPS_URLS,
+  type Config,
+} from '../src/config.js';
+import type { App } from '../src/routes/types.js';
+import { registerDevRoutes } from './dev.routes.js';
+import type { SignInMail } from './fake-smtp.js';
+import { RAISED_LIMITS, startFakes } from './fakes.js';
+
+const LOCAL_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+interface DevOptions {
+  databasePath: string;
+  logLevel: string;
+  /** Selects the real Google instead of the fake. */
+  googleMapsApiKey?: string;
+  onMail?: (mail: SignInMail) => void;
+}
+
+/** Builds the real app on fake outside services, which stop when the app closes. */
+export async function buildDevApp({
+  databasePath,
+  logLevel,
+  googleMapsApiKey,
+  onMail,
+}: DevOptions): Promise<App> {
+  const ledgerPath =
+    databasePath === ':memory:' ? undefined : `${databasePath}.store.json`;
+  const fakes = await startFakes({ ledgerPath, onMail });
+
+  const config: Config = {
+    ...fakes.config,
+    ...RAISED_LIMITS,
+    databasePath,
+    corsOrigins: [LOCAL_ORIGIN],
+  };
+  if (googleMapsApiKey) {
+    config.googleMaps = { apiKey: googleMapsApiKey, ...GOOGLE_MAPS_URLS };
+    config.dailyBudgets = DEFAULT_CONFIG.dailyBudgets;
+  }
+
+  const app = await buildApp(config, { level: logLevel });
+  registerDevRoutes(app, fakes);
+  app.addHook('onClose', fakes.close);
+  return app;
+}

@@ -1,0 +1,79 @@
+import {
+  isInCircle,
+  offsetCoordinates,
+  type Circle,
+  type Coordinates,
+} from '../../src/geo.js';
+import { createRandom, pickInteger, pickItem } from '../random.js';
+import { getBlockCenter, listBlocks, type Block } from './grid.js';
+import { SCHEDULES, type Schedule } from './opening-hours.js';
+import { VENUE_KINDS, type VenueKind } from './venue-kinds.js';
+
+export interface Venue {
+  id: string;
+  location: Coordinates;
+  kind: VenueKind;
+  photoCount: number;
+  schedule?: Schedule;
+  priceLevel?: number;
+  rating?: number;
+}
+
+export interface City {
+  listVenues(circle: Circle): Venue[];
+  findVenue(id: string): Venue | undefined;
+}
+
+const KINDS: VenueKind[] = Object.values(VENUE_KINDS);
+const PHOTO_COUNTS = [0, 1, 3, 3, 4, 4, 4, 5, 5, 5, 6, 7, 8, 10];
+const PRICE_LEVELS = [undefined, undefined, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4];
+
+/** The share of blocks with a venue: from 0.2 in quiet districts to 0.9 in busy ones. */
+function getOccupancy({ row, column }: Block): number {
+  return 0.55 + 0.35 * Math.sin(row / 4) * Math.sin(column / 5);
+}
+
+function generateVenue(block: Block): Venue | undefined {
+  const id = `venue_${block.row}_${block.column}`;
+  const random = createRandom(id);
+  if (random() >= getOccupancy(block)) {
+    return undefined;
+  }
+  return {
+    id,
+    location: offsetCoordinates(
+      getBlockCenter(block),
+      pickInteger(random, -25, 25),
+      pickInteger(random, -25, 25),
+    ),
+    kind: pickItem(random, KINDS),
+    photoCount: pickItem(random, PHOTO_COUNTS),
+    schedule: random() < 0.05 ? undefined : pickItem(random, SCHEDULES),
+    priceLevel: pickItem(random, PRICE_LEVELS),
+    rating: random() < 0.08 ? undefined : pickInteger(random, 33, 49) / 10,
+  };
+}
+
+/** An invented city that covers the globe and is the same on every run. */
+export const generatedCity: City = {
+  listVenues: circle =>
+    listBlocks(circle)
+      .map(generateVenue)
+      .filter(venue => venue !== undefined)
+      .filter(venue => isInCircle(venue.location, circle)),
+
+  findVenue(id) {
+    const match = /^venue_(-?\d+)_(-?\d+)$/.exec(id);
+    return match
+      ? generateVenue({ row: Number(match[1]), column: Number(match[2]) })
+      : undefined;
+  },
+};
+
+export function createFixedCity(venues: Venue[]): City {
+  return {
+    listVenues: circle =>
+      venues.filter(venue => isInCircle(venue.location, circle)),
+    findVenue: id => venues.find(venue => venue.id === id),
+  };
+}

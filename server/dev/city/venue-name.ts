@@ -1,0 +1,41 @@
+import type { Language } from '../../src/schemas/common.schemas.js';
+import { createRandom, pickItem } from '../random.js';
+import type { Venue } from './city.js';
+import type { Localized } from './venue-kinds.js';
+
+const NAME_WORDS: Localized[] = [
+  { en: 'Paper Crane', ja: '折り鶴' },
+  { en: 'Sleepy Fox', ja: 'ねむり狐' },
+  { en: 'Red Lantern', ja: '赤ちょうちん' },
+  { en: 'Half Moon', ja: '半月' },
+  { en: 'Little Sparrow', ja: 'こすずめ' },
+  { en: 'Lucky Cat', ja: 'まねき猫' },
+  { en: 'Sunflower', ja: 'ひまわり' },
+  { en: 'Blue Whale', ja: 'くじら' },
+  { en: 'Firefly', ja: 'ほたる' },
+  { en: 'North Star', ja: '北極星' },
+  { en: 'Acorn', ja: 'どんぐり' },
+  { en: 'Moon Rabbit', ja: '月うさぎ' },
+  { en: 'Dandelion', ja: 'たんぽぽ' },
+  { en: 'Copper Kettle', ja: 'あかがね' },
+  { en: 'Night Owl', ja: 'ふくろう' },
+  { en: 'Sea Breeze', ja: '潮風' },
+  { en: 'Hungry Bear', ja: 'はらぺこ熊' },
+  { en: 'Pinwheel', ja: 'かざぐるま' },
+  { en: 'Golden Hour', ja: '夕映え' },
+  { en: 'Kingfisher', ja: 'かわせみ' },
+  { en: 'Four Leaf', ja: 'よつば' },
+  { en: 'Honeybee', ja: 'みつばち' },
+  { en: 'Lighthouse', ja: '灯台' },
+  { en: 'Merry Otter', ja: 'かわうそ' },
+  { en: 'Sunny Porch', ja: 'ひだまり' },
+  { en: 'Hedgehog', ja: 'はりねずみ' },
+  { en: 'First Snow', ja: '初雪' },
+  { en: 'Dragonfly', ja: 'とんぼ' },
+];
+
+export function getVenueName(venue: Venue, language: Language): string {
+  const random = createRandom(`name:${venue.id}`);
+  const template = pickItem(random, venue.kind.nameTemplates)[language];
+  return template.replace('*', pickItem(random, NAME_WORDS)[language]);
+}

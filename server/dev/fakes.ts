@@ -1,0 +1,51 @@
+import { DEFAULT_CONFIG, type Config } from '../src/config.js';
+import { startFakeSmtp, type SignInMail } from './fake-smtp.js';
+import { startFakeGoogle } from './google/fake-google.js';
+import { startFakeAppStore } from './stores/fake-app-store.js';
+import { startFakePlayStore } from './stores/fake-play-store.js';
+import { openLedger } from './stores/ledger.js';
+
+/** Limits that test suites and benchmarks running from one address do not reach. */
+export const RAISED_LIMITS = {
+  ipLimitMultiplier: 1e6,
+  codeLimits: { perResendInterval: 1e6, perDay: 1e6 },
+  dailyBudgets: { searches: 1e9, routes: 1e9, photos: 1e9 },
+} satisfies Partial<Config>;
+
+interface FakesOptions {
+  ledgerPath?: string;
+  onMail?: (mail: SignInMail) => void;
+}
+
+export type Fakes = Awaited<ReturnType<typeof startFakes>>;
+
+/** Starts a fake of every outside service. `config` points the real clients at them. */
+export async function startFakes({ ledgerPath, onMail }: FakesOptions = {}) {
+  const ledger = openLedger(ledgerPath);
+  const servers = await Promise.all([
+    startFakeGoogle(),
+    startFakeSmtp(onMail),
+    startFakeAppStore(ledger),
+    startFakePlayStore(ledger),
+  ]);
+  const [google, smtp, appStore, playStore] = servers;
+
+  const config: Config = {
+    ...DEFAULT_CONFIG,
+    databasePath: ':memory:',
+    authSecret: 'development-secret',
+    googleMaps: google.config,
+    mail: smtp.config,
+    appStore: appStore.config,
+    playStore: playStore.config,
+  };
+
+  return {
+    config,
+    google: google.state,
+    findLatestMail: smtp.findLatestMail,
+    ledger,
+    stores: { app_store: appStore, play_store: playStore },
+    close: () => Promise.all(servers.map(server => server.close())),
+  };
+}

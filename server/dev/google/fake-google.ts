@@ -1,0 +1,188 @@
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  onRequestHookHandler,
+} from 'fastify';
+import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
+import type { App } from '../../src/routes/types.js';
+import { generatedCity, type City } from '../city/city.js';
+import { renderVenuePhoto } from '../city/venue-photo.js';
+import { startLoopbackServer } from '../loopback-server.js';
+import { applyFieldMask } from './field-mask.js';
+import { toPlaceRecord } from './place-record.js';
+import {
+  computeRoutesSchema,
+  photoSchema,
+  placeDetailsSchema,
+  searchNearbySchema,
+  searchTextSchema,
+} from './request.schemas.js';
+import { createRouteRecord } from './route-record.js';
+import { searchNearby, searchText } from './search.js';
+
+const API_KEY = 'fake-google-api-key';
+const HTTP_STATUSES = { INVALID_ARGUMENT: 400, NOT_FOUND: 404, INTERNAL: 500 };
+
+export const FAILURE_MODES = ['none', 'error', 'timeout'] as const;
+
+export interface FakeGoogleState {
+  city: City;
+  failureMode: (typeof FAILURE_MODES)[number];
+  /** Added to every API call. */
+  latencyMs: number;
+  /** The number of API calls received. */
+  requestCount: number;
+}
+
+export function createFakeGoogleState(): FakeGoogleState {
+  return {
+    city: generatedCity,
+    failureMode: 'none',
+    latencyMs: 0,
+    requestCount: 0,
+  };
+}
+
+function sendError(
+  reply: FastifyReply,
+  status: keyof typeof HTTP_STATUSES,
+  message: string,
+  reason?: string,
+) {
+  const code = HTTP_STATUSES[status];
+  const details = reason && [
+    { '@type': 'type.googleapis.com/google.rpc.ErrorInfo', reason },
+  ];
+  return reply.status(code).send({ error: { code, message, status, details } });
+}
+
+function sendMasked(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  body: object,
+) {
+  const fieldMask = request.headers['x-goog-fieldmask'];
+  return typeof fieldMask === 'string' && /^[\w.,]+$/.test(fieldMask)
+    ? reply.send(applyFieldMask(body, fieldMask))
+    : sendError(
+        reply,
+        'INVALID_ARGUMENT',
+        'X-Goog-FieldMask is missing or malformed',
+      );
+}
+
+function registerRoutes(app: App, state: FakeGoogleState): void {
+  const onRequest: onRequestHookHandler = (request, reply, done) => {
+    state.requestCount++;
+    if (request.headers['x-goog-api-key'] !== API_KEY) {
+      sendError(
+        reply,
+        'INVALID_ARGUMENT',
+        'API key not valid',
+        'API_KEY_INVALID',
+      );
+    } else if (state.failureMode === 'error') {
+      sendError(reply, 'INTERNAL', 'Simulated failure');
+    } else if (state.failureMode !== 'timeout') {
+      setTimeout(done, state.latencyMs);
+    }
+  };
+
+  app.setErrorHandler<FastifyError>((error, _request, reply) =>
+    sendError(
+      reply,
+      error.validation ? 'INVALID_ARGUMENT' : 'INTERNAL',
+      error.message,
+    ),
+  );
+
+  app.post(
+    '/v1/places::searchNearby',
+    { schema: searchNearbySchema, onRequest },
+    (request, reply) => {
+      const places = searchNearby(state.city, request.body).map(venue =>
+        toPlaceRecord(venue, request.body.languageCode),
+      );
+      return sendMasked(request, reply, { places });
+    },
+  );
+
+  app.post(
+    '/v1/places::searchText',
+    { schema: searchTextSchema, onRequest },
+    (request, reply) => {
+      const places = searchText(state.city, request.body).map(venue =>
+        toPlaceRecord(venue, request.body.languageCode),
+      );
+      return sendMasked(request, reply, { places });
+    },
+  );
+
+  app.post(
+    '/directions/v2::computeRoutes',
+    { schema: computeRoutesSchema, onRequest },
+    (request, reply) => {
+      const { origin, destination, languageCode } = request.body;
+      const route = createRouteRecord(
+        fromLatLng(origin.location.latLng),
+        fromLatLng(destination.location.latLng),
+        languageCode,
+      );
+      return sendMasked(request, reply, { routes: [route] });
+    },
+  );
+
+  app.get(
+    '/v1/places/:id',
+    { schema: placeDetailsSchema, onRequest },
+    (request, reply) => {
+      const venue = state.city.findVenue(request.params.id);
+      return venue
+        ? sendMasked(request, reply, toPlaceRecord(venue, 'en'))
+        : sendError(reply, 'NOT_FOUND', 'Unknown place ID');
+    },
+  );
+
+  app.get(
+    '/v1/places/:id/photos/:index/media',
+    { schema: photoSchema, onRequest },
+    ({ params, query }, reply) => {
+      const { id, index } = params;
+      if (index >= (state.city.findVenue(id)?.photoCount ?? 0)) {
+        return sendError(reply, 'INVALID_ARGUMENT', 'Unknown photo name');
+      }
+      const photoUri = `${app.listeningOrigin}/images/${id}/${index}?maxWidthPx=${query.maxWidthPx}`;
+      return query.skipHttpRedirect
+        ? { name: `places/${id}/photos/${index}/media`, photoUri }
+        : reply.redirect(photoUri);
+    },
+  );
+
+  // Stands in for Google's image host, which takes no API key.
+  app.get(
+    '/images/:id/:index',
+    { schema: photoSchema },
+    async ({ params, query }, reply) => {
+      const venue = state.city.findVenue(params.id);
+      return venue
+        ? reply
+            .type('image/jpeg')
+            .send(await renderVenuePhoto(venue, params.index, query.maxWidthPx))
+        : reply.callNotFound();
+    },
+  );
+}
+
+/** Serves `state.city` in the wire format of the Places API (New) and the Routes API. */
+export async function startFakeGoogle() {
+  const state = createFakeGoogleState();
+  const { url, close } = await startLoopbackServer(app =>
+    registerRoutes(app, state),
+  );
+  return {
+    state,
+    config: { apiKey: API_KEY, placesUrl: url, routesUrl: url },
+    close,
+  };
+}

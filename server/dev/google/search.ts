@@ -1,0 +1,80 @@
+import type { Static } from 'typebox';
+import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
+import {
+  getTextQuery,
+  matchCuisines,
+} from '../../src/clients/google-maps/place-types.js';
+import {
+  getDistanceM,
+  wrapLongitude,
+  type Coordinates,
+} from '../../src/geo.js';
+import type { City, Venue } from '../city/city.js';
+import { isOpenNow } from '../city/opening-hours.js';
+import type {
+  searchNearbySchema,
+  searchTextSchema,
+} from './request.schemas.js';
+
+export function searchNearby(
+  city: City,
+  request: Static<typeof searchNearbySchema.body>,
+): Venue[] {
+  const { circle } = request.locationRestriction;
+  const center = fromLatLng(circle.center);
+  return city
+    .listVenues({ center, radiusM: circle.radius })
+    .filter(venue =>
+      venue.kind.types.some(type => request.includedTypes.includes(type)),
+    )
+    .map(venue => ({ venue, distanceM: getDistanceM(center, venue.location) }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, request.maxResultCount)
+    .map(({ venue }) => venue);
+}
+
+function listVenuesInRectangle(
+  city: City,
+  low: Coordinates,
+  high: Coordinates,
+): Venue[] {
+  const halfHeightDeg = (high.lat - low.lat) / 2;
+  const halfWidthDeg = wrapLongitude(high.lng - low.lng) / 2;
+  const center = {
+    lat: low.lat + halfHeightDeg,
+    lng: wrapLongitude(low.lng + halfWidthDeg),
+  };
+  return city
+    .listVenues({ center, radiusM: getDistanceM(center, low) })
+    .filter(
+      ({ location }) =>
+        Math.abs(location.lat - center.lat) <= halfHeightDeg &&
+        Math.abs(wrapLongitude(location.lng - center.lng)) <= halfWidthDeg,
+    );
+}
+
+/** Understands only the queries that the real client sends. */
+function matchesQuery(venue: Venue, textQuery: string): boolean {
+  return (
+    textQuery === getTextQuery([]) ||
+    matchCuisines(venue.kind.types).some(cuisine =>
+      textQuery.includes(getTextQuery([cuisine])),
+    )
+  );
+}
+
+/** The rating stands in for Google's relevance ranking. */
+export function searchText(
+  city: City,
+  request: Static<typeof searchTextSchema.body>,
+): Venue[] {
+  const { low, high } = request.locationRestriction.rectangle;
+  return listVenuesInRectangle(city, fromLatLng(low), fromLatLng(high))
+    .filter(venue => matchesQuery(venue, request.textQuery))
+    .filter(
+      ({ schedule, location }) => schedule && isOpenNow(schedule, location.lng),
+    )
+    .filter(venue => (venue.rating ?? 0) >= (request.minRating ?? 0))
+    .sort((a, b) => (b.rating ?? 0) - (a.rating ?? 0))
+    .slice(0, request.pageSize);
+}

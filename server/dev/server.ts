@@ -1,0 +1,32 @@
+import { envSchema } from 'env-schema';
+import Type, { type Static } from 'typebox';
+import { listenVariables } from '../src/environment.js';
+import { buildDevApp } from './app.js';
+
+const EnvironmentSchema = Type.Object({
+  ...listenVariables,
+  DATABASE_PATH: Type.String({ default: 'data/development.sqlite' }),
+  GOOGLE_MAPS_API_KEY: Type.Optional(Type.String()),
+});
+
+const environment = envSchema<Static<typeof EnvironmentSchema>>({
+  schema: EnvironmentSchema,
+  dotenv: true,
+});
+
+const app = await buildDevApp({
+  databasePath: environment.DATABASE_PATH,
+  logLevel: 'warn',
+  googleMapsApiKey: environment.GOOGLE_MAPS_API_KEY,
+  onMail: ({ email, code }) =>
+    console.log(`Sign-in code for ${email}: ${code}`),
+});
+
+const url = await app.listen({
+  host: environment.HOST,
+  port: environment.PORT,
+});
+const placeSource = environment.GOOGLE_MAPS_API_KEY
+  ? 'Google Maps'
+  : 'the fake city';
+console.log(`Lunchward API: ${url} (places from ${placeSource})`);
