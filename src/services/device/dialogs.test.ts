@@ -1,0 +1,33 @@
+import { Alert } from 'react-native';
+import { dialogs } from './dialogs';
+
+function openDialog() {
+  const alertSpy = jest.spyOn(Alert, 'alert');
+  const answer = dialogs.confirmAction({
+    title: 'Give up?',
+    message: 'The venue stays hidden.',
+    confirmLabel: 'Give up',
+    cancelLabel: 'Keep walking',
+  });
+  const [, , buttons, options] = alertSpy.mock.lastCall ?? [];
+  return { answer, buttons, options };
+}
+
+it.each([
+  ['Give up', true],
+  ['Keep walking', false],
+])('resolves "%s" to %p', async (label, isConfirmed) => {
+  const { answer, buttons } = openDialog();
+
+  buttons?.find(({ text }) => text === label)?.onPress?.();
+
+  expect(await answer).toBe(isConfirmed);
+});
+
+it('resolves to false when the dialog is dismissed', async () => {
+  const { answer, options } = openDialog();
+
+  options?.onDismiss?.();
+
+  expect(await answer).toBe(false);
+});

@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import type { ImageService, RemoteImageProps } from '../types';
+
+const FADE_DURATION_MS = 200;
+
+function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
+  return (
+    <Image
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      source={{ uri: url }}
+      // Without it, a recycled list row shows the previous row's image while loading.
+      recyclingKey={url}
+      cachePolicy="memory-disk"
+      contentFit={contentFit}
+      transition={FADE_DURATION_MS}
+      onLoad={onLoad}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const images: ImageService = {
+  RemoteImage,
+  // Image.prefetch resolves to false on failure and does not reject.
+  prefetchImage: url => void Image.prefetch(url, 'disk'),
+};
