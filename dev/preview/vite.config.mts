@@ -78,6 +78,9 @@ export default defineConfig(({ mode }) => ({
   build: {
     // The app is one bundle, as on a phone.
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { bundlerTimings: false, moduleLevelDirective: false },
+    },
   },
 }));

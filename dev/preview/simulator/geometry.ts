@@ -1,11 +1,13 @@
 import type { Coordinates } from '../../../src/domain/coordinates';
-import { getDistanceM } from '../../../src/domain/geo';
-
-const METERS_PER_DEGREE = 111_195;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import {
+  getDistanceM,
+  METERS_PER_DEGREE,
+  projectOntoSegment,
+  toRadians,
+} from '../../../src/domain/geo';
 
 function getMetersPerLngDegree({ lat }: Coordinates): number {
-  return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+  return METERS_PER_DEGREE * Math.cos(toRadians(lat));
 }
 
 /** Projects `point` onto a plane around `origin`, which is accurate at walking distances. */
@@ -21,8 +23,8 @@ export function movePoint(
   bearingDeg: number,
   distanceM: number,
 ): Coordinates {
-  const northM = distanceM * Math.cos(bearingDeg * RADIANS_PER_DEGREE);
-  const eastM = distanceM * Math.sin(bearingDeg * RADIANS_PER_DEGREE);
+  const northM = distanceM * Math.cos(toRadians(bearingDeg));
+  const eastM = distanceM * Math.sin(toRadians(bearingDeg));
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
     lng: origin.lng + eastM / getMetersPerLngDegree(origin),
@@ -41,17 +43,9 @@ export function getDistanceToPathM(
   point: Coordinates,
   path: Coordinates[],
 ): number {
-  const distancesM = path.map((start, index) => {
-    const segment = getOffset(start, path[index + 1] ?? start);
-    const { eastM, northM } = getOffset(start, point);
-    const squaredLength = segment.eastM ** 2 + segment.northM ** 2;
-    const dotProduct = eastM * segment.eastM + northM * segment.northM;
-    const fraction =
-      dotProduct > 0 ? Math.min(1, dotProduct / squaredLength) : 0;
-    return Math.hypot(
-      eastM - fraction * segment.eastM,
-      northM - fraction * segment.northM,
-    );
-  });
+  const distancesM = path.map(
+    (start, index) =>
+      projectOntoSegment(point, start, path[index + 1] ?? start).offsetM,
+  );
   return Math.min(...distancesM);
 }
