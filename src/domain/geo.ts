@@ -56,6 +56,11 @@ export function isWithinLimit(distanceM: number, limitM: number): boolean {
   return distanceM <= limitM + DISTANCE_TOLERANCE_M;
 }
 
+/** Returns `distanceM >= limitM`, regardless of floating-point error. */
+export function hasReachedLimit(distanceM: number, limitM: number): boolean {
+  return distanceM >= limitM - DISTANCE_TOLERANCE_M;
+}
+
 /**
  * Finds the point of a segment that is nearest to `position`. The earth is
  * treated as flat around `position`, which is accurate at walking distances.

@@ -3,11 +3,11 @@ import { getErrorMarginM } from './errorMargin';
 import { isFixAccurate, isFixFresh, type LocationFix } from './locationFix';
 import {
   INITIAL_OFF_ROUTE_STATE,
-  isOffRoute,
+  isOnRoute,
   isRerouteDue,
   type OffRouteState,
 } from './offRoute';
-import { findMatches, getMinOffsetM } from './polyline';
+import { findMatches } from './polyline';
 import {
   INITIAL_PROGRESS_STATE,
   updateProgress,
@@ -141,9 +141,9 @@ function locateOnRoute(
   }
 
   // An inaccurate fix is evidence neither of progress nor of straying.
-  const matchedState = state.isLatestFixInaccurate
-    ? state
-    : matchFix(state, route, fix, nowMs);
+  const matchedState = isFixAccurate(fix)
+    ? matchFix(state, route, fix, nowMs)
+    : state;
 
   return {
     ...matchedState,
@@ -157,8 +157,8 @@ function matchFix(
   fix: LocationFix,
   nowMs: number,
 ): GuidanceState {
-  const matches = findMatches(route.segments, fix);
-  if (isOffRoute(getMinOffsetM(matches))) {
+  const matches = findMatches(route.segments, fix).filter(isOnRoute);
+  if (matches.length === 0) {
     return { ...state, offRouteSinceMs: state.offRouteSinceMs ?? nowMs };
   }
 

@@ -10,7 +10,7 @@ const WORD_SEPARATOR_PATTERN = /[\s・「」『』]/;
 
 /** Japanese, Chinese and Korean branch names end in "shop". */
 const BRANCH_ENDING_PATTERN = /[店점]$/;
-const MIN_BRAND_LENGTH = 2;
+const BRAND_TOKEN_COUNT = 2;
 
 const LATIN_RUN_PATTERN = /[\d ]*[a-z][ -~’]*/g;
 const LATIN_LETTER_PATTERN = /[a-z]/;
@@ -37,7 +37,12 @@ const GENERIC_WORDS = new Set(
 export function getNameVariants(normalizedName: string): string[] {
   const shortNames = getNameParts(normalizedName)
     .flatMap(part => [part, ...splitByScript(part)])
-    .flatMap(name => [name, trimGenericWords(name), ...getUnspacedWords(name)]);
+    .flatMap(name => [
+      name,
+      trimGenericWords(name),
+      getBrandPrefix(name),
+      ...getUnspacedWords(name),
+    ]);
 
   return [...new Set([normalizedName, ...shortNames])];
 }
@@ -53,11 +58,10 @@ function getNameParts(name: string): string[] {
   }
 
   // In "Pizzeria - Da Mario", the part after the separator is the name.
-  const isMainPartGeneric = trimGenericWords(mainPart) === '';
   return [
     mainPart,
     ...otherParts.filter(
-      part => isMainPartGeneric || isTranslation(part, mainPart),
+      part => isGeneric(mainPart) || isTranslation(part, mainPart),
     ),
   ];
 }
@@ -74,7 +78,11 @@ function splitByScript(name: string): string[] {
   return [
     ...(name.match(LATIN_RUN_PATTERN) ?? []),
     ...name.split(LATIN_RUN_PATTERN),
-  ];
+  ].filter(run => !isGeneric(run));
+}
+
+function isGeneric(name: string): boolean {
+  return splitTokens(name).every(token => GENERIC_WORDS.has(token));
 }
 
 /** Removes leading and trailing generic words: "the ivy cafe" becomes "ivy". */
@@ -92,14 +100,22 @@ function trimGenericWords(name: string): string {
  * district, in no fixed order, so each word may be the brand.
  */
 function getUnspacedWords(name: string): string[] {
-  const words = name.trim().split(WORD_SEPARATOR_PATTERN);
-  const [firstWord = ''] = words;
-  // Nothing marks where the brand ends in "一蘭渋谷店", but it comes first.
-  const brandPrefixes = BRANCH_ENDING_PATTERN.test(firstWord)
-    ? [splitTokens(firstWord).slice(0, MIN_BRAND_LENGTH).join('')]
-    : [];
+  return name
+    .split(WORD_SEPARATOR_PATTERN)
+    .filter(word => UNSPACED_SCRIPT_PATTERN.test(word));
+}
 
-  return [...words, ...brandPrefixes].filter(word =>
-    UNSPACED_SCRIPT_PATTERN.test(word),
-  );
+/**
+ * Nothing marks where the brand ends in "Golden Spoon Riverside" or "一蘭渋谷店",
+ * but it comes first. Returns `name` if it shows no sign of a branch.
+ */
+function getBrandPrefix(name: string): string {
+  const [firstUnspacedWord] = getUnspacedWords(name);
+  const mayEndInBranch =
+    firstUnspacedWord === undefined ||
+    BRANCH_ENDING_PATTERN.test(firstUnspacedWord);
+
+  return mayEndInBranch
+    ? splitTokens(trimGenericWords(name)).slice(0, BRAND_TOKEN_COUNT).join(' ')
+    : name;
 }

@@ -1,5 +1,7 @@
 import type { Coordinates } from './coordinates';
-import { getDistanceM, isWithinLimit } from './geo';
+import { getDistanceM, hasReachedLimit, isWithinLimit } from './geo';
+import type { LocationFix } from './locationFix';
+import type { PolylineMatch } from './polyline';
 
 const MAX_ON_ROUTE_OFFSET_M = 40;
 const MIN_OFF_ROUTE_DURATION_MS = 10_000;
@@ -23,14 +25,13 @@ export const INITIAL_OFF_ROUTE_STATE: OffRouteState = {
   rerouteOrigin: null,
 };
 
-/** `offsetM` is the distance to the nearest point of the whole polyline. */
-export function isOffRoute(offsetM: number): boolean {
-  return !isWithinLimit(offsetM, MAX_ON_ROUTE_OFFSET_M);
+export function isOnRoute(match: PolylineMatch): boolean {
+  return isWithinLimit(match.offsetM, MAX_ON_ROUTE_OFFSET_M);
 }
 
 export function isRerouteDue(
   { offRouteSinceMs, rerouteRequest, rerouteOrigin }: OffRouteState,
-  position: Coordinates,
+  fix: LocationFix,
   nowMs: number,
 ): boolean {
   const hasStayedOffRoute =
@@ -39,9 +40,11 @@ export function isRerouteDue(
   const hasIntervalElapsed =
     rerouteRequest === null ||
     nowMs - rerouteRequest.sentAtMs >= MIN_REROUTE_INTERVAL_MS;
+  // A displacement within the accuracy radius may be drift, as it is indoors.
+  const minMovementM = Math.max(MIN_REROUTE_MOVEMENT_M, fix.accuracyM);
   const hasMoved =
     rerouteOrigin === null ||
-    Math.round(getDistanceM(rerouteOrigin, position)) >= MIN_REROUTE_MOVEMENT_M;
+    hasReachedLimit(getDistanceM(rerouteOrigin, fix), minMovementM);
 
   return hasStayedOffRoute && hasIntervalElapsed && hasMoved;
 }

@@ -20,8 +20,8 @@ export interface PolylineMatch {
   bearingDeg: number;
 }
 
-/** In ranking matches, 5 m along the polyline cost as much as 1 m of offset. */
-const ALONG_DISTANCE_WEIGHT = 0.2;
+/** In ranking matches, 3 m along the polyline cost as much as 1 m of offset. */
+const ALONG_DISTANCE_WEIGHT = 1 / 3;
 
 /**
  * Skips repeated points. A polyline with only one distinct point yields one
@@ -57,19 +57,16 @@ export function findMatches(
   for (const segment of segments) {
     const { start, end, startM, lengthM, bearingDeg } = segment;
     const { fraction, offsetM } = projectOntoSegment(position, start, end);
+    // A segment approaches `position` up to `fraction` and moves away after it.
     const hasApproached = wasApproaching || fraction > 0;
-    const isApproaching = fraction === 1 && segment !== lastSegment;
-    if (hasApproached && !isApproaching) {
+    const isStillApproaching = fraction === 1 && segment !== lastSegment;
+    if (hasApproached && !isStillApproaching) {
       const alongM = startM + fraction * lengthM;
       matches.push({ alongM, offsetM, bearingDeg });
     }
-    wasApproaching = isApproaching;
+    wasApproaching = isStillApproaching;
   }
   return matches;
-}
-
-export function getMinOffsetM(matches: PolylineMatch[]): number {
-  return Math.min(...matches.map(match => match.offsetM));
 }
 
 /**
@@ -82,11 +79,11 @@ export function selectMatch(
   expectedAlongM: number,
   toleranceM: number,
 ): PolylineMatch {
-  const maxOffsetM = getMinOffsetM(matches) + toleranceM;
+  const minOffsetM = Math.min(...matches.map(match => match.offsetM));
   const getCost = ({ alongM, offsetM }: PolylineMatch) =>
     offsetM + ALONG_DISTANCE_WEIGHT * Math.abs(alongM - expectedAlongM);
 
   return matches
-    .filter(match => match.offsetM <= maxOffsetM)
+    .filter(match => match.offsetM <= minOffsetM + toleranceM)
     .reduce((best, match) => (getCost(match) < getCost(best) ? match : best));
 }

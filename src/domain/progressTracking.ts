@@ -23,8 +23,9 @@ export const INITIAL_PROGRESS_STATE: ProgressState = {
 };
 
 /**
- * Moves the progress to one of a fix's `matches`. Where several parts of the
- * route are near, it stays on the current one until another is clearly nearer.
+ * Moves the progress to one of a fix's `matches`, which must not be empty. Where
+ * several legs are near, it stays on the current one until another is clearly
+ * nearer. The first fix goes to the earliest leg that it could be on.
  */
 export function updateProgress(
   { progressM, peakProgressM }: ProgressState,
@@ -38,7 +39,9 @@ export function updateProgress(
 
   const match = selectMatch(matches, progressM, errorMarginM + STREET_WIDTH_M);
 
-  if (peakProgressM - match.alongM > errorMarginM + MIN_BACKTRACK_M) {
+  const isBacktrack =
+    peakProgressM - match.alongM > errorMarginM + MIN_BACKTRACK_M;
+  if (isBacktrack) {
     // Where the route doubles back, moving backwards on one leg is more likely
     // to be moving forwards on the other.
     return startProgressAt(
@@ -46,12 +49,12 @@ export function updateProgress(
     );
   }
 
-  const isJitterAcrossTurn =
-    progressM - match.alongM <= errorMarginM &&
+  // Only a backtrack returns to an earlier step, so instructions do not flicker.
+  const isOnEarlierStep =
     getStepIndex(route, match.alongM) < getStepIndex(route, progressM);
 
   return {
-    progressM: isJitterAcrossTurn ? progressM : match.alongM,
+    progressM: isOnEarlierStep ? progressM : match.alongM,
     peakProgressM: Math.max(peakProgressM, match.alongM),
   };
 }

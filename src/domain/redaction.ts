@@ -10,10 +10,13 @@ export { normalizeText };
 const REDACTION_RADIUS_M = 100;
 
 /** "Pass by X (on the right)" and its Japanese forms. */
-const LANDMARK_LINE_PATTERN = /^\s*pass(ing)?\b|を通過|を通り過ぎ/i;
+const LANDMARK_LINE_PATTERN = /\bpass(ing)? by\b|を通過|を通り過ぎ/i;
 
-/** Words that "&" and "+" stand for. */
-const CONJUNCTIONS = new Set(['and', 'n', 'und', 'et', 'y', 'e', 'и']);
+/** The words that "&" stands for, and the "s" of a possessive. */
+const OPTIONAL_TOKENS = new Set(['and', 'n', 'und', 'et', 'y', 'e', 'и', 's']);
+
+/** "Mueller" is "Müller", which is normalized to "muller". */
+const UMLAUT_DIGRAPH_PATTERN = /([aou])e/g;
 
 /**
  * Returns true if `text` contains `venueName` or a short form of it, ignoring
@@ -33,10 +36,7 @@ export function containsVenueName(text: string, venueName: string): boolean {
     .some(
       nameTokens =>
         containsTokens(textTokens, nameTokens) ||
-        containsTokens(
-          removeConjunctions(textTokens),
-          removeConjunctions(nameTokens),
-        ),
+        containsTokens(unifySpelling(textTokens), unifySpelling(nameTokens)),
     );
 }
 
@@ -78,8 +78,11 @@ function containsTokens(textTokens: string[], nameTokens: string[]): boolean {
   });
 }
 
-function removeConjunctions(tokens: string[]): string[] {
-  return tokens.filter(token => !CONJUNCTIONS.has(token));
+/** Gives alternative spellings, such as "&" and "and", the same tokens. */
+function unifySpelling(tokens: string[]): string[] {
+  return tokens
+    .filter(token => !OPTIONAL_TOKENS.has(token))
+    .map(token => token.replace(UMLAUT_DIGRAPH_PATTERN, '$1'));
 }
 
 function removeLandmarkLines(instruction: string): string {

@@ -1,0 +1,34 @@
+import { normalizeText, splitTokens } from './textNormalization';
+
+describe('normalizeText', () => {
+  it.each([
+    ['ＲＡＭＥＮ　Ｇｏ', 'ramen go'],
+    ['Café Müller', 'cafe muller'],
+    ['Phở Đông', 'pho dong'],
+    ['Weißes Smørrebrød', 'weisses smorrebrod'],
+    ['İSTANBUL Fırın', 'istanbul firin'],
+    ['ЁЛКА', 'елка'],
+    ['ｷﾞｮｰｻﾞ', 'ギョーザ'],
+    ['Suppen\u00adküche™', 'suppenkuche'],
+  ])('normalizes "%s" to "%s"', (text, expectedText) => {
+    expect(normalizeText(text)).toBe(expectedText);
+  });
+
+  it.each(['パン', 'そば', '김밥', 'ข้าว'])(
+    'keeps the marks and syllables of "%s"',
+    text => {
+      expect(normalizeText(text)).toBe(text);
+    },
+  );
+});
+
+describe('splitTokens', () => {
+  it('splits Latin text into words and Japanese text into characters', () => {
+    expect(splitTokens('ramen-go2の前、')).toEqual([
+      'ramen',
+      'go2',
+      'の',
+      '前',
+    ]);
+  });
+});
