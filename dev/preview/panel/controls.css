@@ -10,6 +10,7 @@
   }
 
   select {
+    border-right: 8px solid transparent;
     background: var(--fill);
     color: var(--text);
   }
