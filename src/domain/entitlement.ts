@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { DAY_MS, getElapsedMs, MINUTE_MS } from './time';
 
-export const GRACE_PERIOD_MS = 3 * DAY_MS;
+const GRACE_PERIOD_MS = 3 * DAY_MS;
 const MAX_CACHE_AGE_MS = 7 * DAY_MS;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   userId: z.string(),
   status: z.enum(['none', 'active', 'past_due', 'canceled']),
   currentPeriodEnd: z.iso.datetime({ offset: true }).nullable(),
@@ -18,32 +18,38 @@ export const cachedEntitlementSchema = entitlementSchema.extend({
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
 
-/** A `checkedAt` in the future means that the clock was set back, which must not extend the cache. */
-export function isCacheTrusted(
-  entitlement: CachedEntitlement,
-  nowMs: number,
-): boolean {
-  const ageMs = getElapsedMs(entitlement.checkedAt, nowMs);
-  return ageMs >= -MAX_CLOCK_SKEW_MS && ageMs <= MAX_CACHE_AGE_MS;
-}
+export type PlanStatus =
+  'free' | 'active' | 'grace' | 'onHold' | 'ended' | 'unconfirmed';
 
-export function grantsPremium(
-  { status, currentPeriodEnd }: Entitlement,
-  nowMs: number,
-): boolean {
-  if (status === 'past_due' && currentPeriodEnd !== null) {
-    return getElapsedMs(currentPeriodEnd, nowMs) <= GRACE_PERIOD_MS;
-  }
-  return status === 'active';
-}
-
-export function hasPremium(
+export function getPlanStatus(
   entitlement: CachedEntitlement | null,
   nowMs: number,
-): boolean {
-  return (
-    entitlement !== null &&
-    isCacheTrusted(entitlement, nowMs) &&
-    grantsPremium(entitlement, nowMs)
-  );
+): PlanStatus {
+  if (entitlement === null || entitlement.status === 'none') {
+    return 'free';
+  }
+  const { status, currentPeriodEnd, checkedAt } = entitlement;
+  if (status === 'canceled') {
+    return 'ended';
+  }
+  if (!isCacheTrusted(checkedAt, nowMs)) {
+    return 'unconfirmed';
+  }
+  if (status === 'active') {
+    return 'active';
+  }
+  const isInGracePeriod =
+    currentPeriodEnd !== null &&
+    getElapsedMs(currentPeriodEnd, nowMs) <= GRACE_PERIOD_MS;
+  return isInGracePeriod ? 'grace' : 'onHold';
+}
+
+export function grantsPremium(status: PlanStatus): boolean {
+  return status === 'active' || status === 'grace';
+}
+
+/** A `checkedAt` in the future means that the clock was set back, which must not extend the cache. */
+function isCacheTrusted(checkedAt: string, nowMs: number): boolean {
+  const ageMs = getElapsedMs(checkedAt, nowMs);
+  return ageMs >= -MAX_CLOCK_SKEW_MS && ageMs <= MAX_CACHE_AGE_MS;
 }

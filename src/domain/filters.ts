@@ -31,14 +31,18 @@ export const DEFAULT_FILTERS: FilterSettings = {
 /** A missing price level passes `maxPrice`; a missing rating fails `minRating`. */
 export function matchesFilters(
   place: Place,
-  { categories, maxPrice = Infinity, minRating = 0 }: FilterSettings,
+  { categories, maxPrice, minRating }: FilterSettings,
 ): boolean {
   const { cuisines = [place.category], priceLevel = 0, rating = 0 } = place;
   const matchesCuisine =
     categories.length === 0 ||
     categories.some(category => cuisines.includes(category));
 
-  return matchesCuisine && priceLevel <= maxPrice && rating >= minRating;
+  return (
+    matchesCuisine &&
+    priceLevel <= (maxPrice ?? Infinity) &&
+    rating >= (minRating ?? 0)
+  );
 }
 
 export function widenRadiusM(radiusM: number): number {

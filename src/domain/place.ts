@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { coordinatesSchema } from './coordinates';
 
+export const PHOTO_WIDTH_PX = { thumbnail: 200, full: 1200 };
+
 const creditSchema = z.object({
   name: z.string(),
   url: z.string().optional(),
