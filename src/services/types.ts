@@ -12,6 +12,7 @@ export interface AppServices {
   api: ApiClient;
   appearance: AppearanceService;
   appState: AppStateService;
+  backButton: BackButtonService;
   billing: Billing;
   config: AppConfig;
   dialogs: DialogService;
@@ -40,6 +41,11 @@ export interface AppearanceService {
 export interface AppStateService {
   /** A system dialog over the app does not count as leaving the foreground. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface BackButtonService {
+  /** Replaces the action of Android's back button or gesture with `listener`. */
+  interceptPress(listener: () => void): Unsubscribe;
 }
 
 export interface StorePurchase extends StoreReceipt {
@@ -189,12 +195,12 @@ export interface ScreenReaderService {
   announceText(text: string): void;
 }
 
+export type StorageEntry = readonly [key: string, value: string | null];
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
-  multiGet(
-    keys: readonly string[],
-  ): Promise<readonly (readonly [string, string | null])[]>;
+  multiGet(keys: readonly string[]): Promise<readonly StorageEntry[]>;
   setItem(key: string, value: string): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
