@@ -1,0 +1,37 @@
+import type { Coordinates } from '../../src/domain/coordinates';
+import { DEFAULT_FILTERS } from '../../src/domain/filters';
+import { getDistanceM } from '../../src/domain/geo';
+import { DAY_MS, toIsoString } from '../../src/domain/time';
+import type { Visit } from '../../src/domain/visit';
+import { estimateWalkDurationS } from '../../src/domain/walkingTime';
+import type { AppServices } from '../../src/services/types';
+import {
+  encodeRecord,
+  VISIT_KEY_PREFIX,
+} from '../../src/store/persistence/recordFormat';
+
+const SAMPLE_VISIT_COUNT = 24;
+
+/** Stores a visit to a place near `position` for each of the past days. The app reads them at its next launch. */
+export async function writeSampleVisits(
+  { api, storage }: AppServices,
+  position: Coordinates,
+): Promise<void> {
+  const { places } = await api.searchPlaces(position, DEFAULT_FILTERS);
+
+  for (const [index, place] of places.slice(0, SAMPLE_VISIT_COUNT).entries()) {
+    const arrivedAt = toIsoString(Date.now() - (index + 1) * DAY_MS);
+    const walkedM = Math.round(getDistanceM(position, place));
+    const visit: Visit = {
+      id: `sample-visit-${index}`,
+      drawId: `sample-draw-${index}`,
+      placeId: place.placeId,
+      arrivedAt,
+      deleted: false,
+      walkedM,
+      walkDurationS: estimateWalkDurationS(walkedM),
+      place: { ...place, fetchedAt: arrivedAt },
+    };
+    await storage.setItem(VISIT_KEY_PREFIX + visit.id, encodeRecord(visit));
+  }
+}

@@ -1,0 +1,48 @@
+import { findCandidates, pickRandomItems } from '../../domain/candidates';
+import type { Coordinates } from '../../domain/coordinates';
+import { isRouteAcceptable } from '../../domain/draw';
+import type { FilterSettings } from '../../domain/filters';
+import type { Place } from '../../domain/place';
+import type { WalkingRoute } from '../../domain/route';
+import type { AppThunk } from '../types';
+import { selectVisits } from '../visits/visitsSelectors';
+import type { DrawFailure } from './drawSlice';
+
+const MAX_ROUTE_ATTEMPTS = 3;
+
+type VenueChoice =
+  { place: Place; route: WalkingRoute } | { failure: DrawFailure };
+
+/** Picks a random candidate with an acceptable route. Rejects if a request fails. */
+export function chooseVenue(
+  origin: Coordinates,
+  filters: FilterSettings,
+  signal: AbortSignal,
+): AppThunk<Promise<VenueChoice>> {
+  return async (_dispatch, getState, { api, random }) => {
+    const { radiusM } = filters;
+    const search = await api.searchPlaces(origin, filters, signal);
+    const { candidates, removalCounts } = findCandidates(search.places, {
+      origin,
+      filters,
+      visits: selectVisits(getState()),
+      rejections: getState().visits.rejections,
+      nowMs: Date.now(),
+    });
+    if (candidates.length === 0) {
+      removalCounts.filtered += search.filteredCount;
+      return { failure: { reason: 'noMatch', radiusM, removalCounts } };
+    }
+
+    const places = pickRandomItems(candidates, MAX_ROUTE_ATTEMPTS, () =>
+      random.getFraction(),
+    );
+    for (const place of places) {
+      const route = await api.getRoute(origin, place, signal);
+      if (route && isRouteAcceptable(route, radiusM)) {
+        return { place, route };
+      }
+    }
+    return { failure: { reason: 'noShortWalk' } };
+  };
+}

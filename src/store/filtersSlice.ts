@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_FILTERS, type FilterSettings } from '../domain/filters';
+import { storageLoaded } from './persistence/storedState';
+
+export const filtersSlice = createSlice({
+  name: 'filters',
+  initialState: DEFAULT_FILTERS,
+  reducers: {
+    filtersChanged: (
+      state,
+      action: PayloadAction<Partial<FilterSettings>>,
+    ) => ({ ...state, ...action.payload }),
+    filtersReset: () => DEFAULT_FILTERS,
+  },
+  extraReducers: builder =>
+    builder.addCase(
+      storageLoaded,
+      (state, action) => action.payload.filters ?? state,
+    ),
+});
+
+export const { filtersChanged, filtersReset } = filtersSlice.actions;

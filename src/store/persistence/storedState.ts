@@ -1,0 +1,19 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { Account } from '../../domain/account';
+import type { Draw } from '../../domain/draw';
+import type { FilterSettings } from '../../domain/filters';
+import type { Settings } from '../../domain/settings';
+import type { Rejection, Visit } from '../../domain/visit';
+
+/** A property is undefined if its record is absent or unreadable. */
+export interface StoredState {
+  /** Oldest first. */
+  visits: Visit[];
+  account?: Account;
+  draw?: Draw;
+  filters?: FilterSettings;
+  rejections?: Rejection[];
+  settings?: Settings;
+}
+
+export const storageLoaded = createAction<StoredState>('storage/loaded');

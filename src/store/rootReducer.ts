@@ -1,0 +1,20 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { accountSlice } from './account/accountSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { drawSlice } from './draw/drawSlice';
+import { filtersSlice } from './filtersSlice';
+import { guidanceSlice } from './guidance/guidanceSlice';
+import { noticeSlice } from './noticeSlice';
+import { settingsSlice } from './settingsSlice';
+import { visitsSlice } from './visits/visitsSlice';
+
+export const rootReducer = combineSlices(
+  accountSlice,
+  deviceSlice,
+  drawSlice,
+  filtersSlice,
+  guidanceSlice,
+  noticeSlice,
+  settingsSlice,
+  visitsSlice,
+);
