@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useExternalAction } from '../../hooks/useExternalAction';
+import { Touchable } from '../Touchable';
+
+interface CreditLinkProps {
+  url: string | undefined;
+  children: ReactNode;
+}
+
+/** Makes a credit a link to its author, if the author has a page. */
+export function CreditLink({ url, children }: CreditLinkProps) {
+  const runExternalAction = useExternalAction();
+
+  return url ? (
+    <Touchable
+      role="link"
+      onPress={() => runExternalAction(({ links }) => links.openUrl(url))}
+      style={styles.credit}
+    >
+      {children}
+    </Touchable>
+  ) : (
+    <View style={styles.credit}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { flexShrink: 1, justifyContent: 'center' },
+});

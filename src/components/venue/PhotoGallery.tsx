@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { getPhotos } from '../../domain/place';
+import type { Visit } from '../../domain/visit';
+import { radii, spacing } from '../../theme/tokens';
+import { CategoryArtwork } from './CategoryArtwork';
+import { PhotoCaption } from './PhotoCaption';
+import { PhotoPager } from './PhotoPager';
+import { VenuePhoto } from './VenuePhoto';
+
+interface PhotoGalleryProps {
+  visit: Visit;
+  height: number;
+}
+
+export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
+  const navigation = useNavigation();
+  const [visibleIndex, setVisibleIndex] = useState(0);
+  const photos = getPhotos(visit.place);
+
+  return (
+    <View style={{ height }}>
+      <CategoryArtwork
+        category={visit.place.category}
+        illustrationSize={height * 0.46}
+      />
+      <PhotoPager
+        photos={photos}
+        height={height}
+        onIndexChange={setVisibleIndex}
+        renderPhoto={(photo, label, index) => (
+          <Pressable
+            role="button"
+            aria-label={label}
+            onPress={() =>
+              navigation.navigate('PhotoViewer', { visitId: visit.id, index })
+            }
+            style={({ pressed }) => [styles.page, pressed && styles.pressed]}
+          >
+            <VenuePhoto
+              placeId={visit.placeId}
+              photoRef={photo.ref}
+              size="full"
+            />
+          </Pressable>
+        )}
+      />
+      <View style={styles.caption}>
+        <PhotoCaption photos={photos} index={visibleIndex} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  pressed: { opacity: 0.9 },
+  caption: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    // The details sheet overlaps the gallery by its corner radius.
+    bottom: radii.lg,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,45 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Place } from '../../domain/place';
+import { useExternalAction } from '../../hooks/useExternalAction';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+
+interface VenueActionsProps {
+  place: Place;
+  /** The screen's own button, beside "Open in maps". */
+  action: ComponentProps<typeof Button>;
+}
+
+export function VenueActions({ place, action }: VenueActionsProps) {
+  const { t } = useTranslation();
+  const runExternalAction = useExternalAction();
+
+  function openInMaps() {
+    runExternalAction(({ links }) =>
+      links.openInMaps(place, {
+        appleMaps: t('venue.appleMaps'),
+        googleMaps: t('venue.googleMaps'),
+        cancel: t('common.cancel'),
+      }),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        label={t('venue.openInMaps')}
+        onPress={openInMaps}
+        style={styles.button}
+      />
+      <Button {...action} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Visit } from '../../domain/visit';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { InfoRow } from '../InfoRow';
+import { CreditLink } from './CreditLink';
+import { OpeningHours } from './OpeningHours';
+import { VenueFacts } from './VenueFacts';
+
+interface VenueDetailsProps {
+  visit: Visit;
+  /** Precedes the walk's distance and duration, above the name. */
+  summaryPrefix: string;
+}
+
+export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
+  const { t } = useTranslation();
+  const { colorScheme } = useTheme();
+  const { VenueMap } = useServices();
+  const { formatDistance, formatDuration } = useFormatter();
+  const { place } = visit;
+  const walk = t('venue.walk', {
+    distance: formatDistance(visit.walkedM),
+    duration: formatDuration(visit.walkDurationS),
+  });
+
+  return (
+    <View style={styles.details}>
+      <View style={styles.summary}>
+        <Icon name="check" color="success" size={15} />
+        <AppText variant="label" color="success">
+          {summaryPrefix} · {walk}
+        </AppText>
+      </View>
+      <AppText role="heading" variant="title" selectable>
+        {place.name}
+      </AppText>
+      <VenueFacts place={place} />
+      <View>
+        <OpeningHours place={place} />
+        {place.address ? <InfoRow icon="pin" title={place.address} /> : null}
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('venue.mapLabel', { name: place.name })}
+        style={styles.map}
+      >
+        <VenueMap position={place} colorScheme={colorScheme} />
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {t('venue.disclaimer')}
+      </AppText>
+      {place.attributions?.map(({ name, url }) => (
+        <CreditLink key={name} url={url}>
+          <AppText variant="caption" color={url ? 'linkText' : 'textSecondary'}>
+            {t('venue.dataCredit', { name })}
+          </AppText>
+        </CreditLink>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  map: { height: 120, borderRadius: radii.md, overflow: 'hidden' },
+});

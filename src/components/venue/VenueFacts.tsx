@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { parseCategory } from '../../domain/cuisine';
+import type { Place } from '../../domain/place';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { categoryArtwork } from '../../theme/illustrations';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Illustration } from '../Illustration';
+
+/** Category, rating and price level. A missing value is omitted. */
+export function VenueFacts({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const { formatCategory, formatPriceLevel, formatRating } = useFormatter();
+  const { illustration } = categoryArtwork[parseCategory(place.category)];
+  const { rating, priceLevel } = place;
+
+  return (
+    <View style={styles.facts}>
+      <Fact text={formatCategory(place)}>
+        <Illustration name={illustration} size={18} />
+      </Fact>
+      {rating !== undefined && (
+        <Fact
+          text={formatRating(rating)}
+          spokenText={t('venue.ratingLabel', { rating: formatRating(rating) })}
+        >
+          <Icon name="star" color="star" size={14} />
+        </Fact>
+      )}
+      {priceLevel !== undefined && (
+        <Fact
+          text={formatPriceLevel(priceLevel)}
+          spokenText={t('venue.priceLabel', { level: priceLevel })}
+        />
+      )}
+    </View>
+  );
+}
+
+interface FactProps {
+  text: string;
+  spokenText?: string;
+  /** An icon before the text. */
+  children?: ReactNode;
+}
+
+function Fact({ text, spokenText, children }: FactProps) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.fact, { backgroundColor: colors.surface }]}>
+      {children}
+      <AppText variant="label" aria-label={spokenText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
+});

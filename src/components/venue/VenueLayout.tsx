@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import type { Visit } from '../../domain/visit';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/tokens';
+import { PhotoGallery } from './PhotoGallery';
+import { useArrivalAnimation } from './useArrivalAnimation';
+import { VenueDetails } from './VenueDetails';
+import { VenueToolbar } from './VenueToolbar';
+
+const GALLERY_HEIGHT_FRACTION = 0.39;
+
+interface VenueLayoutProps {
+  visit: Visit;
+  summaryPrefix: string;
+  /** True on Reveal, which animates in and has no back button. */
+  isArrival?: boolean;
+  /** Stays at the bottom of the screen. */
+  footer: ReactNode;
+  /** Scrolls with the details, below them. */
+  children?: ReactNode;
+}
+
+/** The layout of Reveal and Visit Detail: a gallery, a sheet of details and a footer. */
+export function VenueLayout({
+  visit,
+  summaryPrefix,
+  isArrival = false,
+  footer,
+  children,
+}: VenueLayoutProps) {
+  const backgroundColor = useTheme().colors.background;
+  const insets = useSafeAreaInsets();
+  const galleryHeight = Math.round(
+    useSafeAreaFrame().height * GALLERY_HEIGHT_FRACTION,
+  );
+  const { galleryStyle, sheetStyle } = useArrivalAnimation(isArrival);
+
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollY.set(event.contentOffset.y),
+  );
+  // Keeps the status bar legible on any photo, and turns opaque before text scrolls under it.
+  const statusBarStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollY.get(),
+      [0, galleryHeight / 2],
+      [0.4, 1],
+      'clamp',
+    ),
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <Animated.ScrollView bounces={false} onScroll={handleScroll}>
+        <Animated.View style={[styles.gallery, galleryStyle]}>
+          <PhotoGallery visit={visit} height={galleryHeight} />
+          <VenueToolbar place={visit.place} hasBackButton={!isArrival} />
+        </Animated.View>
+        <Animated.View style={[styles.sheet, { backgroundColor }, sheetStyle]}>
+          <VenueDetails visit={visit} summaryPrefix={summaryPrefix} />
+          {children}
+        </Animated.View>
+      </Animated.ScrollView>
+      <View
+        style={[
+          styles.footer,
+          { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+        ]}
+      >
+        {footer}
+      </View>
+      <Animated.View
+        style={[
+          styles.statusBar,
+          { height: insets.top, backgroundColor },
+          statusBarStyle,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  gallery: { overflow: 'hidden' },
+  sheet: {
+    marginTop: -radii.lg,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
