@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
+import { StateView } from '../../components/StateView';
+import type { VisitGroup } from '../../domain/history';
+import type { Visit } from '../../domain/visit';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme/tokens';
+import { HistoryRow } from './HistoryRow';
+import { HistoryTotals } from './HistoryTotals';
+import { SearchField } from './SearchField';
+import { useHistoryItems, type HistoryItem } from './useHistoryItems';
+
+export function HistoryList({ visits }: { visits: Visit[] }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const items = useHistoryItems(visits, useDeferredValue(query));
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FlashList
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={item => ('period' in item ? 'heading' : 'visit')}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title">
+                {t('screens.History')}
+              </AppText>
+              <GoogleMapsAttribution color="textSecondary" />
+            </View>
+            <HistoryTotals visits={visits} />
+            <SearchField query={query} onChange={setQuery} />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <StateView
+              illustration="magnifier"
+              title={t('history.noResultsTitle')}
+              message={t('history.noResultsMessage')}
+            />
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+function getItemKey(item: HistoryItem): string {
+  return 'period' in item ? `${item.period} ${item.startMs}` : item.id;
+}
+
+function renderItem({ item }: { item: HistoryItem }) {
+  return 'period' in item ? (
+    <GroupHeading group={item} />
+  ) : (
+    <HistoryRow visit={item} />
+  );
+}
+
+function GroupHeading({ group }: { group: VisitGroup }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatter();
+
+  return (
+    <View style={styles.groupHeading}>
+      <AppText role="heading" variant="bodyStrong">
+        {group.period === 'month'
+          ? formatMonth(group.startMs)
+          : t(`history.${group.period}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  empty: { padding: spacing.xl },
+  groupHeading: { padding: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,77 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { VisitRow } from '../../components/venue/VisitRow';
+import type { Visit } from '../../domain/visit';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { selectStartOfTodayMs } from '../../store/device/deviceSlice';
+import { deleteVisit } from '../../store/visits/visitsThunks';
+import { spacing } from '../../theme/tokens';
+
+export function HistoryRow({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatCategory, formatRelativeDay } = useFormatter();
+  const dispatch = useAppDispatch();
+  const todayMs = useAppSelector(selectStartOfTodayMs);
+  const swipeable = useRef<SwipeableMethods>(null);
+  const day = formatRelativeDay(visit.arrivedAt, todayMs);
+  const handleDelete = () => dispatch(deleteVisit(visit.id));
+
+  // FlashList recycles rows, and a recycled row must not stay swiped open.
+  useEffect(() => {
+    swipeable.current?.reset();
+  }, [visit.id]);
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={() => (
+        <Touchable
+          aria-label={t('history.deleteVisit', { name: visit.place.name })}
+          onPress={handleDelete}
+          style={[
+            styles.delete,
+            { backgroundColor: colors.destructiveBackground },
+          ]}
+        >
+          <Icon name="trash" color="onAccent" />
+          <AppText variant="label" color="onAccent">
+            {t('common.delete')}
+          </AppText>
+        </Touchable>
+      )}
+    >
+      <View style={[styles.row, { backgroundColor: colors.background }]}>
+        <VisitRow
+          visit={visit}
+          detail={`${day} · ${formatCategory(visit.place)}`}
+          thumbnailSize={64}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && handleDelete()
+          }
+        />
+      </View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
+  delete: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatCard } from '../../components/StatCard';
+import { getVisitTotals } from '../../domain/history';
+import type { Visit } from '../../domain/visit';
+import { useFormatter } from '../../hooks/useFormatter';
+
+export function HistoryTotals({ visits }: { visits: Visit[] }) {
+  const { t } = useTranslation();
+  const { formatInteger, formatTotalDistance } = useFormatter();
+  const { visitCount, placeCount, walkedM } = useMemo(
+    () => getVisitTotals(visits),
+    [visits],
+  );
+
+  return (
+    <StatCard
+      stats={[
+        {
+          value: formatInteger(visitCount),
+          label: t('history.visitCount', { count: visitCount }),
+        },
+        {
+          value: formatInteger(placeCount),
+          label: t('history.placeCount', { count: placeCount }),
+        },
+        { value: formatTotalDistance(walkedM), label: t('history.walked') },
+      ]}
+    />
+  );
+}

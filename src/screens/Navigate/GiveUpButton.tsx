@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useAppDispatch } from '../../hooks/useStore';
+import { abandonDraw } from '../../store/draw/drawThunks';
+
+export function GiveUpButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirmGiveUp = useConfirmation('giveUp', () =>
+    dispatch(abandonDraw()),
+  );
+
+  return (
+    <Button
+      variant="destructiveLink"
+      label={t('navigate.giveUp')}
+      onPress={confirmGiveUp}
+    />
+  );
+}

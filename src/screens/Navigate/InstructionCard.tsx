@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTheme } from '../../hooks/useTheme';
+import type { Walk } from '../../store/guidance/guidanceSelectors';
+import { radii, spacing } from '../../theme/tokens';
+import { ManeuverIcon } from './ManeuverIcon';
+
+export function InstructionCard({ walk }: { walk: Walk }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatInstruction } = useFormatter();
+  const isCompact = useIsCompact();
+
+  const { action, headline, detail, nextAction } = walk.isAtRouteEnd
+    ? {
+        action: 'destination' as const,
+        headline: t('navigate.insideTitle'),
+        detail: t('navigate.insideDetail'),
+        nextAction: null,
+      }
+    : { ...walk.instruction, headline: formatInstruction(walk.instruction) };
+  useAnnouncement(walk.isAtRouteEnd ? headline : null);
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.buttonBackground }]}>
+      <View accessible style={[styles.current, !isCompact && styles.tall]}>
+        <ManeuverIcon action={action} size={isCompact ? 32 : 44} />
+        <View style={styles.text}>
+          <AppText
+            variant={isCompact ? 'headline' : 'heading'}
+            color="onAccent"
+            isTabular
+          >
+            {headline}
+          </AppText>
+          {detail !== null && (
+            <AppText variant={isCompact ? 'detail' : 'body'} color="onAccent">
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {nextAction && (
+        <View style={[styles.next, { backgroundColor: colors.buttonShade }]}>
+          <AppText variant="label" color="onAccent">
+            {t(`nextInstructions.${nextAction}`)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.lg, overflow: 'hidden' },
+  current: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  tall: { minHeight: 82 },
+  text: { flex: 1 },
+  next: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

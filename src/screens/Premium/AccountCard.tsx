@@ -1,0 +1,57 @@
+import { useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Card } from '../../components/Card';
+import { InfoRow, RowDivider } from '../../components/InfoRow';
+import type { User } from '../../domain/account';
+import type { PlanStatus } from '../../domain/entitlement';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectEntitlement } from '../../store/account/accountSelectors';
+import { deleteAccount, signOut } from '../../store/account/sessionThunks';
+
+interface AccountCardProps {
+  user: User;
+  status: PlanStatus;
+}
+
+export function AccountCard({ user, status }: AccountCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const dispatch = useAppDispatch();
+  const periodEnd = useAppSelector(selectEntitlement)?.currentPeriodEnd;
+  const [isDeleting, startDeletion] = useTransition();
+  const confirmDeletion = useConfirmation('deleteAccount', () =>
+    startDeletion(() => dispatch(deleteAccount())),
+  );
+
+  return (
+    <Card>
+      <InfoRow
+        icon="user"
+        title={user.email}
+        detail={
+          status === 'active' && periodEnd
+            ? t('premium.paidUntil', { date: formatDate(periodEnd) })
+            : t(`premium.status.${status}`)
+        }
+      />
+      <RowDivider />
+      <InfoRow
+        icon="signOut"
+        title={t('premium.signOut')}
+        onPress={() => dispatch(signOut())}
+      />
+      <RowDivider />
+      <InfoRow
+        icon="trash"
+        title={t('premium.deleteAccount')}
+        isDestructive
+        onPress={isDeleting ? undefined : confirmDeletion}
+      >
+        {isDeleting && <ActivityIndicator aria-hidden />}
+      </InfoRow>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { VenueActions } from '../../components/venue/VenueActions';
+import { VenueLayout } from '../../components/venue/VenueLayout';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectRevealedVisit } from '../../store/draw/drawSelectors';
+import { revealClosed } from '../../store/draw/drawSlice';
+import { rejectRevealedVenue } from '../../store/draw/drawThunks';
+import { Confetti } from './Confetti';
+
+export function RevealScreen() {
+  const { t } = useTranslation();
+  const { backButton, screenReader } = useServices();
+  const dispatch = useAppDispatch();
+  const visit = useAppSelector(selectRevealedVisit);
+  const isCompact = useIsCompact();
+
+  useEffect(() => {
+    screenReader.announceText(t('reveal.announcement'));
+  }, [screenReader, t]);
+
+  useFocusEffect(
+    useCallback(
+      () => backButton.interceptPress(() => dispatch(revealClosed())),
+      [backButton, dispatch],
+    ),
+  );
+
+  if (!visit) {
+    return null;
+  }
+
+  const drawAgainButton = (
+    <Button
+      variant="link"
+      label={t('reveal.drawAgain')}
+      onPress={() => dispatch(rejectRevealedVenue())}
+    />
+  );
+
+  return (
+    <>
+      <VenueLayout
+        visit={visit}
+        summaryPrefix={t('reveal.summary')}
+        isArrival
+        footer={
+          <>
+            <VenueActions
+              place={visit.place}
+              action={{
+                label: t('reveal.done'),
+                onPress: () => dispatch(revealClosed()),
+              }}
+            />
+            {!isCompact && drawAgainButton}
+          </>
+        }
+      >
+        {isCompact && drawAgainButton}
+      </VenueLayout>
+      <Confetti />
+    </>
+  );
+}
