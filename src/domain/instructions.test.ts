@@ -111,8 +111,8 @@ describe('getTurnSide', () => {
 
 describe('isTurnImminent', () => {
   it.each([
-    [26, false],
-    [25, true],
+    [31, false],
+    [30, true],
     [0, true],
   ])('%d m before a turn is %s', (distanceM, expected) => {
     expect(isTurnImminent(getInstruction(route, 100 - distanceM))).toBe(

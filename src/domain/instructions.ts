@@ -2,8 +2,8 @@ import { isWithinLimit } from './geo';
 import type { Maneuver, RouteStep } from './route';
 import { getStepIndex, type MeasuredRoute } from './routeProgress';
 
-/** About 20 s of walking, so that even sparse fixes include one this near. */
-const IMMINENT_TURN_DISTANCE_M = 25;
+/** Over 20 s of walking, so that even sparse fixes include one this near. */
+const IMMINENT_TURN_DISTANCE_M = 30;
 
 export type InstructionAction = Maneuver | 'continue' | 'destination';
 
