@@ -2,8 +2,11 @@ import { splitTokens } from './textNormalization';
 
 const BRACKETED_PATTERN = /[([{<【〔〈《][^)\]}>】〕〉》]*[)\]}>】〕〉》]?/g;
 
+/** Either side may be the name, as in "Best Thai Food | Baan Khao". */
+const ALIAS_SEPARATOR = '|';
+
 /** What precedes a branch or a tagline. "สาขา" is Thai for "branch". */
-const SEPARATOR_PATTERN = /\s-|-\s|[–—~〜|/,、:;@•·]|\s(?:at|by|am|im)\s|สาขา/;
+const SEPARATOR_PATTERN = /\s-|-\s|[–—~〜/,、:;@•·]|\s(?:at|by|am|im)\s|สาขา/;
 
 /** What separates the words of a Japanese, Chinese, Korean or Thai name. */
 const WORD_SEPARATOR_PATTERN = /[\s・「」『』]/;
@@ -35,7 +38,9 @@ const GENERIC_WORDS = new Set(
  * the venue, so doubtful forms are included.
  */
 export function getNameVariants(normalizedName: string): string[] {
-  const shortNames = getNameParts(normalizedName)
+  const shortNames = normalizedName
+    .split(ALIAS_SEPARATOR)
+    .flatMap(getNameParts)
     .flatMap(part => [part, ...splitByScript(part)])
     .flatMap(name => [
       name,
@@ -50,7 +55,7 @@ export function getNameVariants(normalizedName: string): string[] {
 /** Returns the main part and its translations, without branches or keywords. */
 function getNameParts(name: string): string[] {
   const [mainPart, ...otherParts] = [
-    ...name.replace(BRACKETED_PATTERN, '|').split(SEPARATOR_PATTERN),
+    ...name.replace(BRACKETED_PATTERN, ',').split(SEPARATOR_PATTERN),
     ...(name.match(BRACKETED_PATTERN) ?? []),
   ].filter(part => splitTokens(part).length > 0);
   if (mainPart === undefined) {

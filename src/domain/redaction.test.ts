@@ -32,6 +32,8 @@ describe('containsVenueName', () => {
     ['a missing possessive', "Otter's", 'Left at Otter'],
     ['an added possessive', 'Otter', "Left at Otter's entrance"],
     ['Cyrillic case', 'Кафе «Ёлка»', 'Налево у ЕЛКА'],
+    ['the kana script', 'らーめん椿', 'ラーメン椿を右折'],
+    ['spacing and width in symbols', '! ! !', 'Left at ！！！'],
     ['half-width kana', 'ギョーザ館', 'ｷﾞｮｰｻﾞ館を右折'],
   ])('ignores %s', (_, venueName, text) => {
     expect(containsVenueName(text, venueName)).toBe(true);
@@ -43,6 +45,7 @@ describe('containsVenueName', () => {
     ['Saffron am Markt', 'Left at Saffron'],
     ['Golden Spoon Riverside', 'Left at Golden Spoon'],
     ['The Saffron Restaurant & Bar', 'Left at Saffron'],
+    ['Best Thai Food | Baan Khao', 'Left at Baan Khao'],
     ['Pizzeria - Da Capo', 'Left at Da Capo'],
     ['一蘭 渋谷店', '一蘭の前を右折'],
     ['一蘭渋谷店', '一蘭の前を右折'],

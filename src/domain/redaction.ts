@@ -23,14 +23,12 @@ const UMLAUT_DIGRAPH_PATTERN = /([aou])e/g;
  * case, width, accents, punctuation and spacing.
  */
 export function containsVenueName(text: string, venueName: string): boolean {
-  const normalizedText = normalizeText(text);
-  const normalizedName = normalizeText(venueName).trim();
+  const normalizedName = normalizeText(venueName);
   if (splitTokens(normalizedName).length === 0) {
-    // The name consists of punctuation or emoji, which tokens omit.
-    return normalizedName !== '' && normalizedText.includes(normalizedName);
+    return containsSymbols(text, venueName);
   }
 
-  const textTokens = splitTokens(normalizedText);
+  const textTokens = splitTokens(normalizeText(text));
   return getNameVariants(normalizedName)
     .map(splitTokens)
     .some(
@@ -60,6 +58,18 @@ export function redactRoute(
   );
 
   return { ...route, steps, ...(warnings && { warnings }) };
+}
+
+/** Matches a name of only punctuation or emoji, which tokens omit. */
+function containsSymbols(text: string, venueName: string): boolean {
+  const symbols = compactText(venueName);
+
+  return symbols !== '' && compactText(text).includes(symbols);
+}
+
+/** Removes differences of width, spacing and emoji presentation (U+FE0F). */
+function compactText(text: string): string {
+  return text.normalize('NFKD').replace(/\s|\ufe0f/g, '');
 }
 
 /** Returns true if consecutive `textTokens` spell the name, however it is split. */

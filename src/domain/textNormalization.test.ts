@@ -8,13 +8,14 @@ describe('normalizeText', () => {
     ['Weißes Smørrebrød', 'weisses smorrebrod'],
     ['İSTANBUL Fırın', 'istanbul firin'],
     ['ЁЛКА', 'елка'],
+    ['ぎょうざ', 'ギョウザ'],
     ['ｷﾞｮｰｻﾞ', 'ギョーザ'],
     ['Suppen\u00adküche™', 'suppenkuche'],
   ])('normalizes "%s" to "%s"', (text, expectedText) => {
     expect(normalizeText(text)).toBe(expectedText);
   });
 
-  it.each(['パン', 'そば', '김밥', 'ข้าว'])(
+  it.each(['パン', 'ソバ', '김밥', 'ข้าว'])(
     'keeps the marks and syllables of "%s"',
     text => {
       expect(normalizeText(text)).toBe(text);

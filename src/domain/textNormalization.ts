@@ -26,21 +26,25 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ς: 'σ',
 };
 
+const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+
 const TOKEN_PATTERN =
   /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\d]+|[\p{L}\p{N}]\p{M}*/gu;
 
-/** Removes differences of case, character width and accents, for comparison. */
+/** Removes differences of case, character width, accents and kana script. */
 export function normalizeText(text: string): string {
-  const unaccentedText = text
+  const foldedText = text
     .replace(TRADEMARK_PATTERN, '')
     .replace(INVISIBLE_PATTERN, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARK_PATTERN, '')
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(HIRAGANA_PATTERN, toKatakana);
 
   return Array.from(
-    unaccentedText,
+    foldedText,
     character => PLAIN_SPELLINGS[character] ?? character,
   ).join('');
 }
@@ -52,4 +56,8 @@ export function normalizeText(text: string): string {
  */
 export function splitTokens(normalizedText: string): string[] {
   return normalizedText.match(TOKEN_PATTERN) ?? [];
+}
+
+function toKatakana(hiragana: string): string {
+  return String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET);
 }
