@@ -1,0 +1,8 @@
+<!-- From Android 12, allowBackup="false" does not prevent a transfer to another device. -->
+<data-extraction-rules>
+    <device-transfer>
+        <exclude domain="database" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="sharedpref" path="." />
+    </device-transfer>
+</data-extraction-rules>
