@@ -7,7 +7,7 @@ const FADE_DURATION_MS = 200;
 function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
   return (
     <Image
-      aria-hidden
+      accessible={false}
       accessibilityIgnoresInvertColors
       source={{ uri: url }}
       // Without it, a recycled list row shows the previous row's image while loading.
