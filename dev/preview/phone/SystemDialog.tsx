@@ -27,7 +27,12 @@ export function SystemDialog({
         role={role}
         aria-label={title}
         tabIndex={-1}
-        onKeyDown={event => event.key === 'Escape' && onDismiss?.()}
+        onKeyDown={event => {
+          if (event.key === 'Escape') {
+            event.preventDefault();
+            onDismiss?.();
+          }
+        }}
       >
         <h2>{title}</h2>
         {children}

@@ -7,6 +7,7 @@ import type { SimulatedStoreBilling } from '../../fakes/simulatedStoreBilling';
 import type { Simulator } from '../simulator/simulator';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 import { createPreviewApi } from './previewApi';
+import { previewBackButton } from './previewBackButton';
 import { createPreviewBilling } from './previewBilling';
 import { createPreviewDialogs } from './previewDialogs';
 import { previewImages } from './previewImages';
@@ -38,6 +39,7 @@ export function createPreviewServices(
       setAppearance: appearance => systemUi.setState({ appearance }),
     },
     appState: simulator.appState,
+    backButton: previewBackButton,
     billing: createPreviewBilling(simulator),
     config: {
       appVersion: version,
