@@ -11,6 +11,15 @@ async function startServer(): Promise<void> {
     level: environment.LOG_LEVEL,
   });
 
+  // `app.close()` would wait for the keep-alive timeout of every connection that
+  // was busy when it was called.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!app.server.listening) {
+      reply.header('Connection', 'close');
+    }
+    done();
+  });
+
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     app.log[err ? 'error' : 'info']({ err, signal }, 'Shutting down');
     await app.close();
