@@ -28,6 +28,8 @@ export async function startFakeSmtp(onMail?: (mail: SignInMail) => void) {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A client that resets its connection must not stop this process.
+  smtp.on('error', () => undefined);
   const { port } = smtp.server.address() as AddressInfo;
 
   return {

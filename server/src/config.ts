@@ -36,6 +36,7 @@ export const DEFAULT_CONFIG = {
 } satisfies Partial<Config>;
 
 export const APPLICATION_ID = 'app.lunchward';
+export const PRODUCT_ID = 'app.lunchward.premium.monthly';
 
 export const GOOGLE_MAPS_URLS = {
   placesUrl: 'https://places.googleapis.com',

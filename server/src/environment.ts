@@ -7,6 +7,7 @@ import {
   APPLICATION_ID,
   DEFAULT_CONFIG,
   GOOGLE_MAPS_URLS,
+  PRODUCT_ID,
   type Config,
 } from './config.js';
 
@@ -62,7 +63,6 @@ const EnvironmentSchema = Type.Object({
   GOOGLE_MAPS_API_KEY: RequiredString,
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),
   MAIL_FROM: RequiredString,
-  SUBSCRIPTION_PRODUCT_ID: RequiredString,
   APP_STORE_ISSUER_ID: RequiredString,
   APP_STORE_KEY_ID: RequiredString,
   APP_STORE_PRIVATE_KEY_PATH: RequiredString,
@@ -128,7 +128,7 @@ export function loadConfig(environment: Environment): Config {
       productionUrl: 'https://api.storekit.apple.com',
       sandboxUrl: 'https://api.storekit-sandbox.apple.com',
       bundleId: APPLICATION_ID,
-      productId: environment.SUBSCRIPTION_PRODUCT_ID,
+      productId: PRODUCT_ID,
       issuerId: environment.APP_STORE_ISSUER_ID,
       keyId: environment.APP_STORE_KEY_ID,
       privateKey: loadFile(
@@ -146,7 +146,7 @@ export function loadConfig(environment: Environment): Config {
       apiUrl: 'https://androidpublisher.googleapis.com',
       certificatesUrl: 'https://www.googleapis.com/oauth2/v1/certs',
       packageName: APPLICATION_ID,
-      productId: environment.SUBSCRIPTION_PRODUCT_ID,
+      productId: PRODUCT_ID,
       serviceAccount: loadFile(
         environment,
         'PLAY_SERVICE_ACCOUNT_PATH',

@@ -7,15 +7,11 @@ import {
 } from '../../src/clients/stores/app-store.client.js';
 import { APP_STORE_STATUS } from '../../src/clients/stores/subscription-state.js';
 import { GRACE_PERIOD_MS } from '../../src/clients/stores/types.js';
-import { APPLICATION_ID } from '../../src/config.js';
+import { APPLICATION_ID, PRODUCT_ID } from '../../src/config.js';
 import { getBearerToken } from '../../src/routes/bearer-token.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { createAppStoreSigner } from './app-store-signer.js';
-import {
-  FAKE_PRODUCT_ID,
-  type FakeSubscription,
-  type Ledger,
-} from './ledger.js';
+import { type FakeSubscription, type Ledger } from './ledger.js';
 
 const ISSUER_ID = 'fake-issuer';
 const APP_FIELDS = { bundleId: APPLICATION_ID, environment: 'Sandbox' };
@@ -38,7 +34,7 @@ export async function startFakeAppStore(ledger: Ledger) {
   function signTransaction(subscription: FakeSubscription): Promise<string> {
     return signer.signPayload({
       ...APP_FIELDS,
-      productId: FAKE_PRODUCT_ID,
+      productId: PRODUCT_ID,
       transactionId: subscription.transactionId,
       originalTransactionId: subscription.id,
       appAccountToken: subscription.accountToken,
@@ -82,12 +78,10 @@ export async function startFakeAppStore(ledger: Ledger) {
         const subscription =
           environment === 'sandbox' && ledger.findSubscription('app_store', id);
         if (!subscription) {
-          return reply
-            .status(404)
-            .send({
-              errorCode: TRANSACTION_NOT_FOUND_ERROR_CODE,
-              errorMessage: 'Transaction id not found.',
-            });
+          return reply.status(404).send({
+            errorCode: TRANSACTION_NOT_FOUND_ERROR_CODE,
+            errorMessage: 'Transaction id not found.',
+          });
         }
         const latest = {
           originalTransactionId: id,
@@ -107,7 +101,7 @@ export async function startFakeAppStore(ledger: Ledger) {
     productionUrl: `${url}/production`,
     sandboxUrl: `${url}/sandbox`,
     bundleId: APPLICATION_ID,
-    productId: FAKE_PRODUCT_ID,
+    productId: PRODUCT_ID,
     issuerId: ISSUER_ID,
     keyId: 'fake-key',
     privateKey: apiKeys.privateKey,

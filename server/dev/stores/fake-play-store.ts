@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
 import type { PlayStoreConfig } from '../../src/clients/stores/play-store.client.js';
 import { GRACE_PERIOD_MS } from '../../src/clients/stores/types.js';
-import { APPLICATION_ID } from '../../src/config.js';
+import { APPLICATION_ID, PRODUCT_ID } from '../../src/config.js';
 import { getBearerToken } from '../../src/routes/bearer-token.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { startFakeGoogleOAuth } from './fake-google-oauth.js';
-import {
-  FAKE_PRODUCT_ID,
-  type FakeSubscription,
-  type Ledger,
-} from './ledger.js';
+import { type FakeSubscription, type Ledger } from './ledger.js';
 
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`;
 
@@ -38,7 +34,7 @@ function toPurchaseRecord({
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     lineItems: [
       {
-        productId: FAKE_PRODUCT_ID,
+        productId: PRODUCT_ID,
         expiryTime: new Date(expiresAt).toISOString(),
       },
     ],
@@ -74,7 +70,7 @@ export async function startFakePlayStore(ledger: Ledger) {
     );
 
     app.post<TokenRoute>(
-      `${PURCHASES_PATH}/subscriptions/${FAKE_PRODUCT_ID}/tokens/:token(^[^:]+)::acknowledge`,
+      `${PURCHASES_PATH}/subscriptions/${PRODUCT_ID}/tokens/:token(^[^:]+)::acknowledge`,
       ({ params }, reply) => {
         const subscription = ledger.findSubscription(
           'play_store',
@@ -93,7 +89,7 @@ export async function startFakePlayStore(ledger: Ledger) {
     ...oauth.config,
     apiUrl: api.url,
     packageName: APPLICATION_ID,
-    productId: FAKE_PRODUCT_ID,
+    productId: PRODUCT_ID,
   };
 
   /** Returns the Pub/Sub push request that carries `event`. */

@@ -3,7 +3,6 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import type { Store } from '../../src/schemas/billing.schemas.js';
 import { DAY_MS } from '../../src/time.js';
 
-export const FAKE_PRODUCT_ID = 'fake.premium.monthly';
 export const PERIOD_MS = 30 * DAY_MS;
 
 export interface FakeSubscription {
