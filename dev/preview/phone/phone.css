@@ -54,8 +54,9 @@ body > div:not(#root):has([aria-modal]) {
     font-family: var(--system-font) !important;
   }
 
-  /* Tab labels ignore the font scale on iOS. */
+  /* As on iOS, tab labels neither scale nor shrink. */
   [role='tablist'] & {
+    flex-shrink: 0;
     zoom: 1;
   }
 }
