@@ -6,6 +6,7 @@ import type { AppServices } from '../types';
 import { createAndroidPermissions } from './androidPermissions';
 import { appearance } from './appearance';
 import { appState } from './appState';
+import { backButton } from './backButton';
 import { billing } from './billing';
 import { buildSettings } from './buildSettings';
 import { dialogs } from './dialogs';
@@ -31,6 +32,7 @@ export function createDeviceServices(): AppServices {
     api: createApiClient({ baseUrl: apiBaseUrl, language: locale.language }),
     appearance,
     appState,
+    backButton,
     billing,
     config,
     dialogs,
