@@ -39,7 +39,8 @@ const icons = [
 async function renderIcons(): Promise<void> {
   const svg = readFileSync('assets/icon.svg', 'utf8');
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    // Expo's global types declare every environment variable as any.
+    executablePath: process.env.CHROMIUM_PATH as string | undefined,
   });
   const page = await browser.newPage();
 
