@@ -19,7 +19,10 @@ module.exports = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // The first test of a file also pays for transpiling React Native.
   testTimeout: 120_000,

@@ -1,1 +1,18 @@
-export {};
+import { format } from 'node:util';
+import { NOW_MS } from './builders';
+
+// A warning is a failure, so that the test output stays clean.
+const loggedMessages: string[] = [];
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS });
+  for (const level of ['error', 'warn'] as const) {
+    jest.spyOn(console, level).mockImplementation((...args: unknown[]) => {
+      loggedMessages.push(format(...args));
+    });
+  }
+});
+
+afterEach(() => {
+  expect(loggedMessages.splice(0)).toEqual([]);
+});

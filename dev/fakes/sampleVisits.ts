@@ -7,7 +7,7 @@ import { estimateWalkDurationS } from '../../src/domain/walkingTime';
 import type { AppServices } from '../../src/services/types';
 import {
   encodeRecord,
-  VISIT_KEY_PREFIX,
+  getVisitKey,
 } from '../../src/store/persistence/recordFormat';
 
 const SAMPLE_VISIT_COUNT = 24;
@@ -32,6 +32,6 @@ export async function writeSampleVisits(
       walkDurationS: estimateWalkDurationS(walkedM),
       place: { ...place, fetchedAt: arrivedAt },
     };
-    await storage.setItem(VISIT_KEY_PREFIX + visit.id, encodeRecord(visit));
+    await storage.setItem(getVisitKey(visit), encodeRecord(visit));
   }
 }

@@ -95,9 +95,11 @@ export function createFormatter(
     formatInstruction: ({ action, distanceM }: Instruction) => {
       const stepM = distanceM < 50 ? 5 : 10;
       const roundedM = Math.max(stepM, Math.round(distanceM / stepM) * stepM);
-      return t(`instructions.${action}`, {
-        distance: `${formatInteger(roundedM)} m`,
+      const distance = `${formatInteger(roundedM)} m`;
+      const timing = t(distanceM < stepM ? 'timing.now' : 'timing.ahead', {
+        distance,
       });
+      return t(`instructions.${action}`, { distance, timing });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -19,6 +20,7 @@ import { WalkView } from './WalkView';
 export function NavigateScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
   const access = useAppSelector(selectLocationAccess);
   const isDrawing = useAppSelector(selectIsDrawing);
   const isWalking = useAppSelector(selectIsWalking);
@@ -57,5 +59,6 @@ export function NavigateScreen() {
     );
   }
 
-  return <WalkView />;
+  // Unmounted behind another tab, so that a fix renders nothing there.
+  return isFocused && <WalkView />;
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCanReadLocation } from '../../store/device/deviceSlice';
@@ -17,15 +16,13 @@ export function useHeading(
   const isGuiding = useAppSelector(selectCanReadLocation);
   const [hasCompass, setHasCompass] = useState(true);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isGuiding) {
-        return heading.watchHeading(destination, onHeading, () =>
-          setHasCompass(false),
-        );
-      }
-    }, [destination, heading, isGuiding, onHeading]),
-  );
+  useEffect(() => {
+    if (isGuiding) {
+      return heading.watchHeading(destination, onHeading, () =>
+        setHasCompass(false),
+      );
+    }
+  }, [destination, heading, isGuiding, onHeading]);
 
   useEffect(() => {
     if (!hasCompass) {

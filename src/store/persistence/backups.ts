@@ -1,5 +1,6 @@
+import type { Visit } from '../../domain/visit';
 import type { KeyValueStorage } from '../../services/types';
-import { RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
+import { getVisitKey, RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
 
 const BACKUP_KEY_PREFIX = 'lunchward/backup/';
 
@@ -21,9 +22,10 @@ export async function backUpRecord(
   return true;
 }
 
-/** Removes the visit data that is not in the store: unreadable visits and backups. */
+/** Removes the visit data that the store does not hold: unreadable visits and backups. */
 export async function removeUnreadableVisitData(
   storage: KeyValueStorage,
+  getLoadedVisits: () => Visit[],
 ): Promise<void> {
   const prefixes = [
     VISIT_KEY_PREFIX,
@@ -32,7 +34,11 @@ export async function removeUnreadableVisitData(
     BACKUP_KEY_PREFIX + RECORD_KEYS.rejections,
   ];
   const keys = await storage.getAllKeys();
+  const loadedKeys = new Set(getLoadedVisits().map(getVisitKey));
   await storage.multiRemove(
-    keys.filter(key => prefixes.some(prefix => key.startsWith(prefix))),
+    keys.filter(
+      key =>
+        !loadedKeys.has(key) && prefixes.some(prefix => key.startsWith(prefix)),
+    ),
   );
 }

@@ -14,6 +14,10 @@ export const RECORD_KEYS = {
 /** Each visit is its own record: Android cannot read a value over 2 MB. */
 export const VISIT_KEY_PREFIX = 'lunchward/visit/';
 
+export function getVisitKey({ id }: { id: string }): string {
+  return VISIT_KEY_PREFIX + id;
+}
+
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   data: z.unknown(),

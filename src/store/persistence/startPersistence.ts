@@ -3,7 +3,7 @@ import { foregroundChanged } from '../device/deviceSlice';
 import { noticeRaised } from '../noticeSlice';
 import type { AppThunk, RootState } from '../types';
 import { loadState } from './loadState';
-import { RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
+import { RECORD_KEYS, getVisitKey } from './recordFormat';
 import { createRecordWriter, type Records } from './recordWriter';
 import { storageLoaded } from './storedState';
 
@@ -18,9 +18,11 @@ const selectRecords = createSelector(
   (visits, draw, account, filters, settings): Records => {
     // Visits precede the draw, so that a draw is never stored as arrived without its visit.
     const records = new Map<string, unknown>(
-      visits.records.map(visit => [VISIT_KEY_PREFIX + visit.id, visit]),
+      visits.records.map(visit => [getVisitKey(visit), visit]),
     );
-    records.set(RECORD_KEYS.rejections, visits.rejections);
+    if (visits.rejections.length > 0) {
+      records.set(RECORD_KEYS.rejections, visits.rejections);
+    }
     if (draw) {
       records.set(RECORD_KEYS.draw, draw);
     }

@@ -17,11 +17,11 @@ export function deleteVisit(visitId: string): AppThunk {
 }
 
 export function clearVisitData(): AppThunk {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch, getState, { storage }) => {
     dispatch(visitDataCleared());
     dispatch(noticeRaised({ kind: 'visitDataCleared' }));
-    removeUnreadableVisitData(storage).catch(() =>
-      dispatch(noticeRaised({ kind: 'saveFailed' })),
+    removeUnreadableVisitData(storage, () => getState().visits.records).catch(
+      () => dispatch(noticeRaised({ kind: 'saveFailed' })),
     );
   };
 }

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  renderApp,
+  renderReveal,
+  renderWalk,
+} from '../test/renderApp';
+import { createTestServices } from '../test/testServices';
+
+let services;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+it('tells the user when it could not save', async () => {
+  services.storage.setItem.mockRejectedValue(new Error('Disk is full'));
+
+  await renderWalk(services);
+
+  expect(screen.getByText(/Couldn't save on this phone/)).toBeOnTheScreen();
+});
+
+describe('after a render error', () => {
+  beforeEach(async () => {
+    // React logs the error that the boundary catches.
+    jest.mocked(console.error).mockImplementation(() => {});
+    services.VenueMap = jest.fn(() => {
+      throw new Error('Render failed');
+    });
+    await renderReveal(services);
+  });
+
+  it('shows the recovery screen', () => {
+    expect(
+      screen.getByRole('heading', { name: 'Something went wrong' }),
+    ).toBeVisible();
+  });
+
+  it('returns to the same screen on "Try again"', async () => {
+    services.VenueMap.mockReturnValue(null);
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+  });
+});
+
+describe('on a Japanese device', () => {
+  beforeEach(() => {
+    services.locale = {
+      language: 'ja',
+      languageTag: 'ja-JP',
+      uses24HourClock: true,
+    };
+  });
+
+  it('formats the date in Japanese', async () => {
+    await renderApp(services);
+
+    expect(screen.getByText('1月12日火曜日')).toBeVisible();
+  });
+
+  it('guides in Japanese', async () => {
+    await renderApp(services);
+
+    await pressButton('ランチを決める');
+
+    expect(screen.getByText('300 m先、右折')).toBeVisible();
+  });
+});

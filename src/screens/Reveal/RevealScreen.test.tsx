@@ -1,0 +1,210 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildPlace, DESTINATION } from '../../../test/builders';
+import {
+  advanceAppTime,
+  moveTo,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderReveal,
+  renderWalk,
+  runInApp,
+} from '../../../test/renderApp';
+import { getPoint } from '../../../test/routeBuilders';
+import { createTestServices } from '../../../test/testServices';
+
+let services;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+function renderPlace(overrides) {
+  services.server.places = [buildPlace('A', overrides)];
+  return renderReveal(services);
+}
+
+function fireImageEvent(photoRef, eventName) {
+  return runInApp(() =>
+    fireEvent(screen.getByTestId(`${photoRef}@1200`), eventName),
+  );
+}
+
+it.each([
+  'Ramen',
+  '4.2',
+  '$$',
+  '14 Lantern Lane',
+  /Google Maps and may be wrong/,
+])('shows %s', async text => {
+  await renderReveal(services);
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('summarizes the walk', async () => {
+  await renderWalk(services);
+  await advanceAppTime(120_000);
+
+  await moveTo(services, DESTINATION);
+
+  expect(screen.getByText('You made it · 700 m in 2 min')).toBeOnTheScreen();
+});
+
+it('announces the arrival', async () => {
+  await renderReveal(services);
+
+  expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
+    'You have arrived.',
+  );
+});
+
+it('omits the rating, price and photos that are missing', async () => {
+  await renderPlace({
+    rating: undefined,
+    priceLevel: undefined,
+    photoRefs: [],
+  });
+
+  expect(screen.queryAllByLabelText(/Rated|Price level|Photo/)).toEqual([]);
+});
+
+it("says so if today's hours are unknown", async () => {
+  await renderPlace({ hoursText: ['Mon: 11:00–21:00'] });
+
+  expect(screen.getByText("Today's hours unavailable")).toBeOnTheScreen();
+});
+
+it('shows the hours of the week on a tap', async () => {
+  await renderReveal(services);
+
+  await pressButton('Today 11:00–21:00');
+
+  expect(screen.getByText('Mon')).toBeOnTheScreen();
+});
+
+it('shows the venue on an offline arrival after a restart', async () => {
+  await renderWalk(services);
+  await runInApp(() => services.network.setOffline(true));
+  await relaunchApp(services);
+
+  await moveTo(services, DESTINATION);
+
+  expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+});
+
+it('resumes after a restart', async () => {
+  await renderReveal(services);
+
+  await relaunchApp(services);
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
+});
+
+it('does not resume after "Done"', async () => {
+  await renderReveal(services);
+  await pressButton('Done');
+
+  await relaunchApp(services);
+
+  expect(screen.getByRole('heading', { name: 'Hungry?' })).toBeVisible();
+});
+
+it("closes on Android's back button", async () => {
+  await renderReveal(services);
+
+  await runInApp(() => services.backPresses.emit());
+
+  expect(screen.getByRole('heading', { name: 'Hungry?' })).toBeVisible();
+});
+
+it('starts another walk on "Draw again"', async () => {
+  services.server.places.push(buildPlace('B', getPoint(100, 100)));
+  await renderReveal(services);
+
+  await pressButton("Can't eat here? Draw again");
+
+  expect(screen.getByText('Turn right in 200 m')).toBeVisible();
+});
+
+it('hands the venue to the maps app', async () => {
+  await renderReveal(services);
+
+  await pressButton('Open in maps');
+
+  expect(services.links.openInMaps.mock.lastCall[0]).toMatchObject({
+    ...DESTINATION,
+    placeId: 'A',
+  });
+});
+
+it('reports a maps app that cannot be opened', async () => {
+  services.links.openInMaps.mockRejectedValue(new Error('No activity found'));
+  await renderReveal(services);
+
+  await pressButton('Open in maps');
+
+  expect(
+    screen.getByText("Couldn't open that on this phone."),
+  ).toBeOnTheScreen();
+});
+
+it.each(["Fish & Chip's", '{{url}}', '$t(home.title)'])(
+  'shares the name %s verbatim with a link',
+  async name => {
+    await renderPlace({ name });
+
+    await pressButton('Share');
+
+    expect(services.links.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(
+        `to ${name} for lunch. https://www.google.com/maps/`,
+      ),
+    );
+  },
+);
+
+describe('a photo', () => {
+  it("links its credit to the author's page", async () => {
+    const credit = { name: 'Sample author', url: 'https://example.com/author' };
+    await renderPlace({ photoCredits: [[credit]] });
+
+    await pressControl('link', 'Photo: Sample author');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(credit.url);
+  });
+
+  it('shows a loading state until it has loaded', async () => {
+    await renderPlace({ photoRefs: ['only'] });
+    expect(screen.getByText('Loading photo')).toBeOnTheScreen();
+
+    await fireImageEvent('only', 'load');
+
+    expect(screen.queryByText('Loading photo')).toBeNull();
+  });
+
+  it('loads from a new reference after the stored one has expired', async () => {
+    await renderReveal(services);
+
+    await fireImageEvent('A-photo-1', 'error');
+
+    expect(screen.getByTestId('A-fresh-photo@1200')).toBeOnTheScreen();
+  });
+
+  it('shows a failed state if the new reference fails too', async () => {
+    await renderReveal(services);
+    await fireImageEvent('A-photo-1', 'error');
+
+    await fireImageEvent('A-fresh-photo', 'error');
+
+    expect(screen.getByText('Photo unavailable')).toBeOnTheScreen();
+  });
+
+  it('opens the full-screen viewer', async () => {
+    await renderReveal(services);
+
+    await pressButton('Photo 1 of 2');
+
+    expect(screen.getByRole('button', { name: 'Next photo' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,158 @@
+import { buildPlace, DESTINATION } from '../../../test/builders';
+import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
+import { getPoint, ORIGIN } from '../../../test/routeBuilders';
+import { readStoredDraw, readStoredVisits } from '../../../test/storedData';
+import { createTestServices } from '../../../test/testServices';
+import { advanceTime } from '../../../test/timers';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { abandonDraw, rejectRevealedVenue } from './drawThunks';
+
+let services;
+let store;
+
+beforeEach(async () => {
+  services = createTestServices();
+  store = await launchStoreWithWalk(services);
+});
+
+async function moveTo(reading) {
+  services.location.setReading(reading);
+  await advanceTime();
+}
+
+describe('arrival', () => {
+  it('stores one visit for two arrival fixes', async () => {
+    services.location.setReading(DESTINATION);
+    await moveTo(DESTINATION);
+
+    expect(readStoredVisits(services)).toHaveLength(1);
+  });
+
+  it('is not triggered by a stale fix', async () => {
+    await moveTo({ ...DESTINATION, timestampMs: Date.now() - MINUTE_MS });
+
+    expect(readStoredDraw(services).state).toBe('active');
+  });
+
+  it("stores the walk's totals with the visit", async () => {
+    await advanceTime(9 * MINUTE_MS);
+
+    await moveTo(DESTINATION);
+
+    expect(readStoredVisits(services)).toMatchObject([
+      { walkedM: 700, walkDurationS: 540 },
+    ]);
+  });
+
+  it('counts the distance covered before a reroute', async () => {
+    await moveTo(getPoint(100, 0));
+    await moveTo(getPoint(100, -60));
+    await advanceTime(12_000);
+
+    await moveTo(DESTINATION);
+
+    expect(readStoredVisits(services)).toMatchObject([
+      { walkedM: 100 + 200 + 460 },
+    ]);
+  });
+
+  it('deletes the route', async () => {
+    await moveTo(DESTINATION);
+
+    expect(services.storage.values.get('lunchward/draw')).not.toContain(
+      'polyline',
+    );
+  });
+
+  it('plays the success haptic', async () => {
+    await moveTo(DESTINATION);
+
+    expect(services.haptics.playPattern.mock.calls).toEqual([['success']]);
+  });
+});
+
+describe('resuming at the venue', () => {
+  async function resumeAfter(durationMs) {
+    services.appState.setForeground(false);
+    await advanceTime(durationMs);
+    services.location.setReading(DESTINATION);
+    services.appState.setForeground(true);
+    await advanceTime();
+  }
+
+  it('arrives after exactly 3 h', async () => {
+    await resumeAfter(3 * HOUR_MS);
+
+    expect(readStoredDraw(services).state).toBe('arrived');
+  });
+
+  it('abandons the draw without a visit after 3 h and 1 ms', async () => {
+    await resumeAfter(3 * HOUR_MS + 1);
+
+    expect(readStoredDraw(services).state).toBe('abandoned');
+    expect(readStoredVisits(services)).toEqual([]);
+  });
+
+  it('reports a draw that expired while the app was not running', async () => {
+    store.killProcess();
+    await advanceTime(3 * HOUR_MS + 1);
+
+    const relaunchedStore = await launchStore(services);
+
+    expect(relaunchedStore.getNoticeKind()).toBe('walkExpired');
+  });
+});
+
+describe('giving up', () => {
+  it('leaves no name in storage', async () => {
+    store.dispatch(abandonDraw());
+    await advanceTime();
+
+    expect([...services.storage.values.values()].join()).not.toContain(
+      'Venue A',
+    );
+  });
+
+  it('does not accumulate draws', async () => {
+    store.dispatch(abandonDraw());
+    await store.drawLunch();
+    store.dispatch(abandonDraw());
+    await advanceTime();
+
+    expect([...services.storage.values.keys()]).toEqual(['lunchward/draw']);
+  });
+});
+
+describe('rejecting the revealed venue', () => {
+  const placeB = buildPlace('B', getPoint(100, 100));
+
+  beforeEach(async () => {
+    services.server.places.push(placeB, buildPlace('C', getPoint(200, 200)));
+    await moveTo(DESTINATION);
+    store.dispatch(rejectRevealedVenue());
+    await advanceTime();
+  });
+
+  it('deletes its visit', () => {
+    expect(readStoredVisits(services)).toEqual([]);
+  });
+
+  it('draws another venue from the current position', () => {
+    expect(readStoredDraw(services)).toMatchObject({
+      placeId: 'B',
+      originLat: DESTINATION.lat,
+    });
+  });
+
+  it('excludes every venue rejected today, also after a restart', async () => {
+    await moveTo(placeB);
+    store.dispatch(rejectRevealedVenue());
+    store.dispatch(abandonDraw());
+    await moveTo(ORIGIN);
+    store.killProcess();
+
+    await launchStoreWithWalk(services);
+
+    expect(readStoredDraw(services).placeId).toBe('C');
+  });
+});

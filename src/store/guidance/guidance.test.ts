@@ -1,0 +1,101 @@
+import { DESTINATION } from '../../../test/builders';
+import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
+import { buildRoute, getPoint, ORIGIN } from '../../../test/routeBuilders';
+import { createTestServices } from '../../../test/testServices';
+import { advanceTime } from '../../../test/timers';
+import { abandonDraw } from '../draw/drawThunks';
+import { settingsChanged } from '../settingsSlice';
+import { selectWalk } from './guidanceSelectors';
+
+/** Right after 150 m, left after 200 m more, then right after 150 m more. */
+const route = buildRoute([
+  ORIGIN,
+  getPoint(150, 0),
+  getPoint(150, 200),
+  getPoint(300, 200),
+  DESTINATION,
+]);
+
+let services;
+let store;
+
+beforeEach(async () => {
+  services = createTestServices();
+  services.api.getRoute.mockResolvedValueOnce(route);
+  store = await launchStoreWithWalk(services);
+});
+
+async function walkThrough(...offsets) {
+  for (const [northM, eastM] of offsets) {
+    services.location.setReading(getPoint(northM, eastM));
+    await advanceTime(1000);
+  }
+}
+
+function getPlayedPatterns() {
+  return services.haptics.playPattern.mock.calls.flat();
+}
+
+describe('turn haptics', () => {
+  it('tell a right turn from a left turn', async () => {
+    await walkThrough([130, 0], [150, 60], [150, 180]);
+
+    expect(getPlayedPatterns()).toEqual(['right', 'left']);
+  });
+
+  it('play once while the position jitters before a turn', async () => {
+    await walkThrough([125, 0], [112, 0], [128, 0], [140, 0]);
+
+    expect(getPlayedPatterns()).toEqual(['right']);
+  });
+
+  it('do not play when the setting is off', async () => {
+    store.dispatch(settingsChanged({ haptics: false }));
+
+    await walkThrough([130, 0]);
+
+    expect(getPlayedPatterns()).toEqual([]);
+  });
+});
+
+describe.each([
+  [
+    'the app leaves the foreground',
+    () => services.appState.setForeground(false),
+  ],
+  ['the permission is revoked', () => services.location.setReading('denied')],
+  ['the user gives up', () => store.dispatch(abandonDraw())],
+  ['the user arrives', () => services.location.setReading(DESTINATION)],
+])('when %s', (_title, stopWalk) => {
+  it('stops the location watcher', () => {
+    stopWalk();
+
+    expect(services.location.getWatcherCount()).toBe(0);
+  });
+
+  it('releases the wake lock', () => {
+    const [{ value: releaseWakeLock }] =
+      services.keepAwake.acquireWakeLock.mock.results;
+
+    stopWalk();
+
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+  });
+});
+
+it('finds the fourth step after a relaunch on it', async () => {
+  store.killProcess();
+  services.location.setReading(getPoint(300, 260));
+
+  const relaunchedStore = await launchStore(services);
+
+  expect(selectWalk(relaunchedStore.getState()).instruction.stepIndex).toBe(3);
+});
+
+it('writes nothing for a fix', async () => {
+  services.storage.setItem.mockClear();
+
+  await walkThrough([20, 0], [130, 0], [150, 60]);
+
+  expect(services.storage.setItem).not.toHaveBeenCalled();
+});

@@ -1,0 +1,34 @@
+import { createAppStore } from '../src/store/createAppStore';
+import { startDraw } from '../src/store/draw/drawThunks';
+import { launchApp } from '../src/store/launchApp';
+import type { TestServices } from './testServices';
+import { advanceTime } from './timers';
+
+/** Launches the app without its screens. */
+export async function launchStore(services: TestServices) {
+  // A killed process writes nothing, even if its promises settle later.
+  const storage = { ...services.storage };
+  const store = createAppStore({ ...services, storage });
+  const disconnect = await store.dispatch(launchApp());
+  await advanceTime();
+
+  return {
+    ...store,
+    getNoticeKind: () => store.getState().notice.latest?.kind,
+    async drawLunch() {
+      store.dispatch(startDraw());
+      await advanceTime();
+    },
+    killProcess() {
+      storage.setItem = jest.fn().mockResolvedValue(undefined);
+      storage.multiRemove = jest.fn().mockResolvedValue(undefined);
+      disconnect();
+    },
+  };
+}
+
+export async function launchStoreWithWalk(services: TestServices) {
+  const store = await launchStore(services);
+  await store.drawLunch();
+  return store;
+}
