@@ -1,10 +1,10 @@
 import { envSchema } from 'env-schema';
 import Type, { type Static } from 'typebox';
-import { listenVariables } from '../src/environment.js';
+import { LISTEN_VARIABLES } from '../src/environment.js';
 import { buildDevApp } from './app.js';
 
 const EnvironmentSchema = Type.Object({
-  ...listenVariables,
+  ...LISTEN_VARIABLES,
   DATABASE_PATH: Type.String({ default: 'data/development.sqlite' }),
   GOOGLE_MAPS_API_KEY: Type.Optional(Type.String()),
 });

@@ -22,13 +22,13 @@ const {
   upstreamTimeoutMs,
 } = DEFAULT_CONFIG;
 
-export const listenVariables = {
+export const LISTEN_VARIABLES = {
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 4000 }),
 };
 
 const EnvironmentSchema = Type.Object({
-  ...listenVariables,
+  ...LISTEN_VARIABLES,
   LOG_LEVEL: Type.Enum(['error', 'warn', 'info'], { default: 'info' }),
   DATABASE_PATH: RequiredString,
   AUTH_SECRET: Type.String({ minLength: 32 }),

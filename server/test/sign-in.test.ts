@@ -11,6 +11,7 @@ import {
   requestCode,
   submitCode,
 } from './support/requests.js';
+import { neverRespond, startStub } from './support/stubs.js';
 import { createTemporaryPath } from './support/temporary-path.js';
 import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
 
@@ -98,6 +99,16 @@ describe('POST /auth/email', () => {
       502,
       'upstream_failed',
     );
+  });
+
+  it('returns 504 when the SMTP server sends no greeting', async () => {
+    const { host } = new URL(await startStub(neverRespond));
+    const app = await buildTestApp({
+      mail: { ...fakes.config.mail, smtpUrl: `smtp://${host}` },
+      upstreamTimeoutMs: 50,
+    });
+
+    expectError(await requestCode(app), 504, 'upstream_timeout');
   });
 
   it('allows an immediate retry after an SMTP failure', async () => {

@@ -18,11 +18,14 @@ export function createMailClient(
   { smtpUrl, from }: MailConfig,
   timeoutMs: number,
 ) {
+  // Nodemailer takes no abort signal. Its own timeouts release a connection
+  // that is still open after the deadline.
+  const cleanupTimeoutMs = 2 * timeoutMs;
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
+    connectionTimeout: cleanupTimeoutMs,
+    greetingTimeout: cleanupTimeoutMs,
+    socketTimeout: cleanupTimeoutMs,
   });
 
   return {

@@ -78,9 +78,11 @@ export function createPlayStoreClient(
     deadline: AbortSignal,
   ) {
     const headers = await auth.getRequestHeaders(deadline);
+    headers.set('Content-Type', 'application/json');
     return fetchUpstream('Google Play', purchasesUrl + path, {
       method,
       headers,
+      body: method === 'POST' ? '{}' : undefined,
       signal: deadline,
     });
   }
