@@ -31,6 +31,8 @@ export async function buildApp(
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30 * SECOND_MS,
     routerOptions: { maxParamLength: MAX_PLACE_ID_LENGTH },
+    // With strictNumbers, Ajv skips the range checks for the string "Infinity".
+    ajv: { customOptions: { strictNumbers: false } },
     frameworkErrors: handleError,
   }).withTypeProvider<TypeBoxTypeProvider>();
 

@@ -67,9 +67,11 @@ describe('GET /places', () => {
   it.each([
     ['lat', 90.1],
     ['lat', 'north'],
+    ['lat', '-1e999'],
     ['lng', ''],
     ['lng', []],
     ['radius', 1501],
+    ['radius', 'Infinity'],
     ['openNow', false],
     ['categories', ['ramen', 'fondue']],
     ['maxPrice', 5],
