@@ -1,6 +1,7 @@
 // Renders assets/icon.svg into the PNG files of the native projects.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../e2e/support/findChromium';
 
 const IOS_ICON = 'ios/Lunchward/Images.xcassets/AppIcon.appiconset';
 const IOS_LAUNCH_ICON = 'ios/Lunchward/Images.xcassets/LaunchIcon.imageset';
@@ -29,6 +30,7 @@ const icons = [
   { path: `${IOS_ICON}/tinted.png`, sizePx: 1024, css: TINTED_CSS },
   { path: `${IOS_LAUNCH_ICON}/icon@2x.png`, sizePx: 320, css: ROUND_CSS },
   { path: `${IOS_LAUNCH_ICON}/icon@3x.png`, sizePx: 480, css: ROUND_CSS },
+  { path: 'src/screens/About/appIcon.png', sizePx: 240, css: ROUND_CSS },
   ...Object.entries(ANDROID_SIZES_PX).map(([density, sizePx]) => ({
     path: `android/app/src/main/res/mipmap-${density}/ic_launcher.png`,
     sizePx,
@@ -38,10 +40,7 @@ const icons = [
 
 async function renderIcons(): Promise<void> {
   const svg = readFileSync('assets/icon.svg', 'utf8');
-  const browser = await chromium.launch({
-    // Expo's global types declare every environment variable as any.
-    executablePath: process.env.CHROMIUM_PATH as string | undefined,
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
 
   for (const { path, sizePx, css } of icons) {

@@ -131,7 +131,7 @@ describe('a fix 20 m from the destination with 10 m accuracy', () => {
 
   it('reveals the name, hours and photos', () => {
     expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
-    expect(screen.getByText('Today 11:00–21:00')).toBeOnTheScreen();
+    expect(screen.getByText('Today: 11:00–21:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photo 1 of 2')).toBeOnTheScreen();
   });
 

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '../src/services/types';
 import { createAppStore } from '../src/store/createAppStore';
 import { startDraw } from '../src/store/draw/drawThunks';
 import { launchApp } from '../src/store/launchApp';
@@ -7,7 +8,7 @@ import { advanceTime } from './timers';
 /** Launches the app without its screens. */
 export async function launchStore(services: TestServices) {
   // A killed process writes nothing, even if its promises settle later.
-  const storage = { ...services.storage };
+  const storage: KeyValueStorage = { ...services.storage };
   const store = createAppStore({ ...services, storage });
   const disconnect = await store.dispatch(launchApp());
   await advanceTime();
@@ -20,8 +21,8 @@ export async function launchStore(services: TestServices) {
       await advanceTime();
     },
     killProcess() {
-      storage.setItem = jest.fn().mockResolvedValue(undefined);
-      storage.multiRemove = jest.fn().mockResolvedValue(undefined);
+      storage.setItem = () => Promise.resolve();
+      storage.multiRemove = () => Promise.resolve();
       disconnect();
     },
   };

@@ -91,6 +91,7 @@ export function createTestServices() {
       writeToken: (token: string) => setToken(token),
       deleteToken: () => setToken(null),
     },
+    useFontScale: () => 1,
     SafeAreaProvider: props => (
       <SafeAreaProvider {...props} initialMetrics={SCREEN_METRICS} />
     ),

@@ -59,3 +59,7 @@ body {
   overflow: visible;
   fill: currentColor;
 }
+
+.app-icon {
+  border-radius: 22%;
+}

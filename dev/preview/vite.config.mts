@@ -55,6 +55,7 @@ const workletsPlugin: Plugin = {
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  publicDir: '../../assets',
   clearScreen: false,
   plugins: [workletsPlugin],
   server: { port: PORT, strictPort: true },
@@ -76,6 +77,8 @@ export default defineConfig(({ mode }) => ({
     },
   },
   build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
     // The app is one bundle, as on a phone.
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {

@@ -3,6 +3,9 @@ import { useTheme } from '../hooks/useTheme';
 import type { ColorName } from '../theme/colors';
 import { typography } from '../theme/tokens';
 
+/** As in the system's own text styles, large type grows less than body text at the largest sizes. */
+const MAX_LARGE_TYPE_SCALE = 2;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -20,9 +23,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isLargeType = typography[variant].fontSize >= typography.title.fontSize;
 
   return (
     <Text
+      maxFontSizeMultiplier={isLargeType ? MAX_LARGE_TYPE_SCALE : undefined}
       {...textProps}
       style={[
         styles.text,

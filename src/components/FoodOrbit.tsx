@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IllustrationName } from '../theme/illustrations';
 import { radii, shadows } from '../theme/tokens';
@@ -24,6 +25,7 @@ const FOODS = [
   'noodles',
 ] as const;
 const MIN_SIZE = 208;
+const MIN_SIZE_FOR_LARGE_TEXT = 280;
 const MAX_SIZE = 380;
 const REVOLUTION_MS = 1800;
 
@@ -43,12 +45,13 @@ export function FoodOrbit({
   renderCenter,
 }: FoodOrbitProps) {
   const { colors } = useTheme();
+  const minHeight = useIsLargeText() ? MIN_SIZE_FOR_LARGE_TEXT : MIN_SIZE;
   const [size, setSize] = useState(MIN_SIZE);
   const revolutions = useRevolutions(isSpinning);
 
   return (
     <View
-      style={styles.orbit}
+      style={[styles.orbit, { minHeight }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize(Math.min(layout.width, layout.height, MAX_SIZE))
       }
@@ -155,7 +158,6 @@ function getSquareStyle(size: number) {
 const styles = StyleSheet.create({
   orbit: {
     flexGrow: 1,
-    minHeight: MIN_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

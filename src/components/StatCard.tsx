@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useTheme } from '../hooks/useTheme';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -10,9 +11,10 @@ interface StatCardProps {
 
 export function StatCard({ stats }: StatCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isCompact && styles.tallCard]}>
       <View style={styles.stats}>
         {stats.map(({ value, label }) => (
           <View
@@ -21,10 +23,9 @@ export function StatCard({ stats }: StatCardProps) {
             style={[styles.stat, { borderColor: colors.border }]}
           >
             <AppText
-              variant="headline"
+              variant={isCompact ? 'headline' : 'heading'}
               isCentered
               isTabular
-              style={styles.value}
             >
               {value}
             </AppText>
@@ -39,7 +40,8 @@ export function StatCard({ stats }: StatCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  card: { paddingHorizontal: 0 },
+  tallCard: { paddingVertical: spacing.md },
   stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -54,5 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderLeftWidth: 1,
   },
-  value: { fontWeight: '700' },
 });

@@ -26,7 +26,8 @@ export function StateView({
   children,
 }: StateViewProps) {
   const { colors } = useTheme();
-  const size = useIsCompact() || preview ? 96 : 176;
+  const isCompact = useIsCompact();
+  const size = isCompact || preview ? 96 : 176;
 
   return (
     <View style={styles.state}>
@@ -43,10 +44,19 @@ export function StateView({
         >
           <Illustration name={illustration} size={size * 0.58} />
         </View>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText
+          role="heading"
+          variant="heading"
+          isCentered
+          style={!isCompact && styles.narrow}
+        >
           {title}
         </AppText>
-        <AppText color="textSecondary" isCentered>
+        <AppText
+          color="textSecondary"
+          isCentered
+          style={!isCompact && styles.narrow}
+        >
           {message}
         </AppText>
         {preview}
@@ -60,9 +70,6 @@ const styles = StyleSheet.create({
   state: { flexGrow: 1, gap: spacing.lg },
   explanation: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: 330,
-    alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
   },
@@ -73,5 +80,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
+  narrow: { marginHorizontal: '8%' },
   actions: { gap: spacing.sm },
 });

@@ -33,6 +33,7 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
 
   return (
     <Tab.Navigator
+      initialRouteName={isWalking ? 'Navigate' : 'Home'}
       screenOptions={({ route }) => ({
         title: t(`screens.${route.name}`),
         headerShown: false,

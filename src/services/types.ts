@@ -29,6 +29,8 @@ export interface AppServices {
   screenReader: ScreenReaderService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  /** A hook that returns the system's text size factor. */
+  useFontScale: () => number;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   VenueMap: ComponentType<VenueMapProps>;
 }
@@ -39,7 +41,6 @@ export interface AppearanceService {
 }
 
 export interface AppStateService {
-  /** A system dialog over the app does not count as leaving the foreground. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 

@@ -23,6 +23,7 @@ import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
@@ -56,6 +57,7 @@ export const icons = {
   pin: faLocationDot,
   plus: faPlus,
   privacy: faShieldHalved,
+  reset: faRotateLeft,
   search: faMagnifyingGlass,
   settings: faGear,
   share: faArrowUpFromBracket,

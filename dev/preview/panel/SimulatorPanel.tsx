@@ -3,7 +3,6 @@ import './controls.css';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState } from 'react';
-import iconUrl from '../favicon.svg';
 import { Icon } from '../Icon';
 import type { PreviewServices } from '../services/createPreviewServices';
 import type { Simulator } from '../simulator/simulator';
@@ -35,7 +34,13 @@ export function SimulatorPanel({ simulator, services }: SimulatorPanelProps) {
       </button>
       <div className="panel">
         <header>
-          <img src={iconUrl} alt="" width={36} height={36} />
+          <img
+            className="app-icon"
+            src="/icon.svg"
+            alt=""
+            width={36}
+            height={36}
+          />
           <h1>
             Lunchward <small>Device simulator</small>
           </h1>

@@ -2,7 +2,6 @@ import {
   DISPLAY_PRICE,
   type PurchaseOutcome,
 } from '../../fakes/simulatedStoreBilling';
-import iconUrl from '../favicon.svg';
 import { SystemDialog } from './SystemDialog';
 
 export function PurchaseSheet({
@@ -18,7 +17,13 @@ export function PurchaseSheet({
     >
       <div className="sheet-group">
         <div className="sheet-row">
-          <img src={iconUrl} alt="" width={48} height={48} />
+          <img
+            className="app-icon"
+            src="/icon.svg"
+            alt=""
+            width={48}
+            height={48}
+          />
           <span>
             <strong>Lunchward Premium</strong>
             <small>Renews monthly until canceled</small>

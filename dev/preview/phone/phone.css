@@ -27,7 +27,9 @@
     color-scheme: light;
   }
 
-  &[data-appearance='dark'] {
+  /* The photo viewer is black in both schemes, and react-native-web has no status bar to tell. */
+  &[data-appearance='dark'],
+  &:has([data-testid='photo-viewer']) {
     color-scheme: dark;
   }
 }
@@ -36,17 +38,22 @@
   contain: paint;
 }
 
-/* react-native-web appends a container to the body for each Modal. */
-body > div:not(#root):has([aria-modal]) {
-  position: fixed;
-  position-anchor: --phone-screen;
-  inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
-  contain: paint;
-  border-radius: 49px;
+/* react-native-web ignores `thumbColor` while a switch is on. */
+.phone-app div:has(+ [role='switch']) {
+  background-color: #ffffff !important;
+}
+
+/* A phone detaches inactive tabs, whereas in a browser their buttons would keep the keyboard focus. */
+.phone-app [aria-hidden='true']:has(button) {
+  visibility: hidden;
+}
+
+.phone-app input {
+  outline: none;
 }
 
 /* Text and TextInput render with dir="auto". */
-:is(.phone-app, [aria-modal]) [dir='auto'] {
+.phone-app [dir='auto'] {
   zoom: var(--font-scale);
 
   &,
@@ -114,8 +121,7 @@ body > div:not(#root):has([aria-modal]) {
     padding: 0;
   }
 
-  .phone-screen,
-  body > div:not(#root):has([aria-modal]) {
+  .phone-screen {
     border-radius: 0;
   }
 

@@ -41,6 +41,7 @@ export function PhoneSafeAreaProvider({ children }: PropsWithChildren) {
     const observer = new ResizeObserver(() =>
       setMetrics(measureMetrics(element)),
     );
+    observer.observe(element);
     // The insets depend on the window size, even if the size of `element` stays the same.
     observer.observe(document.body);
     return () => observer.disconnect();

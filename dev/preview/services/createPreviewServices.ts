@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useSyncExternalStore } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { version } from '../../../package.json';
 import { createApiClient } from '../../../src/services/api/apiClient';
@@ -69,6 +70,11 @@ export function createPreviewServices(
       writeToken: token => AsyncStorage.setItem(TOKEN_KEY, token),
       deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
     },
+    useFontScale: () =>
+      useSyncExternalStore(
+        settings.subscribe,
+        () => settings.getState().fontScale,
+      ),
     SafeAreaProvider: PhoneSafeAreaProvider,
     VenueMap,
   };

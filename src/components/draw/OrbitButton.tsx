@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useServices } from '../../hooks/useServices';
 import type { IconName } from '../../theme/icons';
 import { radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -22,6 +23,9 @@ export function OrbitButton({
   onPress,
   isBusy = false,
 }: OrbitButtonProps) {
+  const { useFontScale } = useServices();
+  const fontScale = useFontScale();
+
   return (
     <FoodOrbit
       isSpinning={isBusy}
@@ -36,10 +40,13 @@ export function OrbitButton({
             <Icon name={icon} color="onAccent" size={diameter * 0.26} />
             <AppText
               variant={
-                diameter < MIN_DIAMETER_FOR_HEADING ? 'label' : 'heading'
+                diameter / fontScale < MIN_DIAMETER_FOR_HEADING
+                  ? 'bodyStrong'
+                  : 'heading'
               }
               color="onAccent"
               isCentered
+              maxFontSizeMultiplier={2}
             >
               {label}
             </AppText>

@@ -9,7 +9,7 @@ export function PhotoBadge({ text }: { text: string }) {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors.photoScrim }]}>
-      <AppText variant="caption" color="onAccent" numberOfLines={1}>
+      <AppText variant="caption" color="onAccent" numberOfLines={2}>
         {text}
       </AppText>
     </View>
@@ -20,6 +20,6 @@ const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sm,
   },
 });

@@ -23,7 +23,7 @@ export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
     <View style={{ height }}>
       <CategoryArtwork
         category={visit.place.category}
-        illustrationSize={height * 0.46}
+        illustrationSize={height * (photos.length > 0 ? 0.34 : 0.48)}
       />
       <PhotoPager
         photos={photos}

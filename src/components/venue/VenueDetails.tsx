@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Visit } from '../../domain/visit';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
@@ -23,6 +24,7 @@ export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
   const { colorScheme } = useTheme();
   const { VenueMap } = useServices();
   const { formatDistance, formatDuration } = useFormatter();
+  const isCompact = useIsCompact();
   const { place } = visit;
   const walk = t('venue.walk', {
     distance: formatDistance(visit.walkedM),
@@ -37,7 +39,11 @@ export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
           {summaryPrefix} · {walk}
         </AppText>
       </View>
-      <AppText role="heading" variant="title" selectable>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        selectable
+      >
         {place.name}
       </AppText>
       <VenueFacts place={place} />

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  interpolate,
   useAnimatedScrollHandler,
-  useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import {
@@ -11,21 +9,22 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import type { Visit } from '../../domain/visit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { PhotoGallery } from './PhotoGallery';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useArrivalAnimation } from './useArrivalAnimation';
 import { VenueDetails } from './VenueDetails';
 import { VenueToolbar } from './VenueToolbar';
 
-const GALLERY_HEIGHT_FRACTION = 0.39;
+const GALLERY_HEIGHT_FRACTION = 0.36;
 
 interface VenueLayoutProps {
   visit: Visit;
   summaryPrefix: string;
   /** True on Reveal, which animates in and has no back button. */
   isArrival?: boolean;
-  /** Stays at the bottom of the screen. */
   footer: ReactNode;
   /** Scrolls with the details, below them. */
   children?: ReactNode;
@@ -39,7 +38,9 @@ export function VenueLayout({
   footer,
   children,
 }: VenueLayoutProps) {
-  const backgroundColor = useTheme().colors.background;
+  const { background: backgroundColor, surface } = useTheme().colors;
+  // With large text, a fixed footer would leave little room for the details.
+  const isFooterFixed = !useIsLargeText();
   const insets = useSafeAreaInsets();
   const galleryHeight = Math.round(
     useSafeAreaFrame().height * GALLERY_HEIGHT_FRACTION,
@@ -50,15 +51,20 @@ export function VenueLayout({
   const handleScroll = useAnimatedScrollHandler(event =>
     scrollY.set(event.contentOffset.y),
   );
-  // Keeps the status bar legible on any photo, and turns opaque before text scrolls under it.
-  const statusBarStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrollY.get(),
-      [0, galleryHeight / 2],
-      [0.4, 1],
-      'clamp',
-    ),
-  }));
+
+  const footerView = (
+    <View
+      style={[
+        styles.footer,
+        {
+          borderColor: surface,
+          paddingBottom: Math.max(insets.bottom, spacing.sm),
+        },
+      ]}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <View style={styles.screen}>
@@ -71,22 +77,10 @@ export function VenueLayout({
           <VenueDetails visit={visit} summaryPrefix={summaryPrefix} />
           {children}
         </Animated.View>
+        {!isFooterFixed && footerView}
       </Animated.ScrollView>
-      <View
-        style={[
-          styles.footer,
-          { paddingBottom: Math.max(insets.bottom, spacing.sm) },
-        ]}
-      >
-        {footer}
-      </View>
-      <Animated.View
-        style={[
-          styles.statusBar,
-          { height: insets.top, backgroundColor },
-          statusBarStyle,
-        ]}
-      />
+      {isFooterFixed && footerView}
+      <StatusBarScrim scrollY={scrollY} opaqueAtY={galleryHeight / 2} />
     </View>
   );
 }
@@ -101,6 +95,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+  },
 });

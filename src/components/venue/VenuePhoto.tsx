@@ -51,7 +51,7 @@ export function VenuePhoto({
         />
       )}
       {size === 'full' && loadedUrl !== url && (
-        <View style={[StyleSheet.absoluteFill, styles.status]}>
+        <View style={styles.status}>
           <PhotoBadge
             text={t(hasFailed ? 'photos.unavailable' : 'photos.loading')}
           />
@@ -62,5 +62,5 @@ export function VenuePhoto({
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', justifyContent: 'center' },
+  status: { position: 'absolute', bottom: '22%', alignSelf: 'center' },
 });

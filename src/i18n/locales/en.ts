@@ -117,7 +117,7 @@ export const en = {
   },
   navigate: {
     idleTitle: 'Nowhere to go, yet',
-    idleMessage: 'Draw a lunch, and the arrow will lead you there.',
+    idleMessage: 'Draw a lunch, and the arrow will lead you to the door.',
     startDraw: 'Start draw',
     straightLine: 'to your mystery lunch, in a straight line',
     toWalk: 'to walk',
@@ -194,7 +194,7 @@ export const en = {
     walk: '{{distance}} in {{duration}}',
     ratingLabel: 'Rated {{rating}} out of 5',
     priceLabel: 'Price level {{level}} of 4',
-    hoursToday: 'Today {{hours}}',
+    hoursToday: 'Today: {{hours}}',
     hoursUnavailable: "Today's hours unavailable",
     mapLabel: 'Map with a pin at {{name}}',
     disclaimer:
@@ -287,7 +287,7 @@ export const en = {
     plan: 'Monthly',
     planDetail: 'Renews monthly until you cancel',
     renewalTerms:
-      "{{price}} is charged to your store account each month. Cancel in the store's subscription settings at least 24 hours before it renews.",
+      '{{price}} is charged to your store account each month. Cancel in the store at least 24 hours before it renews.',
     priceLoading: 'Loading the price',
     priceUnavailable: "Couldn't get the price from the store.",
     signIn: 'Sign in',
@@ -297,6 +297,7 @@ export const en = {
     terms: 'Terms',
     privacy: 'Privacy',
     manage: 'Manage subscription',
+    updatePayment: 'Update payment method',
     signOut: 'Sign out',
     deleteAccount: 'Delete account',
     paidUntil: 'Premium · paid until {{date}}',

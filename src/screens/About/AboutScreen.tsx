@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { GradientDisc } from '../../components/GradientDisc';
-import { Icon } from '../../components/Icon';
 import { InfoRow, RowDivider } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import appIcon from './appIcon.png';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
   const { t } = useTranslation();
@@ -21,10 +20,8 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
   return (
     <Screen edges={['bottom']}>
       <View style={styles.identity}>
-        <GradientDisc diameter={72}>
-          <Icon name="arrow" color="onAccent" size={34} />
-        </GradientDisc>
-        <AppText role="heading" variant="heading" style={styles.name}>
+        <Image aria-hidden source={appIcon} style={styles.icon} />
+        <AppText role="heading" variant="heading">
           Lunchward
         </AppText>
         <AppText variant="detail" color="textSecondary">
@@ -81,5 +78,5 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center' },
-  name: { marginTop: spacing.md },
+  icon: { width: 80, height: 80, marginBottom: spacing.sm },
 });

@@ -49,10 +49,12 @@ export function CuisineChip({
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
+    flexGrow: 1,
     flexDirection: 'row',
+    justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + 2,
     borderWidth: 1.5,
     borderRadius: radii.pill,
   },

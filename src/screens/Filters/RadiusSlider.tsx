@@ -43,11 +43,9 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
           onPress={() => onChange(radiusM - RADIUS_STEP_M)}
         />
         <Slider
-          aria-label={t('filters.distance')}
-          aria-valuemin={MIN_RADIUS_M}
-          aria-valuemax={MAX_RADIUS_M}
+          accessibilityLabel={t('filters.distance')}
+          accessibilityValue={{ text: formatDistance(radiusM) }}
           aria-valuenow={radiusM}
-          aria-valuetext={formatDistance(radiusM)}
           minimumValue={MIN_RADIUS_M}
           maximumValue={MAX_RADIUS_M}
           step={RADIUS_STEP_M}

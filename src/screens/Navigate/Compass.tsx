@@ -91,6 +91,6 @@ export function Compass({ walk }: { walk: Walk }) {
 }
 
 const styles = StyleSheet.create({
-  compass: { flexGrow: 1, minHeight: 140, overflow: 'hidden' },
+  compass: { flexGrow: 1, minHeight: 132, overflow: 'hidden' },
   uncertain: { opacity: 0.35 },
 });

@@ -97,7 +97,7 @@ export const Arrow = memo(function Arrow() {
     <Layer>
       <GradientDefinition id={gradientId} />
       <Path
-        d="M0-74L50 56 0 30-50 56Z"
+        d="M0-77L41 66 0 40-41 66Z"
         fill={paint}
         stroke={paint}
         strokeWidth={13}

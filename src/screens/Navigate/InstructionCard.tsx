@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { getTurnSide, type Instruction } from '../../domain/instructions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -22,7 +23,11 @@ export function InstructionCard({ walk }: { walk: Walk }) {
         detail: t('navigate.insideDetail'),
         nextAction: null,
       }
-    : { ...walk.instruction, headline: formatInstruction(walk.instruction) };
+    : {
+        ...walk.instruction,
+        headline: formatInstruction(walk.instruction),
+        detail: shortenDetail(walk.instruction),
+      };
   useAnnouncement(walk.isAtRouteEnd ? headline : null);
 
   return (
@@ -53,6 +58,13 @@ export function InstructionCard({ walk }: { walk: Walk }) {
       )}
     </View>
   );
+}
+
+/** "Turn left onto Market Street" becomes "onto Market Street" below a headline that names the turn. */
+function shortenDetail({ action, detail }: Instruction): string | null {
+  return detail && getTurnSide(action)
+    ? detail.replace(/^\w+ (left|right) (?=(onto|at|toward) )/, '')
+    : detail;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { GradientDisc } from '../../components/GradientDisc';
 import { Icon } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch } from '../../hooks/useStore';
 import { requestLocationAccess } from '../../store/device/locationThunks';
 import { settingsChanged } from '../../store/settingsSlice';
@@ -15,6 +16,7 @@ import { spacing } from '../../theme/tokens';
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompact();
 
   // After a refusal, Home shows the blocked state.
   async function completeOnboarding() {
@@ -32,7 +34,11 @@ export function OnboardingScreen() {
         )}
       />
       <View>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          style={styles.title}
+        >
           {t('onboarding.title')}
         </AppText>
         <InfoRow

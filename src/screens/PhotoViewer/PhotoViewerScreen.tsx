@@ -36,7 +36,10 @@ export function PhotoViewerScreen({
   const photos = getPhotos(visit.place);
 
   return (
-    <View style={[styles.viewer, { backgroundColor: colors.viewerBackground }]}>
+    <View
+      testID="photo-viewer"
+      style={[styles.viewer, { backgroundColor: colors.viewerBackground }]}
+    >
       <StatusBar barStyle="light-content" />
       <PhotoPager
         ref={pager}

@@ -6,6 +6,7 @@ import { InfoRow, RowDivider } from '../../components/InfoRow';
 import type { User } from '../../domain/account';
 import type { PlanStatus } from '../../domain/entitlement';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useExternalAction } from '../../hooks/useExternalAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectEntitlement } from '../../store/account/accountSelectors';
@@ -20,6 +21,7 @@ export function AccountCard({ user, status }: AccountCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const dispatch = useAppDispatch();
+  const runExternalAction = useExternalAction();
   const periodEnd = useAppSelector(selectEntitlement)?.currentPeriodEnd;
   const [isDeleting, startDeletion] = useTransition();
   const confirmDeletion = useConfirmation('deleteAccount', () =>
@@ -36,6 +38,13 @@ export function AccountCard({ user, status }: AccountCardProps) {
             ? t('premium.paidUntil', { date: formatDate(periodEnd) })
             : t(`premium.status.${status}`)
         }
+      />
+      <RowDivider />
+      <InfoRow
+        icon="crown"
+        title={t('premium.manage')}
+        trailingIcon="external"
+        onPress={() => runExternalAction(({ billing }) => billing.manage())}
       />
       <RowDivider />
       <InfoRow

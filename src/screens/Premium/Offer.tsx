@@ -44,7 +44,7 @@ export function Offer({ renderButton }: OfferProps) {
         {price !== null && <AppText variant="heading">{price}</AppText>}
         {price === null && !hasFailed && (
           <ActivityIndicator
-            aria-label={t('premium.priceLoading')}
+            accessibilityLabel={t('premium.priceLoading')}
             color={colors.linkText}
           />
         )}

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
 import { Illustration } from '../../components/Illustration';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectIsPremium } from '../../store/account/accountSelectors';
@@ -12,6 +13,7 @@ import { radii, spacing } from '../../theme/tokens';
 export function PremiumHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const isPremium = useAppSelector(selectIsPremium);
   const title = t(isPremium ? 'premium.activeTitle' : 'premium.offerTitle');
   useAnnouncement(isPremium ? title : null);
@@ -19,11 +21,20 @@ export function PremiumHero() {
   return (
     <View style={styles.hero}>
       <GradientFill colors={[colors.buttonBackground, colors.accentEnd]} />
-      <Illustration name="crown" size={72} />
-      <AppText role="heading" variant="title" color="onAccent" isCentered>
+      <Illustration name="crown" size={isCompact ? 44 : 72} />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        color="onAccent"
+        isCentered
+      >
         {title}
       </AppText>
-      <AppText color="onAccent" isCentered>
+      <AppText
+        variant={isCompact ? 'detail' : 'body'}
+        color="onAccent"
+        isCentered
+      >
         {t(isPremium ? 'premium.activeDetail' : 'premium.offerDetail')}
       </AppText>
     </View>

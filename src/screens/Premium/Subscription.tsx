@@ -24,7 +24,7 @@ interface SubscriptionProps {
   status: PlanStatus;
 }
 
-/** Buys, restores or manages the subscription, whichever `status` calls for. */
+/** Offers the purchase or the payment update that `status` calls for, and Restore. */
 export function Subscription({ user, status }: SubscriptionProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -54,7 +54,7 @@ export function Subscription({ user, status }: SubscriptionProps) {
           message={t(`premium.outcome.${outcome}`)}
         />
       )}
-      {status === 'free' || status === 'ended' ? (
+      {(status === 'free' || status === 'ended') && (
         <Offer
           renderButton={hasPrice =>
             user ? (
@@ -71,10 +71,10 @@ export function Subscription({ user, status }: SubscriptionProps) {
             )
           }
         />
-      ) : (
+      )}
+      {isPastDue && (
         <Button
-          variant={isPastDue ? 'primary' : 'secondary'}
-          label={t('premium.manage')}
+          label={t('premium.updatePayment')}
           onPress={() => runExternalAction(({ billing }) => billing.manage())}
         />
       )}

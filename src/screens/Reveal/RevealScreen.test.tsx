@@ -78,7 +78,7 @@ it("says so if today's hours are unknown", async () => {
 it('shows the hours of the week on a tap', async () => {
   await renderReveal(services);
 
-  await pressButton('Today 11:00–21:00');
+  await pressButton('Today: 11:00–21:00');
 
   expect(screen.getByText('Mon')).toBeOnTheScreen();
 });

@@ -68,7 +68,7 @@ export function SettingsScreen() {
           detail={t('settings.hapticsDetail')}
         >
           <Switch
-            aria-label={t('settings.haptics')}
+            accessibilityLabel={t('settings.haptics')}
             value={settings.haptics}
             onValueChange={haptics =>
               void dispatch(settingsChanged({ haptics }))

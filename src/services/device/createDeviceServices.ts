@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApiClient } from '../api/apiClient';
 import type { AppServices } from '../types';
@@ -50,6 +50,7 @@ export function createDeviceServices(): AppServices {
     screenReader,
     storage: AsyncStorage,
     tokenStorage,
+    useFontScale: () => useWindowDimensions().fontScale,
     SafeAreaProvider,
     VenueMap,
   };
