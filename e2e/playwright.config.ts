@@ -1,0 +1,48 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/findChromium';
+
+const API_PORT = 4010;
+const PREVIEW_PORT = 3010;
+const viteOptions = '--config dev/preview/vite.config.mts';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  // The simulated service failure is state of the one server.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 1440, height: 1000 },
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'journeys', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', timeout: 600_000 },
+  ],
+  webServer: [
+    {
+      command: 'npm run dev',
+      cwd: '../server',
+      env: {
+        PORT: String(API_PORT),
+        DATABASE_PATH: ':memory:',
+        // Overrides a key in server/.env, so that the tests use the fake city.
+        GOOGLE_MAPS_API_KEY: '',
+      },
+      url: `http://127.0.0.1:${API_PORT}/health`,
+    },
+    {
+      command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${PREVIEW_PORT}`,
+      cwd: '..',
+      env: { VITE_API_BASE_URL: `http://127.0.0.1:${API_PORT}` },
+      port: PREVIEW_PORT,
+      timeout: 180_000,
+    },
+  ],
+});

@@ -1,0 +1,55 @@
+import type { Place } from '../../src/domain/place';
+import type { WalkingRoute } from '../../src/domain/route';
+import { patchResponse } from './patchResponse';
+import type { Tour } from './types';
+
+export const tourLocationAccess: Tour = async (preview, inspectState) => {
+  const { location, onboarding } = preview.text;
+  await preview.launchApp();
+  await inspectState('onboarding', onboarding.pickTitle);
+
+  await preview.pressButton(location.allow);
+  await preview.pressButton(/^Don.t Allow$/);
+  await inspectState('location-denied', location.denied.title);
+
+  for (const access of [
+    'approximate',
+    'servicesOff',
+    'undetermined',
+  ] as const) {
+    await preview.setLocationAccess(access);
+    await inspectState(`location-${access}`, location[access].title);
+  }
+};
+
+export const tourDrawFailures: Tour = async (preview, inspectState) => {
+  const { common, drawFailure, home } = preview.text;
+  await preview.launchToHome({ hasPoorAccuracy: true });
+  await preview.pressButton(home.decide);
+  await inspectState('draw-running', home.deciding);
+  await inspectState('draw-no-fix', drawFailure.noFix.title);
+
+  await preview.setPanelSwitch('Poor accuracy', false);
+  await preview.setPanelSwitch('Offline', true);
+  await preview.pressButton(common.tryAgain);
+  await inspectState('draw-offline', drawFailure.offline.title);
+
+  await preview.setPanelSwitch('Offline', false);
+  await preview.page.route('**/places?*', route =>
+    route.fulfill({ status: 502 }),
+  );
+  await preview.pressButton(home.decide);
+  await inspectState('draw-service-error', drawFailure.service.title);
+
+  await preview.page.unrouteAll();
+  await patchResponse<WalkingRoute>(preview.page, '/route', route => ({
+    ...route,
+    totalM: 5000,
+  }));
+  await preview.pressButton(common.tryAgain);
+  await inspectState('draw-no-short-walk', drawFailure.noShortWalk.title);
+
+  await patchResponse<Place[]>(preview.page, '/places', () => []);
+  await preview.pressButton(common.tryAgain);
+  await inspectState('draw-no-match', drawFailure.noMatch.closed);
+};

@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/fixtures';
+import type { Preview } from '../support/preview';
+import { tourAccount, tourPremiumFeatures, tourSettings } from './accountTours';
+import { tourDrawFailures, tourLocationAccess } from './drawTours';
+import { tourRenderError, tourUnusualVenues, tourWalk } from './walkTours';
+
+const tours = {
+  'location access': tourLocationAccess,
+  'draw failures': tourDrawFailures,
+  'a walk': tourWalk,
+  'unusual venues': tourUnusualVenues,
+  'a render error': tourRenderError,
+  settings: tourSettings,
+  'the account': tourAccount,
+  'premium features': tourPremiumFeatures,
+};
+
+/** Declares one test a tour, which calls `inspect` in each of the tour's states. */
+export function testEveryState(
+  titlePrefix: string,
+  inspect: (preview: Preview, stateName: string) => Promise<void>,
+): void {
+  test.use({
+    expectedError: /status of 502|Invalid count value/,
+    reducedMotion: 'reduce',
+  });
+
+  for (const [tourName, runTour] of Object.entries(tours)) {
+    test(`${titlePrefix} ${tourName}`, ({ preview }) =>
+      runTour(preview, async (stateName, expectedText) => {
+        const element = preview.getText(expectedText);
+        await expect(element).toBeVisible();
+        await expect.poll(() => element.evaluate(hasFadedIn)).toBe(true);
+        await inspect(preview, stateName);
+      }));
+  }
+}
+
+/** Runs in the browser. */
+function hasFadedIn(element: Element): boolean {
+  let ancestor: Element | null = element;
+  while (ancestor && getComputedStyle(ancestor).opacity === '1') {
+    ancestor = ancestor.parentElement;
+  }
+  return ancestor === null;
+}

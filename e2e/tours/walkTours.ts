@@ -1,0 +1,106 @@
+import { getDistanceM } from '../../src/domain/geo';
+import type { Place } from '../../src/domain/place';
+import type { WalkingRoute } from '../../src/domain/route';
+import { patchResponse } from './patchResponse';
+import type { Tour } from './types';
+
+const START = { lat: 35.6812, lng: 139.7671 };
+const LONG_NAME =
+  'The Extraordinarily Long-Named Noodle House & Garden Terrace';
+
+export const tourWalk: Tour = async (preview, inspectState) => {
+  const { common, home, location, navigate, reveal } = preview.text;
+  await patchResponse<Place[]>(preview.page, '/places', places =>
+    places.filter(
+      place => place.photoRefs.length > 1 && getDistanceM(START, place) > 250,
+    ),
+  );
+  await preview.launchToHome({ position: START });
+  await inspectState('home', home.hint);
+  await preview.openTab('Navigate');
+  await inspectState('navigate-idle', navigate.idleTitle);
+
+  await preview.pressButton(navigate.startDraw);
+  await preview.pressPanelButton('Start walk');
+  await preview.panel.getByText('Haptic').first().waitFor();
+  await preview.pressPanelButton('Pause walk');
+  await inspectState('navigate', navigate.straightLine);
+
+  await preview.setPanelSwitch('No compass', true);
+  await preview.setPanelSwitch('Offline', true);
+  await inspectState('navigate-offline-no-compass', navigate.offline);
+  await preview.setPanelSwitch('No compass', false);
+  await preview.setPanelSwitch('Offline', false);
+
+  await preview.setLocationAccess('denied');
+  await inspectState('navigate-paused', location.walkPaused);
+  await preview.setLocationAccess('granted');
+
+  await preview.setPanelSwitch('Poor accuracy', true);
+  await inspectState('navigate-weak-signal', navigate.weakSignal);
+  await preview.setPanelSwitch('Poor accuracy', false);
+
+  await preview.openTab('Home');
+  await inspectState('home-walking', home.hintWalking);
+
+  await preview.jumpToArrival();
+  await inspectState('reveal', reveal.summary);
+  await preview.phone.getByRole('button').first().click();
+  await inspectState('photo-viewer', /^Google Maps$/);
+  await preview.pressButton(common.close);
+
+  await preview.pressButton(reveal.done);
+  await inspectState('home-todays-lunch', home.todaysLunch);
+  await preview.openTab('History');
+  await inspectState('history-locked', preview.text.history.lockedTitle);
+};
+
+export const tourUnusualVenues: Tour = async (preview, inspectState) => {
+  const { home, navigate, photos, reveal, venue } = preview.text;
+  const { page } = preview;
+  await patchResponse<Place[]>(page, '/places', () => [
+    {
+      placeId: 'indoors',
+      name: LONG_NAME,
+      lat: START.lat + 0.0004,
+      lng: START.lng,
+      category: 'ramen',
+      photoRefs: [],
+      hoursText: [],
+      openNowAtDraw: true,
+    },
+  ]);
+  await patchResponse<WalkingRoute>(page, '/route', () => ({
+    polyline: [START],
+    steps: [],
+    totalM: 0,
+    durationS: 0,
+  }));
+  await preview.launchToHome({ position: START });
+  await preview.pressButton(home.decide);
+  await inspectState('navigate-route-end', navigate.insideTitle);
+  await preview.pressButton(navigate.confirmArrival);
+  await inspectState('reveal-missing-data', venue.hoursUnavailable);
+
+  await page.unrouteAll();
+  await patchResponse<Place[]>(page, '/places', places =>
+    places.filter(place => place.photoRefs.length * place.hoursText.length > 0),
+  );
+  await page.route('**/photo?*', route => route.fulfill({ status: 502 }));
+  await preview.pressButton(reveal.done);
+  await inspectState('home-long-name', LONG_NAME);
+  await preview.startWalk();
+  await preview.jumpToArrival();
+  await preview.phone.getByRole('button', { expanded: false }).click();
+  await inspectState('reveal-failed-photo-week', photos.unavailable);
+};
+
+export const tourRenderError: Tour = async (preview, inspectState) => {
+  await patchResponse<Place[]>(preview.page, '/places', places =>
+    places.map(place => ({ ...place, priceLevel: -1 })),
+  );
+  await preview.launchToHome();
+  await preview.startWalk();
+  await preview.pressPanelButton('Jump to arrival');
+  await inspectState('recovery', preview.text.recovery.message);
+};
