@@ -16,6 +16,8 @@ interface DevOptions {
   logLevel: string;
   /** Selects the real Google instead of the fake. */
   googleMapsApiKey?: string;
+  /** Delays each call to the fake Google. */
+  fakeGoogleLatencyMs?: number;
   onMail?: (mail: SignInMail) => void;
 }
 
@@ -24,11 +26,13 @@ export async function buildDevApp({
   databasePath,
   logLevel,
   googleMapsApiKey,
+  fakeGoogleLatencyMs = 0,
   onMail,
 }: DevOptions): Promise<App> {
   const ledgerPath =
     databasePath === ':memory:' ? undefined : `${databasePath}.store.json`;
   const fakes = await startFakes({ ledgerPath, onMail });
+  fakes.google.latencyMs = fakeGoogleLatencyMs;
 
   const config: Config = {
     ...fakes.config,

@@ -7,6 +7,7 @@ const EnvironmentSchema = Type.Object({
   ...LISTEN_VARIABLES,
   DATABASE_PATH: Type.String({ default: 'data/development.sqlite' }),
   GOOGLE_MAPS_API_KEY: Type.Optional(Type.String()),
+  FAKE_GOOGLE_LATENCY_MS: Type.Integer({ minimum: 0, default: 0 }),
 });
 
 const environment = envSchema<Static<typeof EnvironmentSchema>>({
@@ -18,6 +19,7 @@ const app = await buildDevApp({
   databasePath: environment.DATABASE_PATH,
   logLevel: 'warn',
   googleMapsApiKey: environment.GOOGLE_MAPS_API_KEY,
+  fakeGoogleLatencyMs: environment.FAKE_GOOGLE_LATENCY_MS,
   onMail: ({ email, code }) =>
     console.log(`Sign-in code for ${email}: ${code}`),
 });
