@@ -1,5 +1,6 @@
 import type { RouteHandlerMethod } from 'fastify';
-import { describe, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { toPlaceRecord } from '../dev/google/place-record.js';
 import {
   expectError,
   requestPhoto,
@@ -11,6 +12,7 @@ import {
   neverRespond,
   respondWithStatus,
 } from './support/stubs.js';
+import { ALWAYS_CLOSED, buildVenues } from './support/venues.js';
 
 const FAILURES: Record<string, RouteHandlerMethod> = {
   'status 403': respondWithStatus(403),
@@ -54,4 +56,35 @@ describe.each([
       expectError(await sendRequest(app), 504, 'upstream_timeout');
     },
   );
+});
+
+/** Returns a search response with 20 places, of which `openCount` are open. */
+function buildSaturatedResponse(openCount: number) {
+  const venues = buildVenues(20).map((venue, index) =>
+    index < openCount ? venue : { ...venue, schedule: ALWAYS_CLOSED },
+  );
+  return { places: venues.map(venue => toPlaceRecord(venue, 'en')) };
+}
+
+describe('GET /places when only the first search succeeds', () => {
+  async function searchPlaces(openCount: number) {
+    let requestCount = 0;
+    const app = await buildAppWithGoogleStub((_request, reply) =>
+      requestCount++ === 0
+        ? buildSaturatedResponse(openCount)
+        : reply.status(500).send(),
+    );
+    return requestPlaces(app);
+  }
+
+  it.each([20, 1])(
+    'returns the %i open places that it found',
+    async openCount => {
+      expect((await searchPlaces(openCount)).json()).toHaveLength(openCount);
+    },
+  );
+
+  it('returns 502 if it found no open place', async () => {
+    expectError(await searchPlaces(0), 502, 'upstream_failed');
+  });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { createFixedCity } from '../dev/city/city.js';
 import { IP_LIMITS } from '../src/hooks/rate-limit.js';
 import type { App } from '../src/routes/types.js';
 import { HOUR_MS, MINUTE_MS } from '../src/time.js';
@@ -11,6 +12,7 @@ import {
 } from './support/requests.js';
 import { createTemporaryPath } from './support/temporary-path.js';
 import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
+import { buildVenues } from './support/venues.js';
 
 const { perMinute, perDay } = IP_LIMITS.places;
 
@@ -97,6 +99,15 @@ describe('daily budgets', () => {
     await requestPlaces(app);
 
     expect((await requestRoute(app)).statusCode).toBe(200);
+  });
+
+  it("do not discard the places of the day's last search", async () => {
+    fakes.google.city = createFixedCity(buildVenues(40));
+    const app = await buildTestApp({
+      dailyBudgets: { ...dailyBudgets, searches: 1 },
+    });
+
+    expect((await requestPlaces(app)).json()).toHaveLength(20);
   });
 
   it('survive a restart', async () => {

@@ -72,6 +72,7 @@ export function createServices(
       sampleCount: config.searchSampleCount,
       timeoutMs,
       random: Math.random,
+      log,
     }),
     directionsService: createDirectionsService(
       createRoutesClient(routesUrl, apiKey),

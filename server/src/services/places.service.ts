@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type {
   PlaceFilters,
   PlaceQuery,
@@ -19,6 +20,7 @@ interface Dependencies {
   sampleCount: number;
   timeoutMs: number;
   random: () => number;
+  log: Pick<FastifyBaseLogger, 'warn'>;
 }
 
 interface Candidates {
@@ -49,7 +51,12 @@ export function createPlacesService({
   sampleCount,
   timeoutMs,
   random,
+  log,
 }: Dependencies) {
+  function logSearchFailure(error: unknown): undefined {
+    log.warn({ err: error }, 'An additional place search failed');
+  }
+
   /** The search covers the whole circle, so an unsaturated sample is complete. */
   async function fetchSample(
     query: PlaceQuery,
@@ -66,6 +73,7 @@ export function createPlacesService({
     return { ...result, origin };
   }
 
+  /** Only the first search must succeed. With fewer samples the draw is less fair. */
   async function fetchSamples(
     query: PlaceQuery,
     deadline: AbortSignal,
@@ -74,10 +82,10 @@ export function createPlacesService({
     const remainingCount = first.isSaturated ? sampleCount - 1 : 0;
     const remaining = await Promise.all(
       Array.from({ length: remainingCount }, () =>
-        fetchSample(query, deadline),
+        fetchSample(query, deadline).catch(logSearchFailure),
       ),
     );
-    return [first, ...remaining];
+    return [first, ...remaining.filter(sample => sample !== undefined)];
   }
 
   return {
@@ -105,9 +113,18 @@ export function createPlacesService({
       }
 
       // Most sampled places are closed or filtered out. Text Search can skip those.
-      budgetService.consumeBudget('searches');
-      const { places } = await placesClient.searchOpen(query, deadline);
-      return selectCandidates([...sampledPlaces, ...places]);
+      try {
+        budgetService.consumeBudget('searches');
+        const { places } = await placesClient.searchOpen(query, deadline);
+        return selectCandidates([...sampledPlaces, ...places]);
+      } catch (error) {
+        // An empty result would tell the user that nothing matches.
+        if (candidates.places.length === 0) {
+          throw error;
+        }
+        logSearchFailure(error);
+        return candidates;
+      }
     },
   };
 }
