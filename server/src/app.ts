@@ -61,6 +61,7 @@ export async function buildApp(
     ...createServices(config, database, app.log),
     limitRate: group =>
       createRateLimitHook(app, group, config.ipLimitMultiplier),
+    upstreamTimeoutMs: config.upstreamTimeoutMs,
   });
   return app;
 }

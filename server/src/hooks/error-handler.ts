@@ -31,7 +31,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode = 500 } = error;
-  if (statusCode >= 500) {
+  // A client that disconnects aborts the deadline, which is not a server fault.
+  const isCanceled = error.code === 'upstream_timeout' && reply.raw.destroyed;
+  if (statusCode >= 500 && !isCanceled) {
     request.log.error({ err: error }, 'Request failed');
   }
   if (error instanceof ApiError && error.details.retryAfterS !== undefined) {

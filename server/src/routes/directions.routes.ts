@@ -1,19 +1,23 @@
 import { DEFAULT_LANGUAGE } from '../schemas/common.schemas.js';
 import { getRouteSchema } from '../schemas/directions.schemas.js';
+import { createDeadline } from './deadline.js';
 import type { App, RouteDependencies } from './types.js';
 
 export function registerDirectionsRoutes(
   app: App,
-  { directionsService, limitRate }: RouteDependencies,
+  { directionsService, limitRate, upstreamTimeoutMs }: RouteDependencies,
 ): void {
   app.get(
     '/route',
     { schema: getRouteSchema, onRequest: limitRate('route') },
-    ({ query }) =>
-      directionsService.getWalkingRoute({
-        origin: { lat: query.fromLat, lng: query.fromLng },
-        destination: { lat: query.toLat, lng: query.toLng },
-        language: query.language ?? DEFAULT_LANGUAGE,
-      }),
+    ({ query }, reply) =>
+      directionsService.getWalkingRoute(
+        {
+          origin: { lat: query.fromLat, lng: query.fromLng },
+          destination: { lat: query.toLat, lng: query.toLng },
+          language: query.language ?? DEFAULT_LANGUAGE,
+        },
+        createDeadline(reply, upstreamTimeoutMs),
+      ),
   );
 }

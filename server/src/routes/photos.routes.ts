@@ -1,23 +1,32 @@
 import { getPhotoSchema, listPhotosSchema } from '../schemas/photos.schemas.js';
+import { createDeadline } from './deadline.js';
 import type { App, RouteDependencies } from './types.js';
 
 export function registerPhotosRoutes(
   app: App,
-  { photosService, limitRate }: RouteDependencies,
+  { photosService, limitRate, upstreamTimeoutMs }: RouteDependencies,
 ): void {
   const onRequest = limitRate('photos');
 
   app.get(
     '/places/:placeId/photos',
     { schema: listPhotosSchema, onRequest },
-    ({ params }) => photosService.listPhotos(params.placeId),
+    ({ params }, reply) =>
+      photosService.listPhotos(
+        params.placeId,
+        createDeadline(reply, upstreamTimeoutMs),
+      ),
   );
 
   app.get(
     '/photo',
     { schema: getPhotoSchema, onRequest },
     async ({ query }, reply) => {
-      const image = await photosService.getImage(query.ref, query.maxWidth);
+      const image = await photosService.getImage(
+        query.ref,
+        query.maxWidth,
+        createDeadline(reply, upstreamTimeoutMs),
+      );
       reply.type(image.contentType).headers({
         // `private` keeps Google's content out of shared caches.
         'Cache-Control': 'private, max-age=86400, immutable',

@@ -7,4 +7,5 @@ export type App = Parameters<FastifyPluginCallbackTypebox>[0];
 
 export interface RouteDependencies extends Services {
   limitRate: (group: RateLimitGroup) => RateLimitHook;
+  upstreamTimeoutMs: number;
 }

@@ -13,10 +13,12 @@ const MAX_DISTANCE_M = 20_000;
 export function createDirectionsService(
   routesClient: RoutesClient,
   budgetService: BudgetService,
-  timeoutMs: number,
 ) {
   return {
-    async getWalkingRoute(query: RouteQuery): Promise<Route> {
+    async getWalkingRoute(
+      query: RouteQuery,
+      deadline: AbortSignal,
+    ): Promise<Route> {
       if (getDistanceM(query.origin, query.destination) > MAX_DISTANCE_M) {
         throw new ApiError(
           'no_route',
@@ -24,10 +26,7 @@ export function createDirectionsService(
         );
       }
       budgetService.consumeBudget('routes');
-      const route = await routesClient.computeWalkingRoute(
-        query,
-        AbortSignal.timeout(timeoutMs),
-      );
+      const route = await routesClient.computeWalkingRoute(query, deadline);
       if (!route) {
         throw new ApiError(
           'no_route',

@@ -70,19 +70,16 @@ export function createServices(
       placesClient: createPlacesClient(placesUrl, apiKey),
       budgetService,
       sampleCount: config.searchSampleCount,
-      timeoutMs,
       random: Math.random,
       log,
     }),
     directionsService: createDirectionsService(
       createRoutesClient(routesUrl, apiKey),
       budgetService,
-      timeoutMs,
     ),
     photosService: createPhotosService(
       createPhotosClient(placesUrl, apiKey),
       budgetService,
-      timeoutMs,
     ),
   };
 }

@@ -9,28 +9,24 @@ import type { BudgetService } from './budget.service.js';
 export function createPhotosService(
   photosClient: PhotosClient,
   budgetService: BudgetService,
-  timeoutMs: number,
 ) {
   return {
     /** Uses no budget, since Google does not bill Place Details for `photos` alone. */
-    async listPhotos(placeId: string): Promise<Photo[]> {
-      const photos = await photosClient.listPhotos(
-        placeId,
-        AbortSignal.timeout(timeoutMs),
-      );
+    async listPhotos(placeId: string, deadline: AbortSignal): Promise<Photo[]> {
+      const photos = await photosClient.listPhotos(placeId, deadline);
       if (!photos) {
         throw new ApiError('not_found', 'No place has this placeId');
       }
       return photos;
     },
 
-    async getImage(ref: string, maxWidthPx: number): Promise<Image> {
+    async getImage(
+      ref: string,
+      maxWidthPx: number,
+      deadline: AbortSignal,
+    ): Promise<Image> {
       budgetService.consumeBudget('photos');
-      const image = await photosClient.downloadImage(
-        ref,
-        maxWidthPx,
-        AbortSignal.timeout(timeoutMs),
-      );
+      const image = await photosClient.downloadImage(ref, maxWidthPx, deadline);
       if (!image) {
         throw new ApiError('photo_not_found', 'ref is unknown or has expired');
       }

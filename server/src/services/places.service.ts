@@ -18,7 +18,6 @@ interface Dependencies {
   placesClient: PlacesClient;
   budgetService: BudgetService;
   sampleCount: number;
-  timeoutMs: number;
   random: () => number;
   log: Pick<FastifyBaseLogger, 'warn'>;
 }
@@ -49,7 +48,6 @@ export function createPlacesService({
   placesClient,
   budgetService,
   sampleCount,
-  timeoutMs,
   random,
   log,
 }: Dependencies) {
@@ -89,8 +87,10 @@ export function createPlacesService({
   }
 
   return {
-    async searchPlaces(query: PlaceQuery): Promise<Candidates> {
-      const deadline = AbortSignal.timeout(timeoutMs);
+    async searchPlaces(
+      query: PlaceQuery,
+      deadline: AbortSignal,
+    ): Promise<Candidates> {
       const isOpenInCircle = (place: Place) =>
         place.openNowAtDraw && isInCircle(place, query.circle);
       const isMatch = (place: Place) =>
