@@ -7,6 +7,7 @@ import type { Config } from './config.js';
 import { openDatabase } from './db/database.js';
 import { schedulePurge } from './db/purge.js';
 import { ApiError } from './errors.js';
+import { removeEmptyBodyContentType } from './hooks/empty-body.js';
 import { handleError } from './hooks/error-handler.js';
 import { createRateLimitHook } from './hooks/rate-limit.js';
 import { logSerializers, type LogOptions } from './logger.js';
@@ -43,6 +44,7 @@ export async function buildApp(
     database.close();
   });
 
+  app.addHook('onRequest', removeEmptyBodyContentType);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path');

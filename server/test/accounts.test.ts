@@ -112,3 +112,23 @@ describe('DELETE /account', () => {
     expect(newSession.userId).not.toBe(session.userId);
   });
 });
+
+describe.each([
+  ['POST', '/auth/sign-out'],
+  ['DELETE', '/account'],
+] as const)('%s %s without a body', (method, url) => {
+  it.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'ignores Content-Type %s',
+    async contentType => {
+      const { app, session } = await setUpAccount();
+      const headers = {
+        ...getAuthHeaders(session),
+        'content-type': contentType,
+      };
+
+      const response = await app.inject({ method, url, headers });
+
+      expect(response.statusCode).toBe(204);
+    },
+  );
+});
