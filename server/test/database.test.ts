@@ -11,6 +11,12 @@ import { EMAIL, getEntitlement, OTHER_EMAIL } from './support/requests.js';
 import { createTemporaryPath } from './support/temporary-path.js';
 import { advanceClock, buildTestApp } from './support/test-app.js';
 
+const DOWNGRADE_SQL = `
+  DROP TABLE subscriptions;
+  DROP TABLE replaced_subscriptions;
+  DELETE FROM schemaversion WHERE version > 2;
+`;
+
 async function openTestDatabase(path: string) {
   const database = await openDatabase(path);
   onTestFinished(() => void database.close());
@@ -33,11 +39,22 @@ async function setUpDatabase() {
 describe('migrations', () => {
   it('upgrade an older database and keep its accounts', async () => {
     const { databasePath, database, session } = await setUpDatabase();
+    database.exec(DOWNGRADE_SQL);
+
+    const app = await buildTestApp({ databasePath });
+
+    expect((await getEntitlement(app, session)).userId).toBe(session.userId);
+  });
+
+  it('run again after a failure to record the version', async () => {
+    const { databasePath, database, session } = await setUpDatabase();
     database.exec(`
-      DROP TABLE subscriptions;
-      DROP TABLE replaced_subscriptions;
-      DELETE FROM schemaversion WHERE version > 2;
+      ${DOWNGRADE_SQL}
+      CREATE TRIGGER fail_insert BEFORE INSERT ON schemaversion
+      BEGIN SELECT RAISE(ABORT, 'Simulated failure'); END;
     `);
+    await expect(openDatabase(databasePath)).rejects.toThrow('Simulated');
+    database.exec('DROP TRIGGER fail_insert');
 
     const app = await buildTestApp({ databasePath });
 

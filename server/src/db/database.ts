@@ -28,9 +28,18 @@ async function migrateDatabase(database: Database): Promise<void> {
       return Promise.resolve({ rows: [] });
     },
     execSqlScript: script => {
-      database.transaction(() => database.exec(script))();
+      database.exec(script);
       return Promise.resolve();
     },
   });
-  await postgrator.migrate();
+  // Postgrator records a version separately from running its script.
+  database.exec('BEGIN IMMEDIATE');
+  try {
+    await postgrator.migrate();
+    database.exec('COMMIT');
+  } catch (error) {
+    // Closing rolls the transaction back.
+    database.close();
+    throw error;
+  }
 }
