@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { openDatabase } from '../src/db/database.js';
+import { escapeGlobPath, openDatabase } from '../src/db/database.js';
 import {
   createSubscriptionsRepository,
   type Subscription,
@@ -59,6 +59,10 @@ describe('migrations', () => {
     const app = await buildTestApp({ databasePath });
 
     expect((await getEntitlement(app, session)).userId).toBe(session.userId);
+  });
+
+  it('are located by a pattern that escapes the directory name', () => {
+    expect(escapeGlobPath('/apps/api [2]')).toBe('/apps/api \\[2\\]');
   });
 
   it('refuse a database whose applied migration differs from its file', async () => {

@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname, sep } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
 import Postgrator from 'postgrator';
 
@@ -15,10 +15,15 @@ export async function openDatabase(path: string): Promise<Database> {
   return database;
 }
 
+/** Returns a glob pattern that matches only `path`. Patterns use "/" on Windows too. */
+export function escapeGlobPath(path: string): string {
+  return path.replaceAll(sep, '/').replaceAll(/[?*()[\]{}]/g, '\\$&');
+}
+
 async function migrateDatabase(database: Database): Promise<void> {
   const postgrator = new Postgrator({
     driver: 'sqlite3',
-    migrationPattern: join(import.meta.dirname, 'migrations', '*.sql'),
+    migrationPattern: `${escapeGlobPath(import.meta.dirname)}/migrations/*.sql`,
     execQuery: sql => {
       const statement = database.prepare(sql);
       if (statement.reader) {
