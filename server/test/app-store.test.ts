@@ -97,6 +97,24 @@ describe('an App Store receipt', () => {
     expect(response.json()).toMatchObject({ status: 'active' });
   });
 
+  it('fails with 502 when production answers 401 and the sandbox lacks it', async () => {
+    const productionUrl = await startStub(respondWithStatus(401));
+    const { app, session } = await setUpAccount({
+      appStore: { ...config, productionUrl },
+    });
+    const receipt = await signer.signPayload({
+      ...transaction,
+      originalTransactionId: '1',
+    });
+
+    const response = await submitPurchase(app, session, {
+      store: 'app_store',
+      receipt,
+    });
+
+    expectError(response, 502, 'upstream_failed');
+  });
+
   it('identifies its buyer by an upper-case account token', async () => {
     const { app, session } = await setUpAccount();
     const purchase = await buySubscription(

@@ -110,9 +110,12 @@ async function fetchStatuses(
   // App Review buys in the sandbox, and production answers 401 until the app's
   // first release.
   const response = await sendRequest(config.productionUrl);
-  return response.status === 401 || isTransactionNotFound(response)
-    ? sendRequest(config.sandboxUrl)
-    : response;
+  if (response.status !== 401 && !isTransactionNotFound(response)) {
+    return response;
+  }
+  const sandboxResponse = await sendRequest(config.sandboxUrl);
+  // After a 401, a transaction that the sandbox lacks may still exist in production.
+  return isTransactionNotFound(sandboxResponse) ? response : sandboxResponse;
 }
 
 export function createAppStoreClient(config: AppStoreConfig): AppStoreClient {
