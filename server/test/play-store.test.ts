@@ -12,6 +12,7 @@ import {
   OTHER_EMAIL,
   submitPurchase,
 } from './support/requests.js';
+import { respondWithStatus, startStub } from './support/stubs.js';
 import { buildTestApp, fakes } from './support/test-app.js';
 
 const { createNotification, createPush } = fakes.stores.play_store;
@@ -124,6 +125,19 @@ describe('a Google Play notification', () => {
     );
 
     expect((await getEntitlement(app, session)).status).toBe('canceled');
+  });
+
+  it("fails with 502 when Google's certificates are unavailable", async () => {
+    const certificatesUrl = await startStub(respondWithStatus(404));
+    const app = await buildTestApp({
+      playStore: { ...fakes.config.playStore, certificatesUrl },
+    });
+
+    expectError(
+      await app.inject(await createPush({ testNotification: {} })),
+      502,
+      'upstream_failed',
+    );
   });
 
   it.each([

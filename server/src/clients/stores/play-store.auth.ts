@@ -45,8 +45,19 @@ export function createPlayAuth(config: PlayAuthConfig, timeoutMs: number) {
 
     /** Throws unless Google issued `idToken` to our Pub/Sub push subscription. */
     async verifyPushToken(idToken: string): Promise<void> {
+      // `verifyIdToken` would not distinguish a failed download from an invalid token.
+      const { certs } = await callUpstream(
+        'Google OAuth',
+        AbortSignal.timeout(timeoutMs),
+        () => pushTokenVerifier.getFederatedSignonCertsAsync(),
+      );
       const claims = await pushTokenVerifier
-        .verifyIdToken({ idToken, audience: config.pushAudience })
+        .verifySignedJwtWithCertsAsync(
+          idToken,
+          certs,
+          config.pushAudience,
+          pushTokenVerifier.issuers,
+        )
         .then(
           ticket => ticket.getPayload(),
           // The library's error message holds the token, so it is discarded.
