@@ -6,6 +6,8 @@ import type { App } from '../src/routes/types.js';
 export async function startLoopbackServer(registerRoutes: (app: App) => void) {
   const app = Fastify({
     forceCloseConnections: true,
+    // Photo references and purchase tokens exceed the default of 100 characters.
+    routerOptions: { maxParamLength: 4096 },
     // Like the real services, reject the properties that a schema forbids.
     ajv: { customOptions: { removeAdditional: false } },
   }).withTypeProvider<TypeBoxTypeProvider>();

@@ -68,6 +68,17 @@ describe.each(STORES)('POST /billing/verify for %s', store => {
     },
   );
 
+  it('refuses an unknown receipt of a realistic length', async () => {
+    const { app, session } = await setUpAccount();
+    const receipt = 'x'.repeat(300);
+
+    expectError(
+      await submitPurchase(app, session, { store, receipt }),
+      400,
+      'invalid_receipt',
+    );
+  });
+
   it('refuses a purchase that another account made', async () => {
     const { app, session } = await setUpAccount();
     const purchase = await buySubscription(store, session.userId);
