@@ -108,8 +108,8 @@ export function loadConfig(environment: Environment): Config {
   return {
     databasePath: environment.DATABASE_PATH,
     authSecret: environment.AUTH_SECRET,
-    trustedProxies: environment.TRUSTED_PROXIES,
-    corsOrigins: environment.CORS_ORIGINS,
+    trustedProxies: environment.TRUSTED_PROXIES.map(proxy => proxy.trim()),
+    corsOrigins: environment.CORS_ORIGINS.map(origin => origin.trim()),
     upstreamTimeoutMs: environment.UPSTREAM_TIMEOUT_MS,
     searchSampleCount: environment.SEARCH_SAMPLE_COUNT,
     ipLimitMultiplier: environment.IP_LIMIT_MULTIPLIER,

@@ -30,6 +30,13 @@ describe('production configuration', () => {
   });
 
   it.each([
+    ['TRUSTED_PROXIES', 'trustedProxies'],
+    ['CORS_ORIGINS', 'corsOrigins'],
+  ] as const)('ignores spaces around the items of %s', (name, key) => {
+    expect(loadWith({ [name]: 'a, b' })[key]).toEqual(['a', 'b']);
+  });
+
+  it.each([
     ['AUTH_SECRET', 'short'],
     ['SMTP_URL', 'mail.example.com'],
     ['UPSTREAM_TIMEOUT_MS', '10000'],
