@@ -50,4 +50,4 @@ const billing = createSimulatedStoreBilling({
   },
 });
 
-registerApp({ ...createDeviceServices(), billing });
+registerApp(() => ({ ...createDeviceServices(), billing }));

@@ -10,8 +10,6 @@ function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
       accessible={false}
       accessibilityIgnoresInvertColors
       source={{ uri: url }}
-      // Without it, a recycled list row shows the previous row's image while loading.
-      recyclingKey={url}
       cachePolicy="memory-disk"
       contentFit={contentFit}
       transition={FADE_DURATION_MS}
