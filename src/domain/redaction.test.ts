@@ -64,6 +64,14 @@ describe('containsVenueName', () => {
   });
 
   it.each([
+    ['Saffron Soho', 'Turn right after saffron (on the left)'],
+    ['Saffron Indian Grill', 'Turn left at Saffron onto Market Street'],
+    ["Otto's Riverside Park", "Turn left at Otto's\nTake the stairs"],
+  ])('finds the one-word brand of "%s" in %j', (venueName, text) => {
+    expect(containsVenueName(text, venueName)).toBe(true);
+  });
+
+  it.each([
     ['EAT', 'Turn left onto Great New Street'],
     ['Ramen Go', 'Go straight'],
     ['Ramen Go', 'Left at Ramen Gold'],

@@ -4,13 +4,15 @@ import { getNameVariants } from './nameVariants';
 import type { RouteStep, WalkingRoute } from './route';
 import { normalizeText, splitTokens } from './textNormalization';
 
-export { normalizeText };
-
 /** This near, the provider may name the venue in a form that we cannot match. */
 const REDACTION_RADIUS_M = 100;
 
 /** "Pass by X (on the right)" and its Japanese forms. */
 const LANDMARK_LINE_PATTERN = /\bpass(ing)? by\b|を通過|を通り過ぎ/i;
+
+/** "Turn left at Saffron" names "Saffron Soho", whereas "at Saffron Walk" does not. */
+const ONE_WORD_LANDMARK_PATTERN =
+  /\b(?:at|after|before|past|towards?) (\w+)(?:['’]s)?(?= \(| on\b| onto | to |[,.]| towards? |$)/gm;
 
 /** The words that "&" stands for, and the "s" of a possessive. */
 const OPTIONAL_TOKENS = new Set(['and', 'n', 'und', 'et', 'y', 'e', 'и', 's']);
@@ -28,13 +30,19 @@ export function containsVenueName(text: string, venueName: string): boolean {
     return containsSymbols(text, venueName);
   }
 
-  const textTokens = splitTokens(normalizeText(text));
+  const normalizedText = normalizeText(text);
+  const textTokens = splitTokens(normalizedText);
+  const landmarkWords = Array.from(
+    normalizedText.matchAll(ONE_WORD_LANDMARK_PATTERN),
+    match => match[1],
+  );
   return getNameVariants(normalizedName)
     .map(splitTokens)
     .some(
       nameTokens =>
         containsTokens(textTokens, nameTokens) ||
-        containsTokens(unifySpelling(textTokens), unifySpelling(nameTokens)),
+        containsTokens(unifySpelling(textTokens), unifySpelling(nameTokens)) ||
+        landmarkWords.some(word => word === nameTokens[0]),
     );
 }
 
