@@ -8,7 +8,7 @@ export interface SignInMail {
   code: string;
 }
 
-export interface PurchaseRequest {
+interface PurchaseRequest {
   store: StorePurchase['store'];
   storeAccountId: string;
   accountToken: string;

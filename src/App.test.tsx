@@ -5,6 +5,8 @@ import {
   renderReveal,
   renderWalk,
 } from '../test/renderApp';
+import { buildPlace, buildVisit } from '../test/builders';
+import { storeVisits } from '../test/storedData';
 import { createTestServices } from '../test/testServices';
 
 let services;
@@ -59,6 +61,15 @@ describe('on a Japanese device', () => {
     await renderApp(services);
 
     expect(screen.getByText('1月12日火曜日')).toBeVisible();
+  });
+
+  it('has text for a count of 1', async () => {
+    storeVisits(services, [buildVisit(buildPlace('A'))]);
+    await renderApp(services);
+
+    await pressButton('ランチを決める');
+
+    expect(screen.getByText('営業中は1軒：1軒は前回のお店。')).toBeVisible();
   });
 
   it('guides in Japanese', async () => {

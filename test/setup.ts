@@ -1,6 +1,9 @@
 import { format } from 'node:util';
 import { NOW_MS } from './builders';
 
+// Hermes lacks it, so the tests run without it too.
+Reflect.deleteProperty(Intl, 'PluralRules');
+
 // A warning is a failure, so that the test output stays clean.
 const loggedMessages: string[] = [];
 

@@ -19,7 +19,8 @@ export async function writeSampleVisits(
 ): Promise<void> {
   const { places } = await api.searchPlaces(position, DEFAULT_FILTERS);
 
-  for (const [index, place] of places.slice(0, SAMPLE_VISIT_COUNT).entries()) {
+  const visitedPlaces = [...places, ...places].slice(0, SAMPLE_VISIT_COUNT);
+  for (const [index, place] of visitedPlaces.entries()) {
     const arrivedAt = toIsoString(Date.now() - (index + 1) * DAY_MS);
     const walkedM = Math.round(getDistanceM(position, place));
     const visit: Visit = {

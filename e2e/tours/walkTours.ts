@@ -38,6 +38,8 @@ export const tourWalk: Tour = async (preview, inspectState) => {
 
   await preview.setPanelSwitch('Poor accuracy', true);
   await inspectState('navigate-weak-signal', navigate.weakSignal);
+  await preview.page.reload();
+  await inspectState('navigate-locating', navigate.locatingTitle);
   await preview.setPanelSwitch('Poor accuracy', false);
 
   await preview.openTab('Home');

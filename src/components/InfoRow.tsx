@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../theme/icons';
-import { radii, spacing } from '../theme/tokens';
+import { listRowStyle, radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -73,12 +73,7 @@ export function RowDivider() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowStyle,
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

@@ -10,7 +10,7 @@ const CLOSING_MARGIN_MS = 15 * MINUTE_MS;
 /** Typical ratio of a walking route's length to the straight-line distance. */
 const DETOUR_FACTOR = 1.3;
 
-export interface CandidateCriteria {
+interface CandidateCriteria {
   origin: Coordinates;
   filters: FilterSettings;
   /** Newest first, without deleted visits. */

@@ -17,7 +17,7 @@ const COMPASS_POINTS = [
   'northWest',
 ] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Returns a rotation in [-180, 180), positive clockwise, for any two angles. */
 export function getShortestRotationDeg(fromDeg: number, toDeg: number): number {

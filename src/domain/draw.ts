@@ -53,7 +53,7 @@ export const drawSchema = z.discriminatedUnion('state', [
 export type Draw = z.infer<typeof drawSchema>;
 export type PendingDraw = z.infer<typeof pendingDrawSchema>;
 export type ActiveDraw = z.infer<typeof activeDrawSchema>;
-export type EndedDraw = z.infer<typeof endedDrawSchema>;
+type EndedDraw = z.infer<typeof endedDrawSchema>;
 
 export function isDrawInProgress(
   draw: Draw | null,

@@ -22,13 +22,13 @@ export type PlanStatus =
   'free' | 'active' | 'grace' | 'onHold' | 'ended' | 'unconfirmed';
 
 export function getPlanStatus(
-  entitlement: CachedEntitlement | null,
+  entitlement: CachedEntitlement,
   nowMs: number,
 ): PlanStatus {
-  if (entitlement === null || entitlement.status === 'none') {
+  const { status, currentPeriodEnd, checkedAt } = entitlement;
+  if (status === 'none') {
     return 'free';
   }
-  const { status, currentPeriodEnd, checkedAt } = entitlement;
   if (status === 'canceled') {
     return 'ended';
   }

@@ -9,7 +9,7 @@ export interface VisitGroup {
   visits: Visit[];
 }
 
-export interface VisitTotals {
+interface VisitTotals {
   visitCount: number;
   placeCount: number;
   walkedM: number;

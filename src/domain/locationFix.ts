@@ -1,6 +1,6 @@
 import type { Coordinates } from './coordinates';
 
-export const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 const MAX_FIX_ACCURACY_M = 100;
 
 export interface LocationFix extends Coordinates {

@@ -8,7 +8,7 @@ const creditSchema = z.object({
   url: z.string().optional(),
 });
 
-export const placeSchema = coordinatesSchema.extend({
+const placeSchema = coordinatesSchema.extend({
   placeId: z.string(),
   name: z.string(),
   address: z.string().optional(),
@@ -35,7 +35,6 @@ export const placeSnapshotSchema = placeSchema.extend({
 
 export type Credit = z.infer<typeof creditSchema>;
 export type Place = z.infer<typeof placeSchema>;
-export type PlaceSnapshot = z.infer<typeof placeSnapshotSchema>;
 
 export interface Photo {
   ref: string;

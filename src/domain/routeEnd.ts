@@ -44,11 +44,15 @@ export function updateRouteEnd(
   const isOnEarlierLeg =
     state.progressM !== null &&
     route.lengthM - state.progressM > MAX_REMAINING_ROUTE_M;
+  // After a relaunch indoors, an inaccurate fix may be the only kind there is.
+  const isRelaunchedAtPin =
+    state.progressM === null &&
+    isWithinLimit(getDistanceM(fix, destination), ENTRY_DISTANCE_M);
+  const hasReachedEnd =
+    isRelaunchedAtPin ||
+    (!isOnEarlierLeg && isAtOrPastEnd(fix, routeEnd, destination));
   const routeEndReachedAtMs =
-    state.routeEndReachedAtMs ??
-    (!isOnEarlierLeg && isAtOrPastEnd(fix, routeEnd, destination)
-      ? nowMs
-      : null);
+    state.routeEndReachedAtMs ?? (hasReachedEnd ? nowMs : null);
   if (routeEndReachedAtMs === null) {
     return INITIAL_ROUTE_END_STATE;
   }

@@ -20,7 +20,7 @@ export function useInstructionAnnouncements(): void {
         addListener({
           actionCreator: instructionCued,
           effect: ({ payload }) =>
-            screenReader.announceText(formatInstruction(payload.instruction)),
+            screenReader.announceText(formatInstruction(payload)),
         }),
       ),
     [dispatch, formatInstruction, screenReader],

@@ -8,6 +8,7 @@ export type Notice =
         | 'accountDeleted'
         | 'accountDeletionFailed'
         | 'loadFailed'
+        | 'offline'
         | 'openFailed'
         | 'saveFailed'
         | 'sessionExpired'

@@ -1,10 +1,18 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { sm: 12, md: 16, lg: 20, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+/** A row with a leading picture, text and a trailing icon. */
+export const listRowStyle: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingVertical: spacing.sm,
+};
 
 export const shadows = {
   card: '0 8px 24px rgba(0, 0, 0, 0.1)',

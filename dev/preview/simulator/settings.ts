@@ -4,7 +4,7 @@ import type { LocationAccess } from '../../../src/services/types';
 import { createObservable, type Observable } from '../observable';
 import type { Walk } from './walk';
 
-export const SETTINGS_KEY = 'simulator/settings';
+const SETTINGS_KEY = 'simulator/settings';
 
 export interface SimulatorSettings extends Walk {
   /** Whether the walk starts when a route arrives. */

@@ -16,6 +16,7 @@ const failureIllustrations = {
   offline: 'antenna',
   noFix: 'satellite',
   service: 'barrier',
+  overloaded: 'barrier',
   noShortWalk: 'map',
   noMatch: 'plate',
 } as const;

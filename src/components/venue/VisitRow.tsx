@@ -1,7 +1,7 @@
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { Visit } from '../../domain/visit';
-import { radii, spacing } from '../../theme/tokens';
+import { listRowStyle, radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -59,12 +59,7 @@ export function VisitRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowStyle,
   thumbnail: { borderRadius: radii.sm, overflow: 'hidden' },
   text: { flex: 1 },
 });

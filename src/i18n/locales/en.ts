@@ -96,6 +96,11 @@ export const en = {
       message:
         "The service didn't answer. Check your connection and try again.",
     },
+    overloaded: {
+      title: "Couldn't reach place data",
+      message:
+        'There have been too many draws for now. Please try again later.',
+    },
     noShortWalk: {
       title: 'No short walk found',
       message:
@@ -126,6 +131,10 @@ export const en = {
     giveUp: 'Give up',
     offline: 'Offline – following last route',
     weakSignal: 'Weak location signal – directions may lag',
+    locatingTitle: 'Finding your position…',
+    locatingMessage:
+      'Your walk continues as soon as there is a signal. Try near a window or outside.',
+    followArrow: 'Follow the arrow for now.',
     insideTitle: "It's just inside",
     insideDetail: 'The route ends here. Follow the arrow to the entrance.',
     confirmArrival: "I'm here",
@@ -307,7 +316,7 @@ export const en = {
       grace: 'Payment past due',
       onHold: 'Payment past due',
       ended: 'Subscription ended',
-      unconfirmed: 'Premium needs a check',
+      unconfirmed: 'Plan not confirmed',
     },
     statusMessage: {
       grace:
@@ -317,7 +326,7 @@ export const en = {
       ended:
         'Your subscription has ended. Your filters and visits are kept for when you come back.',
       unconfirmed:
-        "We couldn't confirm your subscription lately. Connect to the internet to unlock Premium again.",
+        "We couldn't confirm your plan. Check your connection, then tap Restore.",
     },
     outcome: {
       entitled: 'Your subscription is up to date.',
@@ -409,8 +418,10 @@ export const en = {
     accountDeleted: 'Your account was deleted.',
     accountDeletionFailed: "Couldn't delete your account. Please try again.",
     loadFailed: "Some saved data couldn't be read. Nothing was erased.",
+    offline: 'Internet connection required',
     openFailed: "Couldn't open that on this phone.",
-    saveFailed: "Couldn't save on this phone. Check your free storage space.",
+    saveFailed:
+      "Couldn't save on this phone. Free up space or restart the app.",
     sessionExpired: 'You were signed out. Sign in again to use Premium.',
     visitDataCleared: 'Visit data cleared.',
     visitDeleted: 'Visit deleted.',

@@ -1,13 +1,7 @@
 import type { en } from './en';
 
-/** Japanese has no singular form, so it has every English key except those that end in `_one`. */
-type WithoutSingulars<Messages> = {
-  [
-    Key in keyof Messages as Exclude<Key, `${string}_one`>
-  ]: Messages[Key] extends string ? string : WithoutSingulars<Messages[Key]>;
-};
-
-export const ja: WithoutSingulars<typeof en> = {
+/** Hermes has no `Intl.PluralRules`, without which i18next looks up `_one` keys in every language. */
+export const ja: typeof en = {
   common: {
     back: '戻る',
     cancel: 'キャンセル',
@@ -104,6 +98,10 @@ export const ja: WithoutSingulars<typeof en> = {
       message:
         '応答がありませんでした。接続を確認して、もう一度お試しください。',
     },
+    overloaded: {
+      title: 'お店の情報を取得できません',
+      message: '抽選が混み合っています。時間をおいてお試しください。',
+    },
     noShortWalk: {
       title: '近い道が見つかりません',
       message:
@@ -113,8 +111,11 @@ export const ja: WithoutSingulars<typeof en> = {
       title: '{{distance}}以内に条件に合う営業中のお店がありません',
       closed: '近くのお店は、今はどこも閉まっているようです。',
       closedCuisines: '選んだジャンルで営業中のお店が近くにありません。',
+      causes_one: '営業中は{{count}}軒：{{causes}}。',
       causes_other: '営業中は{{count}}軒：{{causes}}。',
+      filtered_one: '{{count}}軒は条件外',
       filtered_other: '{{count}}軒は条件外',
+      closingSoon_one: '{{count}}軒はまもなく閉店',
       closingSoon_other: '{{count}}軒はまもなく閉店',
       rejected: '{{count}}軒は今日見送ったお店',
       visited: '{{count}}軒は前回のお店',
@@ -131,6 +132,10 @@ export const ja: WithoutSingulars<typeof en> = {
     giveUp: 'あきらめる',
     offline: 'オフライン – 前回のルートで案内中',
     weakSignal: '位置情報の電波が弱く、案内が遅れることがあります',
+    locatingTitle: '現在地を確認中…',
+    locatingMessage:
+      '電波が届きしだい案内を再開します。窓際か屋外でお試しください。',
+    followArrow: 'しばらく矢印の方向に進んでください。',
     insideTitle: 'お店はこのすぐ奥です',
     insideDetail: 'ルートはここまでです。矢印の方向に入口を探してください。',
     confirmArrival: '着きました',
@@ -257,7 +262,9 @@ export const ja: WithoutSingulars<typeof en> = {
       'ジャンル、価格帯、評価、歩く距離を選べます。どのお店になるかは、やっぱりお楽しみ。',
   },
   history: {
+    visitCount_one: 'ランチ',
     visitCount_other: 'ランチ',
+    placeCount_one: 'お店',
     placeCount_other: 'お店',
     walked: '歩いた距離',
     search: 'ランチを検索',
@@ -285,6 +292,7 @@ export const ja: WithoutSingulars<typeof en> = {
     radiusDetail: '{{min}}から{{max}}まで。',
     historyTitle: '出会ったお店を残せる',
     historyDetail: '店名、写真、営業時間を記録。',
+    waitingVisits_one: '最初のランチも見られます。',
     waitingVisits_other: 'これまでの{{count}}回のランチも見られます。',
     plan: '月額プラン',
     planDetail: '解約するまで毎月自動更新',
@@ -309,7 +317,7 @@ export const ja: WithoutSingulars<typeof en> = {
       grace: 'お支払いが未完了です',
       onHold: 'お支払いが未完了です',
       ended: 'サブスクリプション終了',
-      unconfirmed: 'プレミアムの確認が必要です',
+      unconfirmed: 'プランを確認できません',
     },
     statusMessage: {
       grace:
@@ -319,7 +327,7 @@ export const ja: WithoutSingulars<typeof en> = {
       ended:
         'サブスクリプションは終了しました。絞り込みの設定と履歴は、再開に備えて残してあります。',
       unconfirmed:
-        'しばらくサブスクリプションを確認できていません。インターネットに接続すると、またプレミアムを使えます。',
+        'プランを確認できませんでした。接続を確認して「購入を復元」をタップしてください。',
     },
     outcome: {
       entitled: 'サブスクリプションは最新の状態です。',
@@ -413,8 +421,10 @@ export const ja: WithoutSingulars<typeof en> = {
     accountDeletionFailed:
       'アカウントを削除できませんでした。もう一度お試しください。',
     loadFailed: '一部のデータを読み込めませんでした。消去はされていません。',
+    offline: 'インターネット接続が必要です',
     openFailed: 'この端末では開けませんでした。',
-    saveFailed: '端末に保存できませんでした。空き容量を確認してください。',
+    saveFailed:
+      '端末に保存できませんでした。空き容量を増やすか、アプリを再起動してください。',
     sessionExpired:
       'ログアウトしました。プレミアムを使うには再度ログインしてください。',
     visitDataCleared: '訪問データを消去しました。',

@@ -1,15 +1,13 @@
 import { en } from './en';
 import { ja } from './ja';
 
-/** Returns `[key, sorted placeholders]` for each message that is not a singular form. */
+/** Returns `[key, sorted placeholders]` for each message. */
 function listPlaceholders(messages, prefix = '') {
-  return Object.entries(messages)
-    .filter(([key]) => !key.endsWith('_one'))
-    .flatMap(([key, value]) =>
-      typeof value === 'string'
-        ? [[prefix + key, (value.match(/{{\w+}}/g) ?? []).sort()]]
-        : listPlaceholders(value, `${prefix}${key}.`),
-    );
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, (value.match(/{{\w+}}/g) ?? []).sort()]]
+      : listPlaceholders(value, `${prefix}${key}.`),
+  );
 }
 
 it('has the same keys and placeholders in Japanese as in English', () => {

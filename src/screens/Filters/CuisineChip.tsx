@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1.5,
     borderRadius: radii.pill,
   },

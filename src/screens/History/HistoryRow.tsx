@@ -1,9 +1,6 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -22,18 +19,13 @@ export function HistoryRow({ visit }: { visit: Visit }) {
   const { formatCategory, formatRelativeDay } = useFormatter();
   const dispatch = useAppDispatch();
   const todayMs = useAppSelector(selectStartOfTodayMs);
-  const swipeable = useRef<SwipeableMethods>(null);
   const day = formatRelativeDay(visit.arrivedAt, todayMs);
   const handleDelete = () => dispatch(deleteVisit(visit.id));
 
-  // FlashList recycles rows, and a recycled row must not stay swiped open.
-  useEffect(() => {
-    swipeable.current?.reset();
-  }, [visit.id]);
-
   return (
     <ReanimatedSwipeable
-      ref={swipeable}
+      // FlashList recycles rows, and a recycled row must not keep the swipe state.
+      key={visit.id}
       overshootRight={false}
       renderRightActions={() => (
         <Touchable

@@ -7,7 +7,7 @@ import { CategoryArtwork } from '../../components/venue/CategoryArtwork';
 import type { Visit } from '../../domain/visit';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTheme } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme/tokens';
+import { listRowStyle, radii, spacing } from '../../theme/tokens';
 import { HistoryTotals } from './HistoryTotals';
 
 const PREVIEW_CATEGORIES = ['ramen', 'vegetarian', 'italian'];
@@ -51,12 +51,7 @@ function PreviewRow({ category }: { category: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowStyle,
   thumbnail: {
     width: 48,
     height: 48,

@@ -126,6 +126,17 @@ describe('a failed draw', () => {
     expect(screen.getByText('Turn right in 300 m')).toBeVisible();
   });
 
+  it.each(['rate_limited', 'budget_exhausted'])(
+    'asks the user to try later after %s',
+    async code => {
+      services.api.searchPlaces.mockRejectedValue(new ApiError(code));
+
+      await renderWalk(services);
+
+      expect(screen.getByText(/try again later/)).toBeVisible();
+    },
+  );
+
   it('drops the offline message on reconnect', async () => {
     services.network.setOffline(true);
     await renderWalk(services);

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { getTurnSide, type Instruction } from '../../domain/instructions';
+import {
+  getTurnSide,
+  type Instruction,
+  type InstructionAction,
+} from '../../domain/instructions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -10,24 +14,43 @@ import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { radii, spacing } from '../../theme/tokens';
 import { ManeuverIcon } from './ManeuverIcon';
 
+interface CardContent {
+  action: InstructionAction;
+  headline: string;
+  detail: string | null;
+  nextAction?: InstructionAction | null;
+}
+
 export function InstructionCard({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatInstruction } = useFormatter();
   const isCompact = useIsCompact();
 
-  const { action, headline, detail, nextAction } = walk.isAtRouteEnd
-    ? {
-        action: 'destination' as const,
+  function getContent(): CardContent {
+    if (walk.isAtRouteEnd) {
+      return {
+        action: 'destination',
         headline: t('navigate.insideTitle'),
         detail: t('navigate.insideDetail'),
-        nextAction: null,
-      }
-    : {
-        ...walk.instruction,
-        headline: formatInstruction(walk.instruction),
-        detail: shortenDetail(walk.instruction),
       };
+    }
+    if (walk.isLocating) {
+      return {
+        action: 'destination',
+        headline: t('navigate.locatingTitle'),
+        detail: t('navigate.followArrow'),
+      };
+    }
+    const { instruction } = walk;
+    return {
+      ...instruction,
+      headline: formatInstruction(instruction),
+      detail: shortenDetail(instruction),
+    };
+  }
+
+  const { action, headline, detail, nextAction } = getContent();
   useAnnouncement(walk.isAtRouteEnd ? headline : null);
 
   return (

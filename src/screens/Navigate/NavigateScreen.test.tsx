@@ -4,6 +4,7 @@ import {
   advanceAppTime,
   moveTo,
   pressButton,
+  relaunchApp,
   renderWalk,
   returnToForeground,
   runInApp,
@@ -127,6 +128,22 @@ it('renders nothing for a fix while another tab is open', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
+it.each([
+  ['no fix', null],
+  ['only an inaccurate fix', { ...getPoint(300, 200), accuracyM: 500 }],
+])(
+  'does not show the first turn after a relaunch with %s',
+  async (_title, reading) => {
+    await renderWalk(services);
+    await moveTo(services, reading);
+
+    await relaunchApp(services);
+
+    expect(screen.getByText('Finding your position…')).toBeVisible();
+    expect(screen.queryByText(/^Turn right/)).toBeNull();
+  },
+);
+
 describe('the weak-signal notice', () => {
   beforeEach(() => renderWalk(services));
 
@@ -165,6 +182,14 @@ describe("with the pin 44 m beyond the route's end", () => {
     await moveTo(services, getPoint(300, 300));
 
     expect(screen.queryByText("I'm here")).toBeNull();
+  });
+
+  it('offers "I\'m here" after a relaunch indoors with a weak signal', async () => {
+    await moveTo(services, { ...getPoint(300, 372), accuracyM: 120 });
+
+    await relaunchApp(services);
+
+    expect(screen.getByRole('button', { name: "I'm here" })).toBeVisible();
   });
 
   it('says that the venue is inside', async () => {

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { Screen } from '../../components/Screen';
 import { StatCard } from '../../components/StatCard';
+import { StateView } from '../../components/StateView';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -25,6 +26,19 @@ export function WalkView() {
   if (!walk) {
     return null;
   }
+  if (!walk.hasPosition) {
+    return (
+      <Screen edges={['top']} title={t('screens.Navigate')}>
+        <StateView
+          illustration="satellite"
+          title={t('navigate.locatingTitle')}
+          message={t('navigate.locatingMessage')}
+        >
+          <GiveUpButton />
+        </StateView>
+      </Screen>
+    );
+  }
 
   return (
     <Screen edges={['top']}>
@@ -39,7 +53,7 @@ export function WalkView() {
           onPress={() => dispatch(recordArrival())}
         />
       ) : (
-        <RemainingWalk walk={walk} />
+        !walk.isLocating && <RemainingWalk walk={walk} />
       )}
       <View>
         <GiveUpButton />

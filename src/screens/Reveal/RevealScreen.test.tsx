@@ -127,6 +127,36 @@ it('starts another walk on "Draw again"', async () => {
   expect(screen.getByText('Turn right in 200 m')).toBeVisible();
 });
 
+it('keeps the visit on "Draw again" while offline', async () => {
+  await renderReveal(services);
+  await runInApp(() => services.network.setOffline(true));
+
+  await pressButton("Can't eat here? Draw again");
+
+  expect(screen.getByText('Internet connection required')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+});
+
+it("links to the providers of the place's data", async () => {
+  const credit = { name: 'Sample provider', url: 'https://example.com/data' };
+  await renderPlace({ attributions: [credit] });
+
+  await pressControl('link', 'Data: Sample provider');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(credit.url);
+});
+
+it.each(['Done', "Can't eat here? Draw again"])(
+  'offers "%s" at 200 %% text',
+  async name => {
+    services.useFontScale = () => 2;
+
+    await renderReveal(services);
+
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  },
+);
+
 it('hands the venue to the maps app', async () => {
   await renderReveal(services);
 

@@ -9,6 +9,7 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { signIn } from '../../store/account/sessionThunks';
+import { syncAccount } from '../../store/account/subscriptionThunks';
 import { spacing, typography } from '../../theme/tokens';
 import type { SentCode } from './EmailForm';
 import { FormIntro } from './FormIntro';
@@ -42,6 +43,7 @@ export function CodeForm({
     }
     void submitRequest(async () => {
       await dispatch(signIn(email, digits));
+      await dispatch(syncAccount());
       onSignedIn();
     });
   }

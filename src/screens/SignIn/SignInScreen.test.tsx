@@ -96,6 +96,17 @@ describe('the code form', () => {
     ).toBeVisible();
   });
 
+  it('offers no subscription while the plan is unknown', async () => {
+    services.api.getEntitlement.mockRejectedValue(
+      new ApiError('network_error'),
+    );
+
+    await enterText('6-digit code', '123456');
+
+    expect(screen.getByText(/couldn't confirm your plan/)).toBeVisible();
+    expect(screen.queryByText('Subscribe monthly')).toBeNull();
+  });
+
   it('disables resending until its timer ends', async () => {
     await advanceAppTime(29_000);
 

@@ -1,5 +1,6 @@
 import { activateDraw, type PendingDraw } from '../../domain/draw';
 import { PHOTO_WIDTH_PX } from '../../domain/place';
+import { hasErrorCode } from '../../services/api/apiError';
 import type { Unsubscribe } from '../../services/types';
 import { selectLocationAccess } from '../device/deviceSlice';
 import { waitForUsableFix } from '../device/locationThunks';
@@ -48,8 +49,8 @@ function runDraw(draw: PendingDraw): AppThunk<Unsubscribe> {
     const { signal } = controller;
     const filters = selectEffectiveFilters(getState());
     let hasFix = false;
-    const createFailure = () =>
-      failDraw({ reason: hasFix ? 'service' : 'noFix' });
+    const createFailure = (error?: unknown) =>
+      failDraw({ reason: hasFix ? getRequestFailureReason(error) : 'noFix' });
 
     async function findOutcome() {
       const origin = await dispatch(waitForUsableFix(signal));
@@ -77,4 +78,11 @@ function runDraw(draw: PendingDraw): AppThunk<Unsubscribe> {
       controller.abort();
     };
   };
+}
+
+function getRequestFailureReason(error: unknown) {
+  const isOverloaded =
+    hasErrorCode(error, 'rate_limited') ||
+    hasErrorCode(error, 'budget_exhausted');
+  return isOverloaded ? 'overloaded' : 'service';
 }

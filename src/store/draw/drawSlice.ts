@@ -14,7 +14,7 @@ import { storageLoaded } from '../persistence/storedState';
 import { visitDataCleared, visitRecorded } from '../visits/visitsSlice';
 
 export type DrawFailure =
-  | { reason: 'offline' | 'noFix' | 'service' | 'noShortWalk' }
+  | { reason: 'offline' | 'noFix' | 'service' | 'overloaded' | 'noShortWalk' }
   | { reason: 'noMatch'; radiusM: number; removalCounts: RemovalCounts };
 
 interface DrawState {
@@ -73,12 +73,16 @@ export const drawSlice = createSlice({
     builder
       .addCase(storageLoaded, (state, { payload }) => {
         state.current = payload.draw ?? null;
-        // The process may have stopped between writing a visit and writing its draw.
-        const visit = payload.visits.find(
-          ({ drawId }) => drawId === payload.draw?.id,
-        );
-        if (visit) {
-          markArrived(state, visit);
+        const lastVisit = payload.visits.at(-1);
+        if (!lastVisit || !payload.draw) {
+          return;
+        }
+        if (lastVisit.drawId === payload.draw.id) {
+          // The process may have stopped between writing the visit and writing its draw.
+          markArrived(state, lastVisit);
+        } else if (lastVisit.arrivedAt > payload.draw.createdAt) {
+          // A later draw could not be saved over this one.
+          state.current = null;
         }
       })
       .addCase(visitRecorded, (state, action) =>

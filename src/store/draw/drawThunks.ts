@@ -97,7 +97,9 @@ export function recordArrival(): AppThunk {
 export function rejectRevealedVenue(): AppThunk {
   return (dispatch, getState) => {
     const visit = selectRevealedVisit(getState());
-    if (visit) {
+    if (selectIsOffline(getState())) {
+      dispatch(noticeRaised({ kind: 'offline' }));
+    } else if (visit) {
       dispatch(visitRejected({ visit, nowMs: Date.now() }));
       dispatch(revealClosed());
       dispatch(startDraw());

@@ -49,6 +49,12 @@ describe('turn haptics', () => {
     expect(getPlayedPatterns()).toEqual(['right']);
   });
 
+  it('still play after one fix has jumped to a later step', async () => {
+    await walkThrough([220, 200], [20, 0], [130, 0]);
+
+    expect(getPlayedPatterns()).toEqual(['right']);
+  });
+
   it('do not play when the setting is off', async () => {
     store.dispatch(settingsChanged({ haptics: false }));
 

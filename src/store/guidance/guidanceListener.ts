@@ -91,19 +91,21 @@ function checkGuidance(): AppThunk {
 
 function cueInstruction(): AppThunk {
   return (dispatch, getState) => {
-    const { lastCueIndex, tracking } = getState().guidance;
-    const instruction = selectWalk(getState())?.instruction;
-    // Without a fix, a resumed walk would cue its first step.
-    if (!instruction || !tracking.fix) {
+    const { cuedInstruction } = getState().guidance;
+    const walk = selectWalk(getState());
+    if (!walk || walk.isLocating) {
       return;
     }
+    const { instruction } = walk;
     const isImminent = isTurnImminent(instruction);
-    const cueIndex = instruction.stepIndex * 2 + (isImminent ? 1 : 0);
-    if (cueIndex <= lastCueIndex) {
+    const isAlreadyCued =
+      instruction.stepIndex === cuedInstruction?.stepIndex &&
+      (!isImminent || isTurnImminent(cuedInstruction));
+    if (isAlreadyCued) {
       return;
     }
 
-    dispatch(instructionCued({ cueIndex, instruction }));
+    dispatch(instructionCued(instruction));
     const turnSide = getTurnSide(instruction.action);
     if (isImminent && turnSide) {
       dispatch(playHaptic(turnSide));

@@ -25,7 +25,13 @@ export const selectWalk = createSelector(
     (state: RootState) => state.guidance,
     (state: RootState) => state.device.clockMs,
   ],
-  (draw, route, destination, { tracking, isSignalWeak }, clockMs) => {
+  (
+    draw,
+    route,
+    destination,
+    { tracking, isRestored, isSignalWeak },
+    clockMs,
+  ) => {
     if (!draw || !route || !destination) {
       return null;
     }
@@ -46,6 +52,9 @@ export const selectWalk = createSelector(
       instruction: getInstruction(route, progressM),
       warnings: route.warnings,
       isAtRouteEnd,
+      /** While true, the instruction and the remaining walk are those of the route's start. */
+      isLocating: isRestored && progressM === null && !isAtRouteEnd,
+      hasPosition: !isRestored || fix !== null,
       isSignalWeak,
     };
   },

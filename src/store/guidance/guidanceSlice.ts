@@ -6,17 +6,17 @@ import { drawActivated, drawRerouted } from '../draw/drawSlice';
 interface GuidanceSliceState {
   tracking: GuidanceState;
   isSignalWeak: boolean;
-  /**
-   * Each step has two cues: one as it starts and one as its turn becomes imminent.
-   * Only a higher index is cued, so position noise repeats nothing.
-   */
-  lastCueIndex: number;
+  /** True for a walk that was loaded from storage, on which the user may be anywhere. */
+  isRestored: boolean;
+  /** Each step has two cues: one as it starts and one as its turn becomes imminent. */
+  cuedInstruction: Instruction | null;
 }
 
 const initialState: GuidanceSliceState = {
   tracking: createGuidanceState(0),
   isSignalWeak: false,
-  lastCueIndex: -1,
+  isRestored: true,
+  cuedInstruction: null,
 };
 
 export const guidanceSlice = createSlice({
@@ -29,19 +29,16 @@ export const guidanceSlice = createSlice({
     signalChecked(state, action: PayloadAction<{ isWeak: boolean }>) {
       state.isSignalWeak = action.payload.isWeak;
     },
-    instructionCued(
-      state,
-      action: PayloadAction<{ cueIndex: number; instruction: Instruction }>,
-    ) {
-      state.lastCueIndex = action.payload.cueIndex;
+    instructionCued(state, action: PayloadAction<Instruction>) {
+      state.cuedInstruction = action.payload;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(drawRerouted, state => {
-        state.lastCueIndex = initialState.lastCueIndex;
+        state.cuedInstruction = null;
       })
-      .addCase(drawActivated, () => initialState),
+      .addCase(drawActivated, () => ({ ...initialState, isRestored: false })),
   selectors: { selectTracking: state => state.tracking },
 });
 

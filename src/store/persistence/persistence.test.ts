@@ -172,6 +172,20 @@ it('adds a visit to the stored ones although every read failed', async () => {
   expect(readStoredVisits(services)).toHaveLength(4);
 });
 
+it('does not resume a walk that precedes the last visit', async () => {
+  (await launchStoreWithWalk(services)).killProcess();
+  await advanceTime(1000);
+  const repairStorage = injectFault(storage.multiGet, () => true);
+  const store = await launchStoreWithWalk(services);
+  await arriveAtVenue();
+  store.killProcess();
+  repairStorage();
+
+  const relaunchedStore = await launchStore(services);
+
+  expect(relaunchedStore.getState().draw.current).toBeNull();
+});
+
 describe('arriving with a full disk', () => {
   let store;
   let freeDiskSpace;
