@@ -21,7 +21,8 @@ export interface SimulatorSettings extends Walk {
 }
 
 export const DEFAULT_SETTINGS: Omit<SimulatorSettings, 'storeAccountId'> = {
-  position: { lat: 35.6812, lng: 139.7671 },
+  // No venue of the fake city is within the arrival radius of this point.
+  position: { lat: 35.683, lng: 139.7633 },
   headingDeg: 0,
   path: [],
   nextPointIndex: 0,

@@ -28,6 +28,9 @@ const KINDS: VenueKind[] = Object.values(VENUE_KINDS);
 const PHOTO_COUNTS = [0, 1, 3, 3, 4, 4, 4, 5, 5, 5, 6, 7, 8, 10];
 const PRICE_LEVELS = [undefined, undefined, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4];
 
+/** From the block's center. Venues stay over 30 m apart, so a draw at one never arrives at another. */
+const MAX_OFFSET_M = 14;
+
 /** The share of blocks with a venue: from 0.2 in quiet districts to 0.9 in busy ones. */
 function getOccupancy({ row, column }: Block): number {
   return 0.55 + 0.35 * Math.sin(row / 4) * Math.sin(column / 5);
@@ -43,8 +46,8 @@ function generateVenue(block: Block): Venue | undefined {
     id,
     location: offsetCoordinates(
       getBlockCenter(block),
-      pickInteger(random, -25, 25),
-      pickInteger(random, -25, 25),
+      pickInteger(random, -MAX_OFFSET_M, MAX_OFFSET_M),
+      pickInteger(random, -MAX_OFFSET_M, MAX_OFFSET_M),
     ),
     kind: pickItem(random, KINDS),
     photoCount: pickItem(random, PHOTO_COUNTS),
