@@ -28,8 +28,16 @@ export const tourAccount: Tour = async (preview, inspectState) => {
   const code = await preview.requestCode(createEmail());
   await preview.enterCode(code.slice(0, 4));
   await inspectState('sign-in-code', signIn.codeTitle);
+  await preview.page.route('**/entitlement', route =>
+    route.fulfill({ status: 502 }),
+  );
   await preview.enterCode(code);
+  await inspectState('premium-unconfirmed', premium.statusMessage.unconfirmed);
+  await preview.page.unrouteAll();
+  await preview.pressButton(premium.restore);
   await inspectState('premium-offer', premium.subscribe);
+  await preview.pressButton(premium.restore);
+  await inspectState('premium-no-restore', premium.outcome.noSubscription);
 
   await preview.pressButton(premium.subscribe);
   await preview.pressButton('Ask to Buy');

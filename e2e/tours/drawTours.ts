@@ -41,6 +41,12 @@ export const tourDrawFailures: Tour = async (preview, inspectState) => {
   await preview.pressButton(home.decide);
   await inspectState('draw-service-error', drawFailure.service.title);
 
+  await preview.page.route('**/places?*', route =>
+    route.fulfill({ status: 503, json: { code: 'budget_exhausted' } }),
+  );
+  await preview.pressButton(common.tryAgain);
+  await inspectState('draw-overloaded', drawFailure.overloaded.message);
+
   await preview.page.unrouteAll();
   await patchResponse<WalkingRoute>(preview.page, '/route', route => ({
     ...route,

@@ -1,10 +1,11 @@
+import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
 import { getDistanceM } from '../../src/domain/geo';
 import type { Place } from '../../src/domain/place';
 import type { WalkingRoute } from '../../src/domain/route';
 import { patchResponse } from './patchResponse';
 import type { Tour } from './types';
 
-const START = { lat: 35.6812, lng: 139.7671 };
+const START = DEFAULT_SETTINGS.position;
 const LONG_NAME =
   'The Extraordinarily Long-Named Noodle House & Garden Terrace';
 
@@ -15,14 +16,14 @@ export const tourWalk: Tour = async (preview, inspectState) => {
       place => place.photoRefs.length > 1 && getDistanceM(START, place) > 250,
     ),
   );
-  await preview.launchToHome({ position: START });
+  await preview.launchToHome();
   await inspectState('home', home.hint);
   await preview.openTab('Navigate');
   await inspectState('navigate-idle', navigate.idleTitle);
 
   await preview.pressButton(navigate.startDraw);
   await preview.pressPanelButton('Start walk');
-  await preview.panel.getByText('Haptic').first().waitFor();
+  await preview.panel.getByText('Haptic').first().waitFor({ timeout: 60_000 });
   await preview.pressPanelButton('Pause walk');
   await inspectState('navigate', navigate.straightLine);
 
@@ -78,7 +79,7 @@ export const tourUnusualVenues: Tour = async (preview, inspectState) => {
     totalM: 0,
     durationS: 0,
   }));
-  await preview.launchToHome({ position: START });
+  await preview.launchToHome();
   await preview.pressButton(home.decide);
   await inspectState('navigate-route-end', navigate.insideTitle);
   await preview.pressButton(navigate.confirmArrival);

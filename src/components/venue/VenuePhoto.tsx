@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RemoteImageProps } from '../../services/types';
 import { selectIsOffline } from '../../store/device/deviceSlice';
 import { refreshPhotos } from '../../store/visits/visitsThunks';
+import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
 import { PhotoBadge } from './PhotoBadge';
 
 interface VenuePhotoProps {
@@ -62,5 +63,10 @@ export function VenuePhoto({
 }
 
 const styles = StyleSheet.create({
-  status: { position: 'absolute', bottom: '22%', alignSelf: 'center' },
+  // Above the gallery's caption.
+  status: {
+    position: 'absolute',
+    bottom: radii.lg + MIN_TOUCH_SIZE,
+    alignSelf: 'center',
+  },
 });
