@@ -65,6 +65,23 @@ export function isDrawExpired(draw: Draw, nowMs: number): boolean {
   return getElapsedMs(draw.createdAt, nowMs) > MAX_DRAW_AGE_MS;
 }
 
+/**
+ * Returns true if another draw arrived after `draw` started, and so could not be
+ * saved over it. A visit after `nowMs` shows only that the clock was set back.
+ */
+export function isDrawSuperseded(
+  draw: Draw,
+  visits: Visit[],
+  nowMs: number,
+): boolean {
+  return visits.some(
+    ({ drawId, arrivedAt }) =>
+      drawId !== draw.id &&
+      arrivedAt > draw.createdAt &&
+      getElapsedMs(arrivedAt, nowMs) >= 0,
+  );
+}
+
 export function isRouteAcceptable(
   route: WalkingRoute,
   radiusM: number,

@@ -10,7 +10,11 @@ import {
 } from './device/deviceSlice';
 import { checkLocationAccess } from './device/locationThunks';
 import { selectIsDrawing } from './draw/drawSelectors';
-import { abandonExpiredWalk, failDraw } from './draw/drawThunks';
+import {
+  abandonExpiredWalk,
+  discardSupersededDraw,
+  failDraw,
+} from './draw/drawThunks';
 import { startPersistence } from './persistence/startPersistence';
 import type { AppThunk } from './types';
 import { deletedVisitsPurged } from './visits/visitsSlice';
@@ -22,6 +26,7 @@ export function launchApp(): AppThunk<Promise<Unsubscribe>> {
       dispatch(startPersistence()),
       dispatch(checkLocationAccess()),
     ]);
+    dispatch(discardSupersededDraw());
     dispatch(deletedVisitsPurged());
     if (selectIsDrawing(getState())) {
       dispatch(failDraw());

@@ -17,7 +17,7 @@ import {
   storeVisits,
 } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
-import { toIsoString } from '../../domain/time';
+import { DAY_MS, toIsoString } from '../../domain/time';
 import { ApiError } from '../../services/api/apiError';
 
 let services;
@@ -213,6 +213,14 @@ describe("today's lunch", () => {
     await pressButton(/Today's lunch/);
 
     expect(screen.getByRole('heading', { name: 'Venue A' })).toBeVisible();
+  });
+
+  it('is not a visit that is dated tomorrow', async () => {
+    storeVisits(services, [buildVisit(buildPlace('A'), -DAY_MS)]);
+
+    await renderApp(services);
+
+    expect(screen.queryByText("Today's lunch")).toBeNull();
   });
 
   it("is not yesterday's visit", async () => {

@@ -64,6 +64,7 @@ export const drawSlice = createSlice({
         state.failure = payload.failure ?? null;
       }
     },
+    drawDiscarded: () => initialState,
     failureDismissed(state) {
       state.failure = null;
     },
@@ -73,16 +74,12 @@ export const drawSlice = createSlice({
     builder
       .addCase(storageLoaded, (state, { payload }) => {
         state.current = payload.draw ?? null;
-        const lastVisit = payload.visits.at(-1);
-        if (!lastVisit || !payload.draw) {
-          return;
-        }
-        if (lastVisit.drawId === payload.draw.id) {
-          // The process may have stopped between writing the visit and writing its draw.
-          markArrived(state, lastVisit);
-        } else if (lastVisit.arrivedAt > payload.draw.createdAt) {
-          // A later draw could not be saved over this one.
-          state.current = null;
+        // The process may have stopped between writing a visit and writing its draw.
+        const visit = payload.visits.find(
+          ({ drawId }) => drawId === payload.draw?.id,
+        );
+        if (visit) {
+          markArrived(state, visit);
         }
       })
       .addCase(visitRecorded, (state, action) =>
@@ -111,6 +108,7 @@ function removeEndedDraw(state: DrawState): DrawState {
 
 export const {
   drawActivated,
+  drawDiscarded,
   drawRefusedOffline,
   drawRerouted,
   drawStarted,

@@ -2,6 +2,7 @@ import {
   createVisit,
   isDrawExpired,
   isDrawInProgress,
+  isDrawSuperseded,
 } from '../../domain/draw';
 import { widenRadiusM } from '../../domain/filters';
 import { toIsoString } from '../../domain/time';
@@ -21,6 +22,7 @@ import {
   selectRevealedVisit,
 } from './drawSelectors';
 import {
+  drawDiscarded,
   drawRefusedOffline,
   drawStarted,
   drawStopped,
@@ -79,6 +81,18 @@ export function abandonExpiredWalk(): AppThunk {
     if (draw && isDrawExpired(draw, Date.now())) {
       dispatch(abandonDraw());
       dispatch(noticeRaised({ kind: 'walkExpired' }));
+    }
+  };
+}
+
+export function discardSupersededDraw(): AppThunk {
+  return (dispatch, getState) => {
+    const { draw, visits } = getState();
+    if (
+      draw.current &&
+      isDrawSuperseded(draw.current, visits.records, Date.now())
+    ) {
+      dispatch(drawDiscarded());
     }
   };
 }

@@ -186,6 +186,15 @@ it('does not resume a walk that precedes the last visit', async () => {
   expect(relaunchedStore.getState().draw.current).toBeNull();
 });
 
+it('resumes a walk although a visit is dated in the future', async () => {
+  storeVisits(services, [buildVisit(buildPlace('W'), -DAY_MS)]);
+  (await launchStoreWithWalk(services)).killProcess();
+
+  const relaunchedStore = await launchStore(services);
+
+  expect(relaunchedStore.getState().draw.current?.state).toBe('active');
+});
+
 describe('arriving with a full disk', () => {
   let store;
   let freeDiskSpace;

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { endOfDay } from 'date-fns/endOfDay';
 import type { Visit } from '../../domain/visit';
 import { selectStartOfTodayMs } from '../device/deviceSlice';
 import type { RootState } from '../types';
@@ -21,8 +22,12 @@ export function selectVisitById(
 }
 
 export function selectTodaysVisit(state: RootState): Visit | undefined {
-  const [lastVisit] = selectVisits(state);
-  const isToday =
-    lastVisit && Date.parse(lastVisit.arrivedAt) >= selectStartOfTodayMs(state);
+  const todayMs = selectStartOfTodayMs(state);
+  const endOfTodayMs = endOfDay(todayMs).getTime();
+  // Visits can be dated after today if the clock was set back.
+  const lastVisit = selectVisits(state).find(
+    visit => Date.parse(visit.arrivedAt) <= endOfTodayMs,
+  );
+  const isToday = lastVisit && Date.parse(lastVisit.arrivedAt) >= todayMs;
   return isToday ? lastVisit : undefined;
 }
