@@ -111,8 +111,7 @@ export function createApiClient({
     },
 
     async signOut() {
-      // Without a body, axios sends a form content type, which the server does not parse.
-      await http.post('/auth/sign-out', {});
+      await http.post('/auth/sign-out');
     },
 
     async deleteAccount() {

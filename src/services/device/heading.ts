@@ -5,6 +5,7 @@ import {
   setUpdateIntervalForType,
   type OrientationData,
 } from 'react-native-sensors';
+import { normalizeDegrees } from '../../domain/geo';
 import type { HeadingService } from '../types';
 
 const SAMPLE_INTERVAL_MS = 50;
@@ -27,7 +28,7 @@ export const heading: HeadingService = {
     const subscription = orientation.subscribe({
       next(sample) {
         const headingDeg = getMagneticHeadingDeg(sample) + declinationDeg;
-        onHeading(((headingDeg % 360) + 360) % 360);
+        onHeading(normalizeDegrees(headingDeg));
       },
       error: () => onUnavailable(),
     });
