@@ -140,7 +140,7 @@ function locateOnRoute(
     return state;
   }
 
-  // An inaccurate fix is evidence neither of progress nor of straying.
+  // An inaccurate fix is evidence neither of progress nor of leaving the route.
   const matchedState = isFixAccurate(fix)
     ? matchFix(state, route, fix, nowMs)
     : state;

@@ -4,17 +4,17 @@ import type { DialogService } from '../types';
 export const dialogs: DialogService = {
   confirmAction: ({ title, message, confirmLabel, cancelLabel }) =>
     new Promise(resolve => {
-      const confirm = () => resolve(true);
-      const cancel = () => resolve(false);
+      const handleConfirm = () => resolve(true);
+      const handleCancel = () => resolve(false);
 
       Alert.alert(
         title,
         message,
         [
-          { text: cancelLabel, style: 'cancel', onPress: cancel },
-          { text: confirmLabel, style: 'destructive', onPress: confirm },
+          { text: cancelLabel, style: 'cancel', onPress: handleCancel },
+          { text: confirmLabel, style: 'destructive', onPress: handleConfirm },
         ],
-        { cancelable: true, onDismiss: cancel },
+        { cancelable: true, onDismiss: handleCancel },
       );
     }),
 };

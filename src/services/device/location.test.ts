@@ -75,16 +75,18 @@ describe('requestFix', () => {
     });
   });
 
-  it('limits the duration and the cache age, and shows no dialog', async () => {
+  it.each([
+    ['limits the duration', { timeout: 8_000 }],
+    ['limits the cache age', { maximumAge: 5_000 }],
+    ['shows no dialog', { showLocationDialog: false }],
+  ])('%s', async (_title, expectedOptions) => {
     stubPosition();
 
     await requestFix();
 
-    expect(nativeModule.getCurrentPosition.mock.lastCall[0]).toMatchObject({
-      timeout: 8_000,
-      maximumAge: 5_000,
-      showLocationDialog: false,
-    });
+    expect(nativeModule.getCurrentPosition.mock.lastCall[0]).toMatchObject(
+      expectedOptions,
+    );
   });
 
   it.each([
