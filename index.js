@@ -1,4 +1,4 @@
 import { createDeviceServices } from './src/services/device/createDeviceServices';
-import { registerApp } from './src/services/device/registerApp';
+import { registerApp } from './src/registerApp';
 
 registerApp(createDeviceServices);

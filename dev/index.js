@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Alert, Platform } from 'react-native';
 import { buildSettings } from '../src/services/device/buildSettings';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
-import { registerApp } from '../src/services/device/registerApp';
+import { registerApp } from '../src/registerApp';
 import { createDevApi } from './devApi';
 import {
   createSimulatedStoreBilling,

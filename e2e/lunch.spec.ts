@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { Place } from '../src/domain/place';
+import type { Place } from '../src/domain/places/place';
 import { test } from './support/fixtures';
 
 test('a first-time visitor on a phone gets from launch to Reveal', async ({

@@ -1,7 +1,7 @@
-import type { CachedEntitlement } from '../src/domain/entitlement';
-import type { Place } from '../src/domain/place';
+import type { CachedEntitlement } from '../src/domain/account/entitlement';
+import type { Place } from '../src/domain/places/place';
 import { DAY_MS, toIsoString } from '../src/domain/time';
-import type { Visit } from '../src/domain/visit';
+import type { Visit } from '../src/domain/visits/visit';
 import type { StorePurchase } from '../src/services/types';
 import { getPoint } from './routeBuilders';
 

@@ -1,5 +1,5 @@
-import type { Entitlement } from '../src/domain/entitlement';
-import type { Place } from '../src/domain/place';
+import type { Entitlement } from '../src/domain/account/entitlement';
+import type { Place } from '../src/domain/places/place';
 import type { ApiClient } from '../src/services/api/types';
 import { buildEntitlement, USER } from './builders';
 import { buildRoute } from './routeBuilders';

@@ -1,14 +1,14 @@
-import type { Coordinates } from '../src/domain/coordinates';
-import { getShortestRotationDeg } from '../src/domain/direction';
+import type { Coordinates } from '../src/domain/geo/coordinates';
+import { getShortestRotationDeg } from '../src/domain/geo/direction';
 import {
   METERS_PER_DEGREE,
   getBearingDeg,
   getDistanceM,
   normalizeSignedDegrees,
   toRadians,
-} from '../src/domain/geo';
-import type { LocationFix } from '../src/domain/locationFix';
-import type { RouteStep, WalkingRoute } from '../src/domain/route';
+} from '../src/domain/geo/geo';
+import type { LocationFix } from '../src/domain/geo/locationFix';
+import type { RouteStep, WalkingRoute } from '../src/domain/guidance/route';
 
 const WALKING_SPEED_MPS = 1.3;
 const MIN_TURN_DEG = 30;

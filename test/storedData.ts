@@ -1,7 +1,7 @@
-import { drawSchema } from '../src/domain/draw';
-import { DEFAULT_FILTERS, type FilterSettings } from '../src/domain/filters';
+import { drawSchema } from '../src/domain/draw/draw';
+import { DEFAULT_FILTERS, type FilterSettings } from '../src/domain/draw/filters';
 import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
-import { visitSchema, type Visit } from '../src/domain/visit';
+import { visitSchema, type Visit } from '../src/domain/visits/visit';
 import {
   decodeRecord,
   encodeRecord,

@@ -1,5 +1,5 @@
-import type { Coordinates } from '../../src/domain/coordinates';
-import type { LocationFix } from '../../src/domain/locationFix';
+import type { Coordinates } from '../../src/domain/geo/coordinates';
+import type { LocationFix } from '../../src/domain/geo/locationFix';
 import type { LocationError, LocationService } from '../../src/services/types';
 import { createEmitter } from './emitter';
 

@@ -1,9 +1,9 @@
-import type { Coordinates } from '../../src/domain/coordinates';
-import { DEFAULT_FILTERS } from '../../src/domain/filters';
-import { getDistanceM } from '../../src/domain/geo';
+import type { Coordinates } from '../../src/domain/geo/coordinates';
+import { DEFAULT_FILTERS } from '../../src/domain/draw/filters';
+import { getDistanceM } from '../../src/domain/geo/geo';
 import { DAY_MS, toIsoString } from '../../src/domain/time';
-import type { Visit } from '../../src/domain/visit';
-import { estimateWalkDurationS } from '../../src/domain/walkingTime';
+import type { Visit } from '../../src/domain/visits/visit';
+import { estimateWalkDurationS } from '../../src/domain/draw/walkingTime';
 import type { AppServices } from '../../src/services/types';
 import {
   encodeRecord,

@@ -1,5 +1,5 @@
-import type { Place } from '../../src/domain/place';
-import type { WalkingRoute } from '../../src/domain/route';
+import type { Place } from '../../src/domain/places/place';
+import type { WalkingRoute } from '../../src/domain/guidance/route';
 import { patchResponse } from './patchResponse';
 import type { Tour } from './types';
 

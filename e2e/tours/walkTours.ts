@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
-import { getDistanceM } from '../../src/domain/geo';
-import type { Place } from '../../src/domain/place';
-import type { WalkingRoute } from '../../src/domain/route';
+import { getDistanceM } from '../../src/domain/geo/geo';
+import type { Place } from '../../src/domain/places/place';
+import type { WalkingRoute } from '../../src/domain/guidance/route';
 import { patchResponse } from './patchResponse';
 import type { Tour } from './types';
 

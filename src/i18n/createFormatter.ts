@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
-import { parseCategory } from '../domain/cuisine';
-import type { Instruction } from '../domain/instructions';
-import type { Place } from '../domain/place';
+import { parseCategory } from '../domain/places/cuisine';
+import type { Instruction } from '../domain/guidance/instructions';
+import type { Place } from '../domain/places/place';
 import type { Settings } from '../domain/settings';
 import type { Locale } from '../services/types';
 

@@ -1,7 +1,7 @@
 import type { ComponentType, PropsWithChildren } from 'react';
-import type { Coordinates } from '../domain/coordinates';
+import type { Coordinates } from '../domain/geo/coordinates';
 import type { Language } from '../domain/language';
-import type { LocationFix } from '../domain/locationFix';
+import type { LocationFix } from '../domain/geo/locationFix';
 import type { Appearance } from '../domain/settings';
 import type { ApiClient, StoreReceipt } from './api/types';
 

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_FILTERS, type FilterSettings } from '../domain/filters';
+import { DEFAULT_FILTERS, type FilterSettings } from '../domain/draw/filters';
 import { storageLoaded } from './persistence/storedState';
 
 export const filtersSlice = createSlice({

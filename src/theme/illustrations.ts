@@ -29,7 +29,7 @@ import sandwich from '@lobehub/fluent-emoji-3d/assets/1f96a.webp';
 import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import olive from '@lobehub/fluent-emoji-3d/assets/1fad2.webp';
 import coffee from '@lobehub/fluent-emoji-3d/assets/2615.webp';
-import type { Category } from '../domain/cuisine';
+import type { Category } from '../domain/places/cuisine';
 import type { tints } from './colors';
 
 export const illustrations = {

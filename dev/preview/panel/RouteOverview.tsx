@@ -1,4 +1,4 @@
-import type { Coordinates } from '../../../src/domain/coordinates';
+import type { Coordinates } from '../../../src/domain/geo/coordinates';
 import { getOffset, getPathLengthM } from '../simulator/geometry';
 import { getRemainingPath, type Walk } from '../simulator/walk';
 

@@ -1,4 +1,4 @@
-import { buildGoogleMapsUrl } from '../../../src/domain/mapsUrl';
+import { buildGoogleMapsUrl } from '../../../src/domain/places/mapsUrl';
 import type { LinkService } from '../../../src/services/types';
 import type { Simulator } from '../simulator/simulator';
 

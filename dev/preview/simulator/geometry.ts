@@ -1,10 +1,10 @@
-import type { Coordinates } from '../../../src/domain/coordinates';
+import type { Coordinates } from '../../../src/domain/geo/coordinates';
 import {
   getDistanceM,
   METERS_PER_DEGREE,
   projectOntoSegment,
   toRadians,
-} from '../../../src/domain/geo';
+} from '../../../src/domain/geo/geo';
 
 function getMetersPerLngDegree({ lat }: Coordinates): number {
   return METERS_PER_DEGREE * Math.cos(toRadians(lat));

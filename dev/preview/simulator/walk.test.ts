@@ -1,4 +1,4 @@
-import { getDistanceM } from '../../../src/domain/geo';
+import { getDistanceM } from '../../../src/domain/geo/geo';
 import { getOffset, movePoint } from './geometry';
 import {
   advanceWalk,

@@ -1,5 +1,5 @@
-import type { Coordinates } from '../../../src/domain/coordinates';
-import { getBearingDeg, getDistanceM } from '../../../src/domain/geo';
+import type { Coordinates } from '../../../src/domain/geo/coordinates';
+import { getBearingDeg, getDistanceM } from '../../../src/domain/geo/geo';
 import { getDistanceToPathM, movePoint } from './geometry';
 
 export const WALKING_SPEED_MPS = 1.4;

@@ -1,4 +1,4 @@
-import { getDistanceM } from '../../../src/domain/geo';
+import { getDistanceM } from '../../../src/domain/geo/geo';
 import { createObservable, type Observable } from '../observable';
 import type { SimulatorSettings } from './settings';
 import { advanceWalk, WALKING_SPEED_MPS, type Walk } from './walk';

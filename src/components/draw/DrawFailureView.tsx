@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { RemovalCounts } from '../../domain/candidates';
-import { MAX_RADIUS_M, type FilterSettings } from '../../domain/filters';
+import type { RemovalCounts } from '../../domain/draw/candidates';
+import { MAX_RADIUS_M, type FilterSettings } from '../../domain/draw/filters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { parseCategory } from '../../domain/cuisine';
+import { parseCategory } from '../../domain/places/cuisine';
 import { tints } from '../../theme/colors';
 import { categoryArtwork } from '../../theme/illustrations';
 import { GradientFill } from '../GradientFill';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTodaysHours, parseHoursLine } from '../../domain/openingHours';
-import type { Place } from '../../domain/place';
+import { getTodaysHours, parseHoursLine } from '../../domain/places/openingHours';
+import type { Place } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Photo } from '../../domain/place';
+import type { Photo } from '../../domain/places/place';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { CreditLink } from './CreditLink';
 import { PhotoBadge } from './PhotoBadge';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { getPhotos } from '../../domain/place';
-import type { Visit } from '../../domain/visit';
+import { getPhotos } from '../../domain/places/place';
+import type { Visit } from '../../domain/visits/visit';
 import { radii, spacing } from '../../theme/tokens';
 import { CategoryArtwork } from './CategoryArtwork';
 import { PhotoCaption } from './PhotoCaption';

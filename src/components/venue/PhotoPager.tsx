@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import type { Photo } from '../../domain/place';
+import type { Photo } from '../../domain/places/place';
 
 interface PhotoPagerProps {
   photos: Photo[];

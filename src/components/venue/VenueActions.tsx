@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Place } from '../../domain/place';
+import type { Place } from '../../domain/places/place';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';

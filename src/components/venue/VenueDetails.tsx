@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { parseCategory } from '../../domain/cuisine';
-import type { Place } from '../../domain/place';
+import { parseCategory } from '../../domain/places/cuisine';
+import type { Place } from '../../domain/places/place';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { categoryArtwork } from '../../theme/illustrations';

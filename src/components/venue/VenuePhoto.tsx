@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PHOTO_WIDTH_PX } from '../../domain/place';
+import { PHOTO_WIDTH_PX } from '../../domain/places/place';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RemoteImageProps } from '../../services/types';

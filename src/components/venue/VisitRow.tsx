@@ -1,6 +1,6 @@
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import { listRowStyle, radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
 import { Touchable } from '../../components/Touchable';
-import type { Cuisine } from '../../domain/cuisine';
+import type { Cuisine } from '../../domain/places/cuisine';
 import { useTheme } from '../../hooks/useTheme';
 import { categoryArtwork } from '../../theme/illustrations';
 import { radii, spacing } from '../../theme/tokens';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { CUISINES, type Cuisine } from '../../domain/cuisine';
+import { CUISINES, type Cuisine } from '../../domain/places/cuisine';
 import {
   EXCLUDE_DAYS_OPTIONS,
   MAX_PRICE_OPTIONS,
   MIN_RATING_OPTIONS,
-} from '../../domain/filters';
+} from '../../domain/draw/filters';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectEffectiveFilters } from '../../store/draw/drawSelectors';

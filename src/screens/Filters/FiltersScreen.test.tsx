@@ -10,7 +10,7 @@ import {
 import { buildEntitlement } from '../../../test/builders';
 import { storeAccount } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
-import { DEFAULT_FILTERS } from '../../domain/filters';
+import { DEFAULT_FILTERS } from '../../domain/draw/filters';
 
 let services;
 

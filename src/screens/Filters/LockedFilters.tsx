@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LockedView } from '../../components/LockedView';
-import { CUISINES } from '../../domain/cuisine';
+import { CUISINES } from '../../domain/places/cuisine';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/tokens';
 import { CuisineChip } from './CuisineChip';

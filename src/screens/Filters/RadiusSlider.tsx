@@ -8,8 +8,8 @@ import {
   MAX_RADIUS_M,
   MIN_RADIUS_M,
   RADIUS_STEP_M,
-} from '../../domain/filters';
-import { estimateWalkDurationS } from '../../domain/walkingTime';
+} from '../../domain/draw/filters';
+import { estimateWalkDurationS } from '../../domain/draw/walkingTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatCard } from '../../components/StatCard';
-import { getVisitTotals } from '../../domain/history';
-import type { Visit } from '../../domain/visit';
+import { getVisitTotals } from '../../domain/visits/history';
+import type { Visit } from '../../domain/visits/visit';
 import { useFormatter } from '../../hooks/useFormatter';
 
 export function HistoryTotals({ visits }: { visits: Visit[] }) {

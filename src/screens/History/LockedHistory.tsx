@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LockedView } from '../../components/LockedView';
 import { CategoryArtwork } from '../../components/venue/CategoryArtwork';
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTheme } from '../../hooks/useTheme';
 import { listRowStyle, radii, spacing } from '../../theme/tokens';

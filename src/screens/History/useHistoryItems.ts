@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { groupVisits, type VisitGroup } from '../../domain/history';
+import { groupVisits, type VisitGroup } from '../../domain/visits/history';
 import { normalizeText } from '../../domain/textNormalization';
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectStartOfTodayMs } from '../../store/device/deviceSlice';

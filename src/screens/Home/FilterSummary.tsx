@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { InfoRow, RowDivider } from '../../components/InfoRow';
-import { estimateWalkDurationS } from '../../domain/walkingTime';
+import { estimateWalkDurationS } from '../../domain/draw/walkingTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPremium } from '../../store/account/accountSelectors';

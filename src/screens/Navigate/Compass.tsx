@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
-import { getClockPosition, getCompassPoint } from '../../domain/direction';
+import { getClockPosition, getCompassPoint } from '../../domain/geo/direction';
 import { useServices } from '../../hooks/useServices';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { Arrow, Dial, ProgressRing } from './CompassLayers';

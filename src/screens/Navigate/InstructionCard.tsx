@@ -5,7 +5,7 @@ import {
   getTurnSide,
   type Instruction,
   type InstructionAction,
-} from '../../domain/instructions';
+} from '../../domain/guidance/instructions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';

@@ -4,7 +4,7 @@ import {
   withSpring,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getShortestRotationDeg } from '../../domain/direction';
+import { getShortestRotationDeg } from '../../domain/geo/direction';
 
 const SPRING = { mass: 1, stiffness: 110, damping: 16 };
 

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { PhotoCaption } from '../../components/venue/PhotoCaption';
 import { PhotoPager } from '../../components/venue/PhotoPager';
 import { VenuePhoto } from '../../components/venue/VenuePhoto';
-import { getPhotos, type Photo } from '../../domain/place';
+import { getPhotos, type Photo } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import type { RootScreenProps } from '../../navigation/types';

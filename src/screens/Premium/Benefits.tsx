@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InfoRow } from '../../components/InfoRow';
-import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/filters';
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/draw/filters';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectVisitCount } from '../../store/visits/visitsSelectors';

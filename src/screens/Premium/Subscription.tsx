@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import type { User } from '../../domain/account';
-import type { PlanStatus } from '../../domain/entitlement';
+import type { User } from '../../domain/account/account';
+import type { PlanStatus } from '../../domain/account/entitlement';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import {

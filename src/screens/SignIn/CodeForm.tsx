@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import {
   normalizeSignInCode,
   SIGN_IN_CODE_LENGTH,
-} from '../../domain/credentials';
+} from '../../domain/account/credentials';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { signIn } from '../../store/account/sessionThunks';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { parseEmail } from '../../domain/credentials';
+import { parseEmail } from '../../domain/account/credentials';
 import { useServices } from '../../hooks/useServices';
 import { FormIntro } from './FormIntro';
 import { TextField } from './TextField';

@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios';
-import { DEFAULT_FILTERS } from '../../domain/filters';
+import { DEFAULT_FILTERS } from '../../domain/draw/filters';
 import { createApiClient } from './apiClient';
 
 const from = { lat: 35.68, lng: 139.76 };

@@ -1,8 +1,8 @@
-import type { Coordinates } from '../../domain/coordinates';
-import type { Entitlement } from '../../domain/entitlement';
-import type { FilterSettings } from '../../domain/filters';
-import type { Photo, Place } from '../../domain/place';
-import type { WalkingRoute } from '../../domain/route';
+import type { Coordinates } from '../../domain/geo/coordinates';
+import type { Entitlement } from '../../domain/account/entitlement';
+import type { FilterSettings } from '../../domain/draw/filters';
+import type { Photo, Place } from '../../domain/places/place';
+import type { WalkingRoute } from '../../domain/guidance/route';
 
 export interface PlaceSearchResult {
   places: Place[];

@@ -5,7 +5,7 @@ import {
   setUpdateIntervalForType,
   type OrientationData,
 } from 'react-native-sensors';
-import { normalizeDegrees } from '../../domain/geo';
+import { normalizeDegrees } from '../../domain/geo/geo';
 import type { HeadingService } from '../types';
 
 const SAMPLE_INTERVAL_MS = 50;

@@ -1,5 +1,5 @@
 import { ActionSheetIOS, Linking, Platform } from 'react-native';
-import { buildGoogleMapsUrl } from '../../domain/mapsUrl';
+import { buildGoogleMapsUrl } from '../../domain/places/mapsUrl';
 import { links } from './links';
 
 const place = { lat: 35.68, lng: 139.76, placeId: 'p1' };

@@ -1,6 +1,6 @@
 import { ActionSheetIOS, Linking, Platform, Share } from 'react-native';
-import type { Coordinates } from '../../domain/coordinates';
-import { buildGoogleMapsUrl } from '../../domain/mapsUrl';
+import type { Coordinates } from '../../domain/geo/coordinates';
+import { buildGoogleMapsUrl } from '../../domain/places/mapsUrl';
 import type { LinkService } from '../types';
 
 /** Holds only coordinates, since Google's place details must not appear on another map. */

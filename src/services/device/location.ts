@@ -6,7 +6,7 @@ import Geolocation, {
   type GeoPosition,
   type GeoWatchOptions,
 } from 'react-native-geolocation-service';
-import type { LocationFix } from '../../domain/locationFix';
+import type { LocationFix } from '../../domain/geo/locationFix';
 import type { LocationError, LocationService } from '../types';
 import { NativeLocationSettings } from './specs/NativeLocationSettings';
 

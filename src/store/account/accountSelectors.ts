@@ -2,7 +2,7 @@ import {
   getPlanStatus,
   grantsPremium,
   type PlanStatus,
-} from '../../domain/entitlement';
+} from '../../domain/account/entitlement';
 import type { RootState } from '../types';
 
 /** Each sign-in creates a new object, so its identity also identifies the session. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account, User } from '../../domain/account';
-import type { CachedEntitlement } from '../../domain/entitlement';
+import type { Account, User } from '../../domain/account/account';
+import type { CachedEntitlement } from '../../domain/account/entitlement';
 import { storageLoaded } from '../persistence/storedState';
 
 const initialState: Account = { user: null, entitlement: null };

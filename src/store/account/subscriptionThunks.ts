@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../domain/entitlement';
+import type { Entitlement } from '../../domain/account/entitlement';
 import { toIsoString } from '../../domain/time';
 import { hasErrorCode } from '../../services/api/apiError';
 import type { StorePurchase } from '../../services/types';

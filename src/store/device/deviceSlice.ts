@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { LocationFix } from '../../domain/locationFix';
+import type { LocationFix } from '../../domain/geo/locationFix';
 import type { LocationAccess } from '../../services/types';
 
 interface DeviceState {

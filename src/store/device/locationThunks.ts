@@ -2,7 +2,7 @@ import {
   isFixAccurate,
   isFixFresh,
   type LocationFix,
-} from '../../domain/locationFix';
+} from '../../domain/geo/locationFix';
 import type { LocationError } from '../../services/types';
 import type { AppThunk } from '../types';
 import { fixReceived, locationAccessChanged } from './deviceSlice';

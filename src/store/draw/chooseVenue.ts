@@ -1,9 +1,9 @@
-import { findCandidates, pickRandomItems } from '../../domain/candidates';
-import type { Coordinates } from '../../domain/coordinates';
-import { isRouteAcceptable } from '../../domain/draw';
-import type { FilterSettings } from '../../domain/filters';
-import type { Place } from '../../domain/place';
-import type { WalkingRoute } from '../../domain/route';
+import { findCandidates, pickRandomItems } from '../../domain/draw/candidates';
+import type { Coordinates } from '../../domain/geo/coordinates';
+import { isRouteAcceptable } from '../../domain/draw/draw';
+import type { FilterSettings } from '../../domain/draw/filters';
+import type { Place } from '../../domain/places/place';
+import type { WalkingRoute } from '../../domain/guidance/route';
 import type { AppThunk } from '../types';
 import { selectVisits } from '../visits/visitsSelectors';
 import type { DrawFailure } from './drawSlice';

@@ -1,5 +1,5 @@
-import { activateDraw, type PendingDraw } from '../../domain/draw';
-import { PHOTO_WIDTH_PX } from '../../domain/place';
+import { activateDraw, type PendingDraw } from '../../domain/draw/draw';
+import { PHOTO_WIDTH_PX } from '../../domain/places/place';
 import { hasErrorCode } from '../../services/api/apiError';
 import type { Unsubscribe } from '../../services/types';
 import { selectLocationAccess } from '../device/deviceSlice';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { ActiveDraw } from '../../domain/draw';
-import { DEFAULT_FILTERS, type FilterSettings } from '../../domain/filters';
+import type { ActiveDraw } from '../../domain/draw/draw';
+import { DEFAULT_FILTERS, type FilterSettings } from '../../domain/draw/filters';
 import { selectIsPremium } from '../account/accountSelectors';
 import type { RootState } from '../types';
 import { selectVisits } from '../visits/visitsSelectors';

@@ -1,13 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { RemovalCounts } from '../../domain/candidates';
+import type { RemovalCounts } from '../../domain/draw/candidates';
 import {
   endDraw,
   isDrawInProgress,
   type ActiveDraw,
   type Draw,
   type PendingDraw,
-} from '../../domain/draw';
-import type { Visit } from '../../domain/visit';
+} from '../../domain/draw/draw';
+import type { Visit } from '../../domain/visits/visit';
 import { offlineChanged } from '../device/deviceSlice';
 import { filtersChanged, filtersReset } from '../filtersSlice';
 import { storageLoaded } from '../persistence/storedState';

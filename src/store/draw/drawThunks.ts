@@ -3,8 +3,8 @@ import {
   isDrawExpired,
   isDrawInProgress,
   isDrawSuperseded,
-} from '../../domain/draw';
-import { widenRadiusM } from '../../domain/filters';
+} from '../../domain/draw/draw';
+import { widenRadiusM } from '../../domain/draw/filters';
 import { toIsoString } from '../../domain/time';
 import {
   clockUpdated,

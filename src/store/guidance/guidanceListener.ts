@@ -1,7 +1,7 @@
-import { hasArrived } from '../../domain/arrival';
-import { applyFix, isSignalWeak, resumeGuidance } from '../../domain/guidance';
-import { getTurnSide, isTurnImminent } from '../../domain/instructions';
-import { isFixFresh, type LocationFix } from '../../domain/locationFix';
+import { hasArrived } from '../../domain/guidance/arrival';
+import { applyFix, isSignalWeak, resumeGuidance } from '../../domain/guidance/guidance';
+import { getTurnSide, isTurnImminent } from '../../domain/guidance/instructions';
+import { isFixFresh, type LocationFix } from '../../domain/geo/locationFix';
 import type { Unsubscribe } from '../../services/types';
 import { fixReceived, selectCanReadLocation } from '../device/deviceSlice';
 import { handleLocationError } from '../device/locationThunks';

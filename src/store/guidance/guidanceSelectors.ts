@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getWalkingCourseDeg } from '../../domain/direction';
-import { getBearingDeg, getDistanceM } from '../../domain/geo';
-import { getInstruction } from '../../domain/instructions';
-import { getRemainingWalk, measureRoute } from '../../domain/routeProgress';
+import { getWalkingCourseDeg } from '../../domain/geo/direction';
+import { getBearingDeg, getDistanceM } from '../../domain/geo/geo';
+import { getInstruction } from '../../domain/guidance/instructions';
+import { getRemainingWalk, measureRoute } from '../../domain/guidance/measuredRoute';
 import { selectActiveDraw } from '../draw/drawSelectors';
 import type { RootState } from '../types';
 

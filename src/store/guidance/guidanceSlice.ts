@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { createGuidanceState, type GuidanceState } from '../../domain/guidance';
-import type { Instruction } from '../../domain/instructions';
+import { createGuidanceState, type GuidanceState } from '../../domain/guidance/guidance';
+import type { Instruction } from '../../domain/guidance/instructions';
 import { drawActivated, drawRerouted } from '../draw/drawSlice';
 
 interface GuidanceSliceState {

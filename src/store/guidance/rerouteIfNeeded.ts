@@ -1,10 +1,10 @@
-import { prepareRoute } from '../../domain/draw';
+import { prepareRoute } from '../../domain/draw/draw';
 import {
   applyNewRoute,
   recordRerouteRequest,
   shouldReroute,
-} from '../../domain/guidance';
-import { measureRoute } from '../../domain/routeProgress';
+} from '../../domain/guidance/guidance';
+import { measureRoute } from '../../domain/guidance/measuredRoute';
 import { selectIsOffline } from '../device/deviceSlice';
 import { selectActiveDraw } from '../draw/drawSelectors';
 import { drawRerouted } from '../draw/drawSlice';

@@ -1,4 +1,4 @@
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import type { KeyValueStorage } from '../../services/types';
 import { getVisitKey, RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
 

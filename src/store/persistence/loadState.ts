@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { accountSchema } from '../../domain/account';
-import { drawSchema } from '../../domain/draw';
-import { filterSettingsSchema } from '../../domain/filters';
+import { accountSchema } from '../../domain/account/account';
+import { drawSchema } from '../../domain/draw/draw';
+import { filterSettingsSchema } from '../../domain/draw/filters';
 import { settingsSchema } from '../../domain/settings';
-import { rejectionSchema, visitSchema } from '../../domain/visit';
+import { rejectionSchema, visitSchema } from '../../domain/visits/visit';
 import type { KeyValueStorage, StorageEntry } from '../../services/types';
 import { backUpRecord } from './backups';
 import { decodeRecord, RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { endOfDay } from 'date-fns/endOfDay';
-import type { Visit } from '../../domain/visit';
+import type { Visit } from '../../domain/visits/visit';
 import { selectStartOfTodayMs } from '../device/deviceSlice';
 import type { RootState } from '../types';
 

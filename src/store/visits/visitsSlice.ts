@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Photo } from '../../domain/place';
+import type { Photo } from '../../domain/places/place';
 import { toIsoString } from '../../domain/time';
 import {
   isRejectionCurrent,
   type Rejection,
   type Visit,
-} from '../../domain/visit';
+} from '../../domain/visits/visit';
 import { storageLoaded } from '../persistence/storedState';
 
 interface VisitsState {

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { coordinatesSchema } from '../geo/coordinates';
+
+const maneuverSchema = z.enum([
+  'depart',
+  'straight',
+  'turn_left',
+  'turn_right',
+  'slight_left',
+  'slight_right',
+  'sharp_left',
+  'sharp_right',
+  'uturn_left',
+  'uturn_right',
+  'keep_left',
+  'keep_right',
+  'roundabout_left',
+  'roundabout_right',
+  'ferry',
+]);
+
+/** `maneuver` and `instruction` apply at the start of the step. */
+const routeStepSchema = z.object({
+  /** The provider's text; empty if there is none. */
+  instruction: z.string(),
+  maneuver: maneuverSchema.optional(),
+  distanceM: z.number(),
+  endLat: z.number(),
+  endLng: z.number(),
+  /** True if `instruction` was removed because it could identify the venue. */
+  isRedacted: z.boolean().optional(),
+});
+
+export const walkingRouteSchema = z.object({
+  polyline: z.array(coordinatesSchema).min(1),
+  steps: z.array(routeStepSchema),
+  totalM: z.number(),
+  durationS: z.number(),
+  warnings: z.array(z.string()).optional(),
+});
+
+export type Maneuver = z.infer<typeof maneuverSchema>;
+export type RouteStep = z.infer<typeof routeStepSchema>;
+export type WalkingRoute = z.infer<typeof walkingRouteSchema>;
