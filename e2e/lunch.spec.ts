@@ -16,7 +16,7 @@ test('a first-time visitor on a phone gets from launch to Reveal', async ({
   await expect(preview.getText('You made it')).toBeVisible({ timeout: 90_000 });
 });
 
-test('the page holds no name of the venue before arrival', async ({
+test('the page holds no name of the place before arrival', async ({
   page,
   preview,
 }) => {
@@ -31,7 +31,7 @@ test('the page holds no name of the venue before arrival', async ({
   expect(`${pageText} ${accessibilityTree}`).not.toContain(name);
 });
 
-test('Reveal shows a venue that the server returned', async ({
+test('Reveal shows a place that the server returned', async ({
   page,
   preview,
 }) => {

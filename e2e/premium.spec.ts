@@ -7,7 +7,7 @@ test.beforeEach(async ({ preview }) => {
   await preview.buySubscription();
 });
 
-test('a subscriber draws a venue of the chosen cuisine', async ({
+test('a subscriber draws a place of the chosen cuisine', async ({
   preview,
 }) => {
   await preview.goBack();

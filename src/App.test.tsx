@@ -27,7 +27,7 @@ describe('after a render error', () => {
   beforeEach(async () => {
     // React logs the error that the boundary catches.
     jest.mocked(console.error).mockImplementation(() => {});
-    services.VenueMap = jest.fn(() => {
+    services.PlaceMap = jest.fn(() => {
       throw new Error('Render failed');
     });
     await renderReveal(services);
@@ -40,11 +40,11 @@ describe('after a render error', () => {
   });
 
   it('returns to the same screen on "Try again"', async () => {
-    services.VenueMap.mockReturnValue(null);
+    services.PlaceMap.mockReturnValue(null);
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Place A' })).toBeOnTheScreen();
   });
 });
 

@@ -65,7 +65,7 @@ describe('a successful draw', () => {
     expect(screen.getByText('Turn right in 300 m')).toBeVisible();
   });
 
-  it('renders no name, address or photo of the venue', () => {
+  it('renders no name, address or photo of the place', () => {
     const renderedStrings = screen.root
       .findAll(element => typeof element.type === 'string')
       .flatMap(element => [
@@ -75,7 +75,7 @@ describe('a successful draw', () => {
       .filter(value => typeof value === 'string');
 
     expect(renderedStrings).toContain('Give up');
-    expect(renderedStrings.join('\n')).not.toMatch(/Venue|Lantern|photo/);
+    expect(renderedStrings.join('\n')).not.toMatch(/Place|Lantern|photo/);
   });
 });
 
@@ -130,7 +130,7 @@ describe('a fix 20 m from the destination with 10 m accuracy', () => {
   });
 
   it('reveals the name, hours and photos', () => {
-    expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Place A' })).toBeOnTheScreen();
     expect(screen.getByText('Today: 11:00–21:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photo 1 of 2')).toBeOnTheScreen();
   });
@@ -202,15 +202,15 @@ describe('a premium user', () => {
       ]);
       await renderApp(services);
       await pressButton('History');
-      await pressButton('Delete Venue B');
+      await pressButton('Delete Place B');
     });
 
     it('sees the other 2 in History', () => {
       const names = screen
-        .getAllByText(/^Venue/)
+        .getAllByText(/^Place/)
         .map(text => text.props.children);
 
-      expect(names.sort()).toEqual(['Venue A', 'Venue C']);
+      expect(names.sort()).toEqual(['Place A', 'Place C']);
     });
 
     it('can draw the deleted place', async () => {

@@ -25,7 +25,7 @@ export function buildPlace(
 ): Place {
   return {
     placeId,
-    name: `Venue ${placeId}`,
+    name: `Place ${placeId}`,
     ...DESTINATION,
     address: '14 Lantern Lane',
     category: 'ramen',

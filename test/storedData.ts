@@ -1,5 +1,8 @@
 import { drawSchema } from '../src/domain/draw/draw';
-import { DEFAULT_FILTERS, type FilterSettings } from '../src/domain/draw/filters';
+import {
+  DEFAULT_FILTERS,
+  type FilterSettings,
+} from '../src/domain/draw/filters';
 import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
 import { visitSchema, type Visit } from '../src/domain/visits/visit';
 import {

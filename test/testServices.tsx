@@ -95,7 +95,7 @@ export function createTestServices() {
     SafeAreaProvider: props => (
       <SafeAreaProvider {...props} initialMetrics={SCREEN_METRICS} />
     ),
-    VenueMap: () => <View />,
+    PlaceMap: () => <View />,
   } satisfies AppServices;
 
   function setToken(token: string | null) {

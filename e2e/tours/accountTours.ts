@@ -51,7 +51,7 @@ export const tourAccount: Tour = async (preview, inspectState) => {
 };
 
 export const tourPremiumFeatures: Tour = async (preview, inspectState) => {
-  const { categories, common, filters, history, home, notices, venue } =
+  const { categories, common, filters, history, home, notices, place } =
     preview.text;
   const { phone } = preview;
   await preview.launchToHome();
@@ -92,7 +92,7 @@ export const tourPremiumFeatures: Tour = async (preview, inspectState) => {
   await inspectState('history', history.lastWeek);
 
   await preview.getHistoryRows().first().click();
-  await inspectState('visit-detail', venue.openInMaps);
+  await inspectState('visit-detail', place.openInMaps);
   await preview.pressButton(common.delete);
   await preview.swipeLeft(preview.getHistoryRows().nth(1));
   await inspectState('history-delete', notices.visitDeleted);

@@ -3,13 +3,13 @@ import { test } from '../support/fixtures';
 import type { Preview } from '../support/preview';
 import { tourAccount, tourPremiumFeatures, tourSettings } from './accountTours';
 import { tourDrawFailures, tourLocationAccess } from './drawTours';
-import { tourRenderError, tourUnusualVenues, tourWalk } from './walkTours';
+import { tourRenderError, tourUnusualPlaces, tourWalk } from './walkTours';
 
 const tours = {
   'location access': tourLocationAccess,
   'draw failures': tourDrawFailures,
   'a walk': tourWalk,
-  'unusual venues': tourUnusualVenues,
+  'unusual places': tourUnusualPlaces,
   'a render error': tourRenderError,
   settings: tourSettings,
   'the account': tourAccount,

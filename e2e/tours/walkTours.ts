@@ -58,8 +58,8 @@ export const tourWalk: Tour = async (preview, inspectState) => {
   await inspectState('history-locked', preview.text.history.lockedTitle);
 };
 
-export const tourUnusualVenues: Tour = async (preview, inspectState) => {
-  const { home, navigate, photos, reveal, venue } = preview.text;
+export const tourUnusualPlaces: Tour = async (preview, inspectState) => {
+  const { home, navigate, photos, reveal, place } = preview.text;
   const { page } = preview;
   await patchResponse<Place[]>(page, '/places', () => [
     {
@@ -83,7 +83,7 @@ export const tourUnusualVenues: Tour = async (preview, inspectState) => {
   await preview.pressButton(home.decide);
   await inspectState('navigate-route-end', navigate.insideTitle);
   await preview.pressButton(navigate.confirmArrival);
-  await inspectState('reveal-missing-data', venue.hoursUnavailable);
+  await inspectState('reveal-missing-data', place.hoursUnavailable);
 
   await page.unrouteAll();
   await patchResponse<Place[]>(page, '/places', places =>

@@ -5,30 +5,30 @@ import {
   isOpenNow,
   SCHEDULES,
 } from '../dev/city/opening-hours.js';
-import { VENUE_KINDS } from '../dev/city/venue-kinds.js';
-import { renderVenuePhoto } from '../dev/city/venue-photo.js';
+import { PLACE_KINDS } from '../dev/city/place-kinds.js';
+import { renderPlacePhoto } from '../dev/city/place-photo.js';
 import { createRouteRecord } from '../dev/google/route-record.js';
 import { HOUR_MS } from '../src/time.js';
 import { ORIGIN } from './support/requests.js';
-import { buildVenue } from './support/venues.js';
+import { buildPlace } from './support/places.js';
 
 describe.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -54.8, lng: -68.3 }])(
   'the generated city at $lat, $lng',
   center => {
-    const venues = generatedCity.listVenues({ center, radiusM: 800 });
+    const places = generatedCity.listPlaces({ center, radiusM: 800 });
 
-    it('has a few hundred venues within 800 m', () => {
-      expect(venues.length).toBeGreaterThan(200);
+    it('has a few hundred places within 800 m', () => {
+      expect(places.length).toBeGreaterThan(200);
     });
 
-    it('finds each venue again by its ID', () => {
-      expect(venues.map(({ id }) => generatedCity.findVenue(id))).toEqual(
-        venues,
+    it('finds each place again by its ID', () => {
+      expect(places.map(({ id }) => generatedCity.findPlace(id))).toEqual(
+        places,
       );
     });
 
-    it('has a walk of at most 2,000 m with 3 to 6 turns to each venue', () => {
-      const routes = venues.map(({ location }) =>
+    it('has a walk of at most 2,000 m with 3 to 6 turns to each place', () => {
+      const routes = places.map(({ location }) =>
         createRouteRecord(center, location, 'en'),
       );
       const turnCounts = routes.flatMap(({ legs }) =>
@@ -69,12 +69,12 @@ describe('opening hours', () => {
   });
 });
 
-it.each(Object.entries(VENUE_KINDS))(
-  'renders five different photos of a %s venue',
+it.each(Object.entries(PLACE_KINDS))(
+  'renders five different photos of a %s place',
   async (id, kind) => {
     const photos = await Promise.all(
       [0, 1, 2, 3, 4].map(index =>
-        renderVenuePhoto(buildVenue(id, { kind }), index, 40),
+        renderPlacePhoto(buildPlace(id, { kind }), index, 40),
       ),
     );
 

@@ -12,7 +12,7 @@ import {
   neverRespond,
   respondWithStatus,
 } from './support/stubs.js';
-import { ALWAYS_CLOSED, buildVenues } from './support/venues.js';
+import { ALWAYS_CLOSED, buildPlaces } from './support/places.js';
 
 const FAILURES: Record<string, RouteHandlerMethod> = {
   'status 403': respondWithStatus(403),
@@ -60,10 +60,10 @@ describe.each([
 
 /** Returns a search response with 20 places, of which `openCount` are open. */
 function buildSaturatedResponse(openCount: number) {
-  const venues = buildVenues(20).map((venue, index) =>
-    index < openCount ? venue : { ...venue, schedule: ALWAYS_CLOSED },
+  const places = buildPlaces(20).map((place, index) =>
+    index < openCount ? place : { ...place, schedule: ALWAYS_CLOSED },
   );
-  return { places: venues.map(venue => toPlaceRecord(venue, 'en')) };
+  return { places: places.map(place => toPlaceRecord(place, 'en')) };
 }
 
 describe('GET /places when only the first search succeeds', () => {

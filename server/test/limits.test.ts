@@ -12,7 +12,7 @@ import {
 } from './support/requests.js';
 import { createTemporaryPath } from './support/temporary-path.js';
 import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
-import { buildVenues } from './support/venues.js';
+import { buildPlaces } from './support/places.js';
 
 const { perMinute, perDay } = IP_LIMITS.places;
 
@@ -102,7 +102,7 @@ describe('daily budgets', () => {
   });
 
   it("do not discard the places of the day's last search", async () => {
-    fakes.google.city = createFixedCity(buildVenues(40));
+    fakes.google.city = createFixedCity(buildPlaces(40));
     const app = await buildTestApp({
       dailyBudgets: { ...dailyBudgets, searches: 1 },
     });

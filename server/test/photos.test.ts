@@ -5,7 +5,7 @@ import { createFixedCity } from '../dev/city/city.js';
 import { expectError, requestPhoto } from './support/requests.js';
 import { buildAppWithGoogleStub, startStub } from './support/stubs.js';
 import { buildTestApp, fakes } from './support/test-app.js';
-import { buildVenue } from './support/venues.js';
+import { buildPlace } from './support/places.js';
 
 async function buildAppWithPhotoHost(handler: RouteHandlerMethod) {
   const photoUri = await startStub(handler);
@@ -13,7 +13,7 @@ async function buildAppWithPhotoHost(handler: RouteHandlerMethod) {
 }
 
 beforeEach(() => {
-  fakes.google.city = createFixedCity([buildVenue('a', { photoCount: 10 })]);
+  fakes.google.city = createFixedCity([buildPlace('a', { photoCount: 10 })]);
 });
 
 describe('GET /places/{placeId}/photos', () => {

@@ -50,12 +50,12 @@ describe('draws in a city of uneven density', async () => {
     1500,
   );
 
-  it('reach every one of several hundred venues', () => {
-    expect(fairness.venueCount).toBeGreaterThan(250);
-    expect(fairness.reachableCount).toBe(fairness.venueCount);
+  it('reach every one of several hundred places', () => {
+    expect(fairness.placeCount).toBeGreaterThan(250);
+    expect(fairness.reachableCount).toBe(fairness.placeCount);
   });
 
-  it('give 90 % of venues 0.5 to 1.6 times the uniform probability', () => {
+  it('give 90 % of places 0.5 to 1.6 times the uniform probability', () => {
     expect(fairness.nearUniformShare).toBeGreaterThanOrEqual(0.9);
   });
 });

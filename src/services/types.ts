@@ -32,7 +32,7 @@ export interface AppServices {
   /** A hook that returns the system's text size factor. */
   useFontScale: () => number;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
-  VenueMap: ComponentType<VenueMapProps>;
+  PlaceMap: ComponentType<PlaceMapProps>;
 }
 
 export interface AppearanceService {
@@ -213,7 +213,7 @@ export interface TokenStorage {
 }
 
 /** The map fills its parent, shows one pin and ignores gestures. */
-export interface VenueMapProps {
+export interface PlaceMapProps {
   position: Coordinates;
   colorScheme: 'light' | 'dark';
 }

@@ -15,7 +15,7 @@ import { previewImages } from './previewImages';
 import { createPreviewLinks } from './previewLinks';
 import { getPreviewLocale } from './previewLocale';
 import { createPreviewPermissions } from './previewPermissions';
-import { VenueMap } from './VenueMap';
+import { PlaceMap } from './PlaceMap';
 
 const TOKEN_KEY = 'simulator/token';
 
@@ -76,6 +76,6 @@ export function createPreviewServices(
         () => settings.getState().fontScale,
       ),
     SafeAreaProvider: PhoneSafeAreaProvider,
-    VenueMap,
+    PlaceMap,
   };
 }

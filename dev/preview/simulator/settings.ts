@@ -21,7 +21,7 @@ export interface SimulatorSettings extends Walk {
 }
 
 export const DEFAULT_SETTINGS: Omit<SimulatorSettings, 'storeAccountId'> = {
-  // No venue of the fake city is within the arrival radius of this point.
+  // No place of the fake city is within the arrival radius of this point.
   position: { lat: 35.683, lng: 139.7633 },
   headingDeg: 0,
   path: [],

@@ -7,12 +7,12 @@ import {
 import { createRandom, pickInteger, pickItem } from '../random.js';
 import { getBlockCenter, listBlocks, type Block } from './grid.js';
 import { SCHEDULES, type Schedule } from './opening-hours.js';
-import { VENUE_KINDS, type VenueKind } from './venue-kinds.js';
+import { PLACE_KINDS, type PlaceKind } from './place-kinds.js';
 
-export interface Venue {
+export interface CityPlace {
   id: string;
   location: Coordinates;
-  kind: VenueKind;
+  kind: PlaceKind;
   photoCount: number;
   schedule?: Schedule;
   priceLevel?: number;
@@ -20,24 +20,24 @@ export interface Venue {
 }
 
 export interface City {
-  listVenues(circle: Circle): Venue[];
-  findVenue(id: string): Venue | undefined;
+  listPlaces(circle: Circle): CityPlace[];
+  findPlace(id: string): CityPlace | undefined;
 }
 
-const KINDS: VenueKind[] = Object.values(VENUE_KINDS);
+const KINDS: PlaceKind[] = Object.values(PLACE_KINDS);
 const PHOTO_COUNTS = [0, 1, 3, 3, 4, 4, 4, 5, 5, 5, 6, 7, 8, 10];
 const PRICE_LEVELS = [undefined, undefined, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4];
 
-/** From the block's center. Venues stay over 30 m apart, so a draw at one never arrives at another. */
+/** From the block's center. Places stay over 30 m apart, so a draw at one never arrives at another. */
 const MAX_OFFSET_M = 14;
 
-/** The share of blocks with a venue: from 0.2 in quiet districts to 0.9 in busy ones. */
+/** The share of blocks with a place: from 0.2 in quiet districts to 0.9 in busy ones. */
 function getOccupancy({ row, column }: Block): number {
   return 0.55 + 0.35 * Math.sin(row / 4) * Math.sin(column / 5);
 }
 
-function generateVenue(block: Block): Venue | undefined {
-  const id = `venue_${block.row}_${block.column}`;
+function generatePlace(block: Block): CityPlace | undefined {
+  const id = `place_${block.row}_${block.column}`;
   const random = createRandom(id);
   if (random() >= getOccupancy(block)) {
     return undefined;
@@ -59,24 +59,24 @@ function generateVenue(block: Block): Venue | undefined {
 
 /** An invented city that covers the globe and is the same on every run. */
 export const generatedCity: City = {
-  listVenues: circle =>
+  listPlaces: circle =>
     listBlocks(circle)
-      .map(generateVenue)
-      .filter(venue => venue !== undefined)
-      .filter(venue => isInCircle(venue.location, circle)),
+      .map(generatePlace)
+      .filter(place => place !== undefined)
+      .filter(place => isInCircle(place.location, circle)),
 
-  findVenue(id) {
-    const match = /^venue_(-?\d+)_(-?\d+)$/.exec(id);
+  findPlace(id) {
+    const match = /^place_(-?\d+)_(-?\d+)$/.exec(id);
     return match
-      ? generateVenue({ row: Number(match[1]), column: Number(match[2]) })
+      ? generatePlace({ row: Number(match[1]), column: Number(match[2]) })
       : undefined;
   },
 };
 
-export function createFixedCity(venues: Venue[]): City {
+export function createFixedCity(places: CityPlace[]): City {
   return {
-    listVenues: circle =>
-      venues.filter(venue => isInCircle(venue.location, circle)),
-    findVenue: id => venues.find(venue => venue.id === id),
+    listPlaces: circle =>
+      places.filter(place => isInCircle(place.location, circle)),
+    findPlace: id => places.find(place => place.id === id),
   };
 }

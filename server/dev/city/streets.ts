@@ -2,7 +2,7 @@ import type { Coordinates } from '../../src/geo.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
 import { getCyclicItem } from '../random.js';
 import { getBlock } from './grid.js';
-import type { Localized } from './venue-kinds.js';
+import type { Localized } from './place-kinds.js';
 
 export type Axis = 'northSouth' | 'eastWest';
 

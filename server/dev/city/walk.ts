@@ -36,7 +36,7 @@ function splitOffset(offsetM: number, count: number, random: Random): number[] {
 
 /**
  * Plans a walk with 3 to 6 turns. Its last leg is on an east-west street, where
- * every venue has its address.
+ * every place has its address.
  */
 export function planWalk(origin: Coordinates, destination: Coordinates): Leg[] {
   const random = createRandom(JSON.stringify([origin, destination]));

@@ -7,7 +7,7 @@ import type {
 import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { App } from '../../src/routes/types.js';
 import { generatedCity, type City } from '../city/city.js';
-import { renderVenuePhoto } from '../city/venue-photo.js';
+import { renderPlacePhoto } from '../city/place-photo.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { applyFieldMask } from './field-mask.js';
 import { toPlaceRecord } from './place-record.js';
@@ -101,8 +101,8 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     '/v1/places::searchNearby',
     { schema: searchNearbySchema, onRequest },
     (request, reply) => {
-      const places = searchNearby(state.city, request.body).map(venue =>
-        toPlaceRecord(venue, request.body.languageCode),
+      const places = searchNearby(state.city, request.body).map(place =>
+        toPlaceRecord(place, request.body.languageCode),
       );
       return sendMasked(request, reply, { places });
     },
@@ -112,8 +112,8 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     '/v1/places::searchText',
     { schema: searchTextSchema, onRequest },
     (request, reply) => {
-      const places = searchText(state.city, request.body).map(venue =>
-        toPlaceRecord(venue, request.body.languageCode),
+      const places = searchText(state.city, request.body).map(place =>
+        toPlaceRecord(place, request.body.languageCode),
       );
       return sendMasked(request, reply, { places });
     },
@@ -137,9 +137,9 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     '/v1/places/:id',
     { schema: placeDetailsSchema, onRequest },
     (request, reply) => {
-      const venue = state.city.findVenue(request.params.id);
-      return venue
-        ? sendMasked(request, reply, toPlaceRecord(venue, 'en'))
+      const place = state.city.findPlace(request.params.id);
+      return place
+        ? sendMasked(request, reply, toPlaceRecord(place, 'en'))
         : sendError(reply, 'NOT_FOUND', 'Unknown place ID');
     },
   );
@@ -149,7 +149,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     { schema: photoSchema, onRequest },
     ({ params, query }, reply) => {
       const { id, index } = params;
-      if (index >= (state.city.findVenue(id)?.photoCount ?? 0)) {
+      if (index >= (state.city.findPlace(id)?.photoCount ?? 0)) {
         return sendError(reply, 'INVALID_ARGUMENT', 'Unknown photo name');
       }
       const photoUri = `${app.listeningOrigin}/images/${id}/${index}?maxWidthPx=${query.maxWidthPx}`;
@@ -164,11 +164,11 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     '/images/:id/:index',
     { schema: photoSchema },
     async ({ params, query }, reply) => {
-      const venue = state.city.findVenue(params.id);
-      return venue
+      const place = state.city.findPlace(params.id);
+      return place
         ? reply
             .type('image/jpeg')
-            .send(await renderVenuePhoto(venue, params.index, query.maxWidthPx))
+            .send(await renderPlacePhoto(place, params.index, query.maxWidthPx))
         : reply.callNotFound();
     },
   );

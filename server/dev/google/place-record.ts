@@ -1,12 +1,12 @@
 import { toLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
-import type { Venue } from '../city/city.js';
+import type { CityPlace } from '../city/city.js';
 import {
   describeOpeningHours,
   getUtcOffsetMinutes,
 } from '../city/opening-hours.js';
 import { getAddress } from '../city/streets.js';
-import { getVenueName } from '../city/venue-name.js';
+import { getPlaceName } from '../city/place-name.js';
 
 const PRICE_LEVEL_NAMES = [
   'FREE',
@@ -17,14 +17,14 @@ const PRICE_LEVEL_NAMES = [
 ];
 const PHOTO_AUTHOR = { en: 'Sample illustration', ja: 'サンプルイラスト' };
 
-/** Returns `venue` in the format of the Places API. */
-export function toPlaceRecord(venue: Venue, language: Language) {
-  const { id, kind, location, priceLevel, schedule } = venue;
+/** Returns `place` in the format of the Places API. */
+export function toPlaceRecord(place: CityPlace, language: Language) {
+  const { id, kind, location, priceLevel, schedule } = place;
   return {
     id,
     name: `places/${id}`,
     displayName: {
-      text: getVenueName(venue, language),
+      text: getPlaceName(place, language),
       languageCode: language,
     },
     location: toLatLng(location),
@@ -40,11 +40,11 @@ export function toPlaceRecord(venue: Venue, language: Language) {
       priceLevel === undefined
         ? undefined
         : `PRICE_LEVEL_${PRICE_LEVEL_NAMES[priceLevel]}`,
-    rating: venue.rating,
+    rating: place.rating,
     utcOffsetMinutes: getUtcOffsetMinutes(location.lng),
     currentOpeningHours:
       schedule && describeOpeningHours(schedule, location.lng, language),
-    photos: Array.from({ length: venue.photoCount }, (_, index) => ({
+    photos: Array.from({ length: place.photoCount }, (_, index) => ({
       name: `places/${id}/photos/${index}`,
       widthPx: 1200,
       heightPx: 900,

@@ -9,7 +9,7 @@ import {
   wrapLongitude,
   type Coordinates,
 } from '../../src/geo.js';
-import type { City, Venue } from '../city/city.js';
+import type { City, CityPlace } from '../city/city.js';
 import { isOpenNow } from '../city/opening-hours.js';
 import type {
   searchNearbySchema,
@@ -19,25 +19,25 @@ import type {
 export function searchNearby(
   city: City,
   request: Static<typeof searchNearbySchema.body>,
-): Venue[] {
+): CityPlace[] {
   const { circle } = request.locationRestriction;
   const center = fromLatLng(circle.center);
   return city
-    .listVenues({ center, radiusM: circle.radius })
-    .filter(venue =>
-      venue.kind.types.some(type => request.includedTypes.includes(type)),
+    .listPlaces({ center, radiusM: circle.radius })
+    .filter(place =>
+      place.kind.types.some(type => request.includedTypes.includes(type)),
     )
-    .map(venue => ({ venue, distanceM: getDistanceM(center, venue.location) }))
+    .map(place => ({ place, distanceM: getDistanceM(center, place.location) }))
     .sort((a, b) => a.distanceM - b.distanceM)
     .slice(0, request.maxResultCount)
-    .map(({ venue }) => venue);
+    .map(({ place }) => place);
 }
 
-function listVenuesInRectangle(
+function listPlacesInRectangle(
   city: City,
   low: Coordinates,
   high: Coordinates,
-): Venue[] {
+): CityPlace[] {
   const halfHeightDeg = (high.lat - low.lat) / 2;
   const halfWidthDeg = wrapLongitude(high.lng - low.lng) / 2;
   const center = {
@@ -45,7 +45,7 @@ function listVenuesInRectangle(
     lng: wrapLongitude(low.lng + halfWidthDeg),
   };
   return city
-    .listVenues({ center, radiusM: getDistanceM(center, low) })
+    .listPlaces({ center, radiusM: getDistanceM(center, low) })
     .filter(
       ({ location }) =>
         Math.abs(location.lat - center.lat) <= halfHeightDeg &&
@@ -54,10 +54,10 @@ function listVenuesInRectangle(
 }
 
 /** Understands only the queries that the real client sends. */
-function matchesQuery(venue: Venue, textQuery: string): boolean {
+function matchesQuery(place: CityPlace, textQuery: string): boolean {
   return (
     textQuery === getTextQuery([]) ||
-    matchCuisines(venue.kind.types).some(cuisine =>
+    matchCuisines(place.kind.types).some(cuisine =>
       textQuery.includes(getTextQuery([cuisine])),
     )
   );
@@ -67,14 +67,14 @@ function matchesQuery(venue: Venue, textQuery: string): boolean {
 export function searchText(
   city: City,
   request: Static<typeof searchTextSchema.body>,
-): Venue[] {
+): CityPlace[] {
   const { low, high } = request.locationRestriction.rectangle;
-  return listVenuesInRectangle(city, fromLatLng(low), fromLatLng(high))
-    .filter(venue => matchesQuery(venue, request.textQuery))
+  return listPlacesInRectangle(city, fromLatLng(low), fromLatLng(high))
+    .filter(place => matchesQuery(place, request.textQuery))
     .filter(
       ({ schedule, location }) => schedule && isOpenNow(schedule, location.lng),
     )
-    .filter(venue => (venue.rating ?? 0) >= (request.minRating ?? 0))
+    .filter(place => (place.rating ?? 0) >= (request.minRating ?? 0))
     .sort((a, b) => (b.rating ?? 0) - (a.rating ?? 0))
     .slice(0, request.pageSize);
 }

@@ -3,7 +3,11 @@ import { matchesFilters, type FilterSettings } from './filters';
 import { getDistanceM } from '../geo/geo';
 import type { Place } from '../places/place';
 import { DAY_MS, getElapsedMs, MINUTE_MS } from '../time';
-import { isRejectionCurrent, type Rejection, type Visit } from '../visits/visit';
+import {
+  isRejectionCurrent,
+  type Rejection,
+  type Visit,
+} from '../visits/visit';
 import { estimateWalkDurationS } from './walkingTime';
 
 const CLOSING_MARGIN_MS = 15 * MINUTE_MS;

@@ -118,7 +118,7 @@ export function activateDraw(
   };
 }
 
-/** The result has no route and no venue details: parsing strips them. */
+/** The result has no route and no place details: parsing strips them. */
 export function endDraw(
   draw: PendingDraw | ActiveDraw,
   state: EndedDraw['state'],

@@ -1,6 +1,10 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getErrorMarginM } from '../geo/errorMargin';
-import { isFixAccurate, isFixFresh, type LocationFix } from '../geo/locationFix';
+import {
+  isFixAccurate,
+  isFixFresh,
+  type LocationFix,
+} from '../geo/locationFix';
 import {
   INITIAL_OFF_ROUTE_STATE,
   isOnRoute,

@@ -27,7 +27,7 @@ const routeStepSchema = z.object({
   distanceM: z.number(),
   endLat: z.number(),
   endLng: z.number(),
-  /** True if `instruction` was removed because it could identify the venue. */
+  /** True if `instruction` was removed because it could identify the place. */
   isRedacted: z.boolean().optional(),
 });
 

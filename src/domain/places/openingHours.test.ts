@@ -47,7 +47,7 @@ describe('getTodaysHours', () => {
     ['2024-01-01T07:59:59Z', -480, 'Closed'],
     ['2024-01-01T08:00:00Z', -480, '11:00–21:00'],
   ])(
-    "uses the venue's weekday at %s with an offset of %d minutes",
+    "uses the place's weekday at %s with an offset of %d minutes",
     (isoTime, utcOffsetMinutes, expectedHours) => {
       expect(
         getTodaysHours(hoursText, Date.parse(isoTime), utcOffsetMinutes),

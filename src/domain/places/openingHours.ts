@@ -28,7 +28,7 @@ export function parseHoursLine(line: string): {
 }
 
 /**
- * Returns the hours for the weekday at the venue, or null if there are none.
+ * Returns the hours for the weekday at the place, or null if there are none.
  * The line is found by name, because the order of lines depends on the locale.
  * Without `utcOffsetMinutes`, the device's time zone applies.
  */

@@ -13,9 +13,9 @@ const placeSchema = coordinatesSchema.extend({
   name: z.string(),
   address: z.string().optional(),
   category: z.string(),
-  /** The provider's localized name for the kind of venue. */
+  /** The provider's localized name for the kind of place. */
   categoryName: z.string().optional(),
-  /** Every cuisine that the venue serves; `category` is the main one. */
+  /** Every cuisine that the place serves; `category` is the main one. */
   cuisines: z.array(z.string()).optional(),
   priceLevel: z.int().min(0).max(4).optional(),
   rating: z.number().optional(),

@@ -21,7 +21,7 @@ const KANA_READING_PATTERN = /^\([ぁ-ー ]+\)$/;
 const UNSPACED_SCRIPT_PATTERN =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
 
-/** Normalized articles, kinds of venue and legal forms, which short names omit. */
+/** Normalized articles, kinds of place and legal forms, which short names omit. */
 const GENERIC_WORDS = new Set(
   [
     'the le la les el il der die das zum zur',
@@ -35,7 +35,7 @@ const GENERIC_WORDS = new Set(
 /**
  * Returns `normalizedName` and the shorter forms that directions may use for it.
  * A needless variant costs a line of detail, whereas a missing one discloses
- * the venue, so doubtful forms are included.
+ * the place, so doubtful forms are included.
  */
 export function getNameVariants(normalizedName: string): string[] {
   const shortNames = normalizedName

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ORIGIN, buildRoute, getPoint } from '../../../test/routeBuilders';
-import { containsVenueName, redactRoute } from './redaction';
+import { containsPlaceName, redactRoute } from './redaction';
 
 fc.configureGlobal({ seed: 1, numRuns: 200 });
 
@@ -14,7 +14,7 @@ const nameArbitrary = fc
   )
   .filter(name => name.trim() !== '');
 
-describe('containsVenueName', () => {
+describe('containsPlaceName', () => {
   it.each([
     [
       'case, width and punctuation',
@@ -35,8 +35,8 @@ describe('containsVenueName', () => {
     ['the kana script', 'らーめん椿', 'ラーメン椿を右折'],
     ['spacing and width in symbols', '! ! !', 'Left at ！！！'],
     ['half-width kana', 'ギョーザ館', 'ｷﾞｮｰｻﾞ館を右折'],
-  ])('ignores %s', (_, venueName, text) => {
-    expect(containsVenueName(text, venueName)).toBe(true);
+  ])('ignores %s', (_, placeName, text) => {
+    expect(containsPlaceName(text, placeName)).toBe(true);
   });
 
   it.each([
@@ -59,16 +59,16 @@ describe('containsVenueName', () => {
     ['Самовар / Samovar', 'Left at Samovar'],
     ['달빛식당 강남점', '달빛식당에서 우회전'],
     ['บ้านข้าว สาขาสยาม', 'เลี้ยวซ้ายที่บ้านข้าวแล้วตรงไป'],
-  ])('finds a short form of "%s" in "%s"', (venueName, text) => {
-    expect(containsVenueName(text, venueName)).toBe(true);
+  ])('finds a short form of "%s" in "%s"', (placeName, text) => {
+    expect(containsPlaceName(text, placeName)).toBe(true);
   });
 
   it.each([
     ['Saffron Soho', 'Turn right after saffron (on the left)'],
     ['Saffron Indian Grill', 'Turn left at Saffron onto Market Street'],
     ["Otto's Riverside Park", "Turn left at Otto's\nTake the stairs"],
-  ])('finds the one-word brand of "%s" in %j', (venueName, text) => {
-    expect(containsVenueName(text, venueName)).toBe(true);
+  ])('finds the one-word brand of "%s" in %j', (placeName, text) => {
+    expect(containsPlaceName(text, placeName)).toBe(true);
   });
 
   it.each([
@@ -89,14 +89,14 @@ describe('containsVenueName', () => {
     ['!!!', 'Turn left'],
     ['', 'Turn left'],
     ['Ramen Go', ''],
-  ])('does not find "%s" in "%s"', (venueName, text) => {
-    expect(containsVenueName(text, venueName)).toBe(false);
+  ])('does not find "%s" in "%s"', (placeName, text) => {
+    expect(containsPlaceName(text, placeName)).toBe(false);
   });
 
   it.each(['椿', 'Q', 'E', 'The Kitchen', '!!!', '&', '🍜'])(
     'finds the minimal name "%s"',
-    venueName => {
-      expect(containsVenueName(`Left at ${venueName}.`, venueName)).toBe(true);
+    placeName => {
+      expect(containsPlaceName(`Left at ${placeName}.`, placeName)).toBe(true);
     },
   );
 
@@ -104,7 +104,7 @@ describe('containsVenueName', () => {
     fc.assert(
       fc.property(nameArbitrary, name => {
         expect(
-          containsVenueName(`Turn left at ${name} onto Oak Lane`, name),
+          containsPlaceName(`Turn left at ${name} onto Oak Lane`, name),
         ).toBe(true);
       }),
     );
@@ -113,16 +113,16 @@ describe('containsVenueName', () => {
 
 describe('redactRoute', () => {
   const route = buildRoute([ORIGIN, getPoint(200, 0), getPoint(200, 300)]);
-  const venue = { ...getPoint(200, 300), name: 'Ramen Go' };
+  const place = { ...getPoint(200, 300), name: 'Ramen Go' };
 
-  function redactTurn(instruction: string, name = venue.name) {
+  function redactTurn(instruction: string, name = place.name) {
     const steps = route.steps.map(step => ({ ...step, instruction }));
 
-    return redactRoute({ ...route, steps }, { ...venue, name }).steps[1];
+    return redactRoute({ ...route, steps }, { ...place, name }).steps[1];
   }
 
-  it('leaves a route that does not identify the venue unchanged', () => {
-    expect(redactRoute(route, venue)).toStrictEqual(route);
+  it('leaves a route that does not identify the place unchanged', () => {
+    expect(redactRoute(route, place)).toStrictEqual(route);
   });
 
   it('removes text that contains the name and keeps the maneuver', () => {
@@ -137,10 +137,10 @@ describe('redactRoute', () => {
     [100, ''],
     [101, 'Turn right onto Street 2'],
   ])(
-    'gives a maneuver %d m from the venue the text "%s"',
+    'gives a maneuver %d m from the place the text "%s"',
     (distanceM, expectedText) => {
       const { steps } = redactRoute(route, {
-        ...venue,
+        ...place,
         ...getPoint(200, distanceM),
       });
 
@@ -148,8 +148,8 @@ describe('redactRoute', () => {
     },
   );
 
-  it('removes the text of a first step that starts near the venue', () => {
-    const { steps } = redactRoute(route, { ...venue, ...getPoint(0, 90) });
+  it('removes the text of a first step that starts near the place', () => {
+    const { steps } = redactRoute(route, { ...place, ...getPoint(0, 90) });
 
     expect(steps[0]?.instruction).toBe('');
   });
@@ -171,7 +171,7 @@ describe('redactRoute', () => {
   it('removes only the warnings that contain the name', () => {
     const warnings = ['Use caution', 'Ramen Go is on a private road'];
 
-    expect(redactRoute({ ...route, warnings }, venue).warnings).toEqual([
+    expect(redactRoute({ ...route, warnings }, place).warnings).toEqual([
       'Use caution',
     ]);
   });

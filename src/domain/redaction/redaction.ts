@@ -4,7 +4,7 @@ import { getNameVariants } from './nameVariants';
 import type { RouteStep, WalkingRoute } from '../guidance/route';
 import { normalizeText, splitTokens } from '../textNormalization';
 
-/** This near, the provider may name the venue in a form that we cannot match. */
+/** This near, the provider may name the place in a form that we cannot match. */
 const REDACTION_RADIUS_M = 100;
 
 /** "Pass by X (on the right)" and its Japanese forms. */
@@ -21,13 +21,13 @@ const OPTIONAL_TOKENS = new Set(['and', 'n', 'und', 'et', 'y', 'e', 'и', 's']);
 const UMLAUT_DIGRAPH_PATTERN = /([aou])e/g;
 
 /**
- * Returns true if `text` contains `venueName` or a short form of it, ignoring
+ * Returns true if `text` contains `placeName` or a short form of it, ignoring
  * case, width, accents, punctuation and spacing.
  */
-export function containsVenueName(text: string, venueName: string): boolean {
-  const normalizedName = normalizeText(venueName);
+export function containsPlaceName(text: string, placeName: string): boolean {
+  const normalizedName = normalizeText(placeName);
   if (splitTokens(normalizedName).length === 0) {
-    return containsSymbols(text, venueName);
+    return containsSymbols(text, placeName);
   }
 
   const normalizedText = normalizeText(text);
@@ -46,31 +46,31 @@ export function containsVenueName(text: string, venueName: string): boolean {
     );
 }
 
-/** Removes all text that could identify `venue`. Maneuvers are kept. */
+/** Removes all text that could identify `place`. Maneuvers are kept. */
 export function redactRoute(
   route: WalkingRoute,
-  venue: Coordinates & { name: string },
+  place: Coordinates & { name: string },
 ): WalkingRoute {
   const steps = route.steps.map((step, index): RouteStep => {
     const instruction = removeLandmarkLines(step.instruction);
     const isUnsafe =
-      isManeuverNearVenue(route, index, venue) ||
-      containsVenueName(instruction, venue.name);
+      isManeuverNearPlace(route, index, place) ||
+      containsPlaceName(instruction, place.name);
 
     return isUnsafe && instruction !== ''
       ? { ...step, instruction: '', isRedacted: true }
       : { ...step, instruction };
   });
   const warnings = route.warnings?.filter(
-    warning => !containsVenueName(warning, venue.name),
+    warning => !containsPlaceName(warning, place.name),
   );
 
   return { ...route, steps, ...(warnings && { warnings }) };
 }
 
 /** Matches a name of only punctuation or emoji, which tokens omit. */
-function containsSymbols(text: string, venueName: string): boolean {
-  const symbols = compactText(venueName);
+function containsSymbols(text: string, placeName: string): boolean {
+  const symbols = compactText(placeName);
 
   return symbols !== '' && compactText(text).includes(symbols);
 }
@@ -111,10 +111,10 @@ function removeLandmarkLines(instruction: string): string {
     .trim();
 }
 
-function isManeuverNearVenue(
+function isManeuverNearPlace(
   route: WalkingRoute,
   stepIndex: number,
-  venue: Coordinates,
+  place: Coordinates,
 ): boolean {
   const previousStep = route.steps[stepIndex - 1];
   const stepStart = previousStep
@@ -123,6 +123,6 @@ function isManeuverNearVenue(
 
   return (
     stepStart === undefined ||
-    isWithinLimit(getDistanceM(stepStart, venue), REDACTION_RADIUS_M)
+    isWithinLimit(getDistanceM(stepStart, place), REDACTION_RADIUS_M)
   );
 }

@@ -15,7 +15,7 @@ export const visitSchema = z.object({
   place: placeSnapshotSchema,
 });
 
-/** A venue that the user reached and could not eat at. */
+/** A place that the user reached and could not eat at. */
 export const rejectionSchema = z.object({
   placeId: z.string(),
   rejectedAt: z.iso.datetime(),

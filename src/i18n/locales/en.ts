@@ -199,7 +199,7 @@ export const en = {
     done: 'Done',
     drawAgain: "Can't eat here? Draw again",
   },
-  venue: {
+  place: {
     walk: '{{distance}} in {{duration}}',
     ratingLabel: 'Rated {{rating}} out of 5',
     priceLabel: 'Price level {{level}} of 4',

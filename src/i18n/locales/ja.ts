@@ -200,7 +200,7 @@ export const ja: typeof en = {
     done: '完了',
     drawAgain: '入れなかった？ もう一度抽選',
   },
-  venue: {
+  place: {
     walk: '{{distance}}・徒歩{{duration}}',
     ratingLabel: '評価は5点中{{rating}}',
     priceLabel: '価格帯は4段階中{{level}}',

@@ -56,7 +56,7 @@ export function FilterControls() {
           ...MAX_PRICE_OPTIONS.map(level => ({
             value: level,
             label: formatPriceLevel(level),
-            spokenLabel: t('venue.priceLabel', { level }),
+            spokenLabel: t('place.priceLabel', { level }),
           })),
         ]}
         selectedValue={filters.maxPrice}

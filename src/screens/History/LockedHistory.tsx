@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LockedView } from '../../components/LockedView';
-import { CategoryArtwork } from '../../components/venue/CategoryArtwork';
+import { CategoryArtwork } from '../../components/place/CategoryArtwork';
 import type { Visit } from '../../domain/visits/visit';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTheme } from '../../hooks/useTheme';

@@ -212,7 +212,7 @@ describe("today's lunch", () => {
 
     await pressButton(/Today's lunch/);
 
-    expect(screen.getByRole('heading', { name: 'Venue A' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Place A' })).toBeVisible();
   });
 
   it('is not a visit that is dated tomorrow', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { VisitRow } from '../../components/venue/VisitRow';
+import { VisitRow } from '../../components/place/VisitRow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTodaysVisit } from '../../store/visits/visitsSelectors';
 

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { getTurnSide, type InstructionAction } from '../../domain/guidance/instructions';
+import {
+  getTurnSide,
+  type InstructionAction,
+} from '../../domain/guidance/instructions';
 import { useTheme } from '../../hooks/useTheme';
 
 // Paths in a 24 × 24 box. Turns point left and are mirrored for the right.

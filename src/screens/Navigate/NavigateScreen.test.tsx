@@ -114,7 +114,7 @@ it('detects arrival while another tab is open', async () => {
 
   await moveTo(services, DESTINATION);
 
-  expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Place A' })).toBeOnTheScreen();
 });
 
 it('renders nothing for a fix while another tab is open', async () => {
@@ -192,7 +192,7 @@ describe("with the pin 44 m beyond the route's end", () => {
     expect(screen.getByRole('button', { name: "I'm here" })).toBeVisible();
   });
 
-  it('says that the venue is inside', async () => {
+  it('says that the place is inside', async () => {
     await moveTo(services, routeEnd);
 
     expect(screen.getByText("It's just inside")).toBeVisible();

@@ -7,9 +7,9 @@ import {
 } from 'react-native-safe-area-context';
 import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { IconButton } from '../../components/IconButton';
-import { PhotoCaption } from '../../components/venue/PhotoCaption';
-import { PhotoPager } from '../../components/venue/PhotoPager';
-import { VenuePhoto } from '../../components/venue/VenuePhoto';
+import { PhotoCaption } from '../../components/place/PhotoCaption';
+import { PhotoPager } from '../../components/place/PhotoPager';
+import { PlacePhoto } from '../../components/place/PlacePhoto';
 import { getPhotos, type Photo } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
@@ -55,7 +55,7 @@ export function PhotoViewerScreen({
             aria-label={label}
             style={styles.viewer}
           >
-            <VenuePhoto
+            <PlacePhoto
               placeId={visit.placeId}
               photoRef={photo.ref}
               size="full"

@@ -83,14 +83,14 @@ it('shows the hours of the week on a tap', async () => {
   expect(screen.getByText('Mon')).toBeOnTheScreen();
 });
 
-it('shows the venue on an offline arrival after a restart', async () => {
+it('shows the place on an offline arrival after a restart', async () => {
   await renderWalk(services);
   await runInApp(() => services.network.setOffline(true));
   await relaunchApp(services);
 
   await moveTo(services, DESTINATION);
 
-  expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Place A' })).toBeOnTheScreen();
 });
 
 it('resumes after a restart', async () => {
@@ -134,7 +134,7 @@ it('keeps the visit on "Draw again" while offline', async () => {
   await pressButton("Can't eat here? Draw again");
 
   expect(screen.getByText('Internet connection required')).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Place A' })).toBeOnTheScreen();
 });
 
 it("links to the providers of the place's data", async () => {
@@ -157,7 +157,7 @@ it.each(['Done', "Can't eat here? Draw again"])(
   },
 );
 
-it('hands the venue to the maps app', async () => {
+it('hands the place to the maps app', async () => {
   await renderReveal(services);
 
   await pressButton('Open in maps');

@@ -2,14 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { VenueActions } from '../../components/venue/VenueActions';
-import { VenueLayout } from '../../components/venue/VenueLayout';
+import { PlaceActions } from '../../components/place/PlaceActions';
+import { PlaceLayout } from '../../components/place/PlaceLayout';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectRevealedVisit } from '../../store/draw/drawSelectors';
 import { revealClosed } from '../../store/draw/drawSlice';
-import { rejectRevealedVenue } from '../../store/draw/drawThunks';
+import { rejectRevealedPlace } from '../../store/draw/drawThunks';
 import { Confetti } from './Confetti';
 
 export function RevealScreen() {
@@ -38,19 +38,19 @@ export function RevealScreen() {
     <Button
       variant="link"
       label={t('reveal.drawAgain')}
-      onPress={() => dispatch(rejectRevealedVenue())}
+      onPress={() => dispatch(rejectRevealedPlace())}
     />
   );
 
   return (
     <>
-      <VenueLayout
+      <PlaceLayout
         visit={visit}
         summaryPrefix={t('reveal.summary')}
         isArrival
         footer={
           <>
-            <VenueActions
+            <PlaceActions
               place={visit.place}
               action={{
                 label: t('reveal.done'),
@@ -62,7 +62,7 @@ export function RevealScreen() {
         }
       >
         {isCompact && drawAgainButton}
-      </VenueLayout>
+      </PlaceLayout>
       <Confetti />
     </>
   );

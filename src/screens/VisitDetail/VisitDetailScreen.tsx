@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { VenueActions } from '../../components/venue/VenueActions';
-import { VenueLayout } from '../../components/venue/VenueLayout';
+import { PlaceActions } from '../../components/place/PlaceActions';
+import { PlaceLayout } from '../../components/place/PlaceLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
@@ -26,11 +26,11 @@ export function VisitDetailScreen({
   }
 
   return (
-    <VenueLayout
+    <PlaceLayout
       visit={visit}
       summaryPrefix={formatDate(visit.arrivedAt)}
       footer={
-        <VenueActions
+        <PlaceActions
           place={visit.place}
           action={{
             variant: 'destructive',

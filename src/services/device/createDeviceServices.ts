@@ -22,7 +22,7 @@ import { createNetwork } from './network';
 import { random } from './random';
 import { screenReader } from './screenReader';
 import { tokenStorage } from './tokenStorage';
-import { VenueMap } from './VenueMap';
+import { PlaceMap } from './PlaceMap';
 
 export function createDeviceServices(): AppServices {
   const { apiBaseUrl, ...config } = buildSettings;
@@ -52,6 +52,6 @@ export function createDeviceServices(): AppServices {
     tokenStorage,
     useFontScale: () => useWindowDimensions().fontScale,
     SafeAreaProvider,
-    VenueMap,
+    PlaceMap,
   };
 }

@@ -5,7 +5,7 @@ function openDialog() {
   const alertSpy = jest.spyOn(Alert, 'alert');
   const answer = dialogs.confirmAction({
     title: 'Give up?',
-    message: 'The venue stays hidden.',
+    message: 'The place stays hidden.',
     confirmLabel: 'Give up',
     cancelLabel: 'Keep walking',
   });

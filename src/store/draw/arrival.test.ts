@@ -5,7 +5,7 @@ import { readStoredDraw, readStoredVisits } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime } from '../../../test/timers';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { abandonDraw, rejectRevealedVenue } from './drawThunks';
+import { abandonDraw, rejectRevealedPlace } from './drawThunks';
 
 let services;
 let store;
@@ -71,7 +71,7 @@ describe('arrival', () => {
   });
 });
 
-describe('resuming at the venue', () => {
+describe('resuming at the place', () => {
   async function resumeAfter(durationMs) {
     services.appState.setForeground(false);
     await advanceTime(durationMs);
@@ -109,7 +109,7 @@ describe('giving up', () => {
     await advanceTime();
 
     expect([...services.storage.values.values()].join()).not.toContain(
-      'Venue A',
+      'Place A',
     );
   });
 
@@ -123,13 +123,13 @@ describe('giving up', () => {
   });
 });
 
-describe('rejecting the revealed venue', () => {
+describe('rejecting the revealed place', () => {
   const placeB = buildPlace('B', getPoint(100, 100));
 
   beforeEach(async () => {
     services.server.places.push(placeB, buildPlace('C', getPoint(200, 200)));
     await moveTo(DESTINATION);
-    store.dispatch(rejectRevealedVenue());
+    store.dispatch(rejectRevealedPlace());
     await advanceTime();
   });
 
@@ -137,16 +137,16 @@ describe('rejecting the revealed venue', () => {
     expect(readStoredVisits(services)).toEqual([]);
   });
 
-  it('draws another venue from the current position', () => {
+  it('draws another place from the current position', () => {
     expect(readStoredDraw(services)).toMatchObject({
       placeId: 'B',
       originLat: DESTINATION.lat,
     });
   });
 
-  it('excludes every venue rejected today, also after a restart', async () => {
+  it('excludes every place rejected today, also after a restart', async () => {
     await moveTo(placeB);
-    store.dispatch(rejectRevealedVenue());
+    store.dispatch(rejectRevealedPlace());
     store.dispatch(abandonDraw());
     await moveTo(ORIGIN);
     store.killProcess();

@@ -6,7 +6,7 @@ import { selectLocationAccess } from '../device/deviceSlice';
 import { waitForUsableFix } from '../device/locationThunks';
 import { runWhile } from '../runWhile';
 import type { AppThunk, StartListening } from '../types';
-import { chooseVenue } from './chooseVenue';
+import { choosePlace } from './choosePlace';
 import { selectEffectiveFilters, selectIsDrawing } from './drawSelectors';
 import { drawActivated } from './drawSlice';
 import { failDraw } from './drawThunks';
@@ -55,7 +55,7 @@ function runDraw(draw: PendingDraw): AppThunk<Unsubscribe> {
     async function findOutcome() {
       const origin = await dispatch(waitForUsableFix(signal));
       hasFix = true;
-      const choice = await dispatch(chooseVenue(origin, filters, signal));
+      const choice = await dispatch(choosePlace(origin, filters, signal));
       return 'failure' in choice
         ? failDraw(choice.failure)
         : drawActivated(activateDraw(draw, origin, choice, Date.now()));

@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ActiveDraw } from '../../domain/draw/draw';
-import { DEFAULT_FILTERS, type FilterSettings } from '../../domain/draw/filters';
+import {
+  DEFAULT_FILTERS,
+  type FilterSettings,
+} from '../../domain/draw/filters';
 import { selectIsPremium } from '../account/accountSelectors';
 import type { RootState } from '../types';
 import { selectVisits } from '../visits/visitsSelectors';
@@ -13,7 +16,7 @@ export const selectIsDrawing = (state: RootState) =>
 export const selectIsWalking = (state: RootState) =>
   state.draw.current?.state === 'active';
 
-/** Holds the hidden venue, so only the store may use it. */
+/** Holds the hidden place, so only the store may use it. */
 export function selectActiveDraw({ draw }: RootState): ActiveDraw | null {
   return draw.current?.state === 'active' ? draw.current : null;
 }

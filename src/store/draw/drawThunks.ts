@@ -107,8 +107,8 @@ export function recordArrival(): AppThunk {
   };
 }
 
-/** Deletes the revealed visit, excludes its venue for the rest of the day and draws again. */
-export function rejectRevealedVenue(): AppThunk {
+/** Deletes the revealed visit, excludes its place for the rest of the day and draws again. */
+export function rejectRevealedPlace(): AppThunk {
   return (dispatch, getState) => {
     const visit = selectRevealedVisit(getState());
     if (selectIsOffline(getState())) {

@@ -17,7 +17,7 @@ const EVENT_WEIGHTS = {
   failRequest: 1,
   moveToOrigin: 2,
   moveOffRoute: 1,
-  moveToVenue: 2,
+  moveToPlace: 2,
   wait: 1,
   giveUp: 1,
   closeReveal: 1,
@@ -34,7 +34,7 @@ const eventSequences = fc.array(
   { minLength: 20, maxLength: 50 },
 );
 
-/** Each search finds a new venue, which every step of its route names. Requests settle on demand. */
+/** Each search finds a new place, which every step of its route names. Requests settle on demand. */
 function deferRequests({ api }) {
   const pendingRequests = [];
   const deferResponse = response =>
@@ -69,7 +69,7 @@ async function runEvents(events) {
       pendingRequests.pop()?.reject(new Error('Request failed')),
     moveToOrigin: () => services.location.setReading(ORIGIN),
     moveOffRoute: () => services.location.setReading(getPoint(100, 100)),
-    moveToVenue: () => services.location.setReading(DESTINATION),
+    moveToPlace: () => services.location.setReading(DESTINATION),
     wait: () => advanceTime(11_000),
     giveUp: () => store.dispatch(abandonDraw()),
     closeReveal: () => store.dispatch(revealClosed()),

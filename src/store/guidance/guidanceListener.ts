@@ -1,6 +1,13 @@
 import { hasArrived } from '../../domain/guidance/arrival';
-import { applyFix, isSignalWeak, resumeGuidance } from '../../domain/guidance/guidance';
-import { getTurnSide, isTurnImminent } from '../../domain/guidance/instructions';
+import {
+  applyFix,
+  isSignalWeak,
+  resumeGuidance,
+} from '../../domain/guidance/guidance';
+import {
+  getTurnSide,
+  isTurnImminent,
+} from '../../domain/guidance/instructions';
 import { isFixFresh, type LocationFix } from '../../domain/geo/locationFix';
 import type { Unsubscribe } from '../../services/types';
 import { fixReceived, selectCanReadLocation } from '../device/deviceSlice';

@@ -2,7 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getWalkingCourseDeg } from '../../domain/geo/direction';
 import { getBearingDeg, getDistanceM } from '../../domain/geo/geo';
 import { getInstruction } from '../../domain/guidance/instructions';
-import { getRemainingWalk, measureRoute } from '../../domain/guidance/measuredRoute';
+import {
+  getRemainingWalk,
+  measureRoute,
+} from '../../domain/guidance/measuredRoute';
 import { selectActiveDraw } from '../draw/drawSelectors';
 import type { RootState } from '../types';
 

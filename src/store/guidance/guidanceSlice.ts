@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { createGuidanceState, type GuidanceState } from '../../domain/guidance/guidance';
+import {
+  createGuidanceState,
+  type GuidanceState,
+} from '../../domain/guidance/guidance';
 import type { Instruction } from '../../domain/guidance/instructions';
 import { drawActivated, drawRerouted } from '../draw/drawSlice';
 

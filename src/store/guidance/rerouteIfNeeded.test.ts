@@ -40,7 +40,7 @@ it('reroutes once while the user stands 60 m from every route for 120 s', async 
 it('removes the name from the new route', async () => {
   const steps = newRoute.steps.map(step => ({
     ...step,
-    instruction: 'Turn left at Venue A',
+    instruction: 'Turn left at Place A',
   }));
   services.api.getRoute.mockResolvedValue({ ...newRoute, steps });
 

@@ -39,7 +39,7 @@ function injectFault(method, shouldFail) {
   return () => method.mockImplementation(original);
 }
 
-async function arriveAtVenue() {
+async function arriveAtPlace() {
   services.location.setReading(DESTINATION);
   await advanceTime();
 }
@@ -65,7 +65,7 @@ it('writes only the new visit and its draw on arrival', async () => {
   await launchStoreWithWalk(services);
   storage.setItem.mockClear();
 
-  await arriveAtVenue();
+  await arriveAtPlace();
 
   expect(storage.setItem.mock.calls.map(([key]) => key)).toEqual([
     'lunchward/visit/id-2',
@@ -83,7 +83,7 @@ describe.each([0, 1, 2])('killed after %i writes of an arrival', writeCount => {
       storage.setItem,
       () => ++attemptCount > writeCount,
     );
-    await arriveAtVenue();
+    await arriveAtPlace();
     store.killProcess();
     repairStorage();
     relaunchedStore = await launchStore(services);
@@ -126,7 +126,7 @@ describe.each([
 
   it('survives later saves', async () => {
     await store.drawLunch();
-    await arriveAtVenue();
+    await arriveAtPlace();
 
     expect(storage.values.get(key)).toBe(text);
   });
@@ -167,7 +167,7 @@ it('adds a visit to the stored ones although every read failed', async () => {
   injectFault(storage.multiGet, () => true);
   await launchStoreWithWalk(services);
 
-  await arriveAtVenue();
+  await arriveAtPlace();
 
   expect(readStoredVisits(services)).toHaveLength(4);
 });
@@ -177,7 +177,7 @@ it('does not resume a walk that precedes the last visit', async () => {
   await advanceTime(1000);
   const repairStorage = injectFault(storage.multiGet, () => true);
   const store = await launchStoreWithWalk(services);
-  await arriveAtVenue();
+  await arriveAtPlace();
   store.killProcess();
   repairStorage();
 
@@ -202,10 +202,10 @@ describe('arriving with a full disk', () => {
   beforeEach(async () => {
     store = await launchStoreWithWalk(services);
     freeDiskSpace = injectFault(storage.setItem, () => true);
-    await arriveAtVenue();
+    await arriveAtPlace();
   });
 
-  it('reveals the venue', () => {
+  it('reveals the place', () => {
     expect(selectRevealedVisit(store.getState()).placeId).toBe('A');
   });
 

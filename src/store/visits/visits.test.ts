@@ -75,13 +75,13 @@ describe('clearing visit data', () => {
     expect([...services.storage.values.keys()]).toEqual([]);
   });
 
-  it('lets a walk in progress reveal its venue', async () => {
+  it('lets a walk in progress reveal its place', async () => {
     const store = await launchStoreWithWalk(services);
 
     store.dispatch(clearVisitData());
     services.location.setReading(DESTINATION);
 
-    expect(selectRevealedVisit(store.getState()).place.name).toBe('Venue B');
+    expect(selectRevealedVisit(store.getState()).place.name).toBe('Place B');
   });
 
   it('keeps a visit that is recorded while it runs', async () => {

@@ -1,7 +1,7 @@
 import type { Language } from '../../src/schemas/common.schemas.js';
 import { createRandom, pickItem } from '../random.js';
-import type { Venue } from './city.js';
-import type { Localized } from './venue-kinds.js';
+import type { CityPlace } from './city.js';
+import type { Localized } from './place-kinds.js';
 
 const NAME_WORDS: Localized[] = [
   { en: 'Paper Crane', ja: '折り鶴' },
@@ -34,8 +34,8 @@ const NAME_WORDS: Localized[] = [
   { en: 'Dragonfly', ja: 'とんぼ' },
 ];
 
-export function getVenueName(venue: Venue, language: Language): string {
-  const random = createRandom(`name:${venue.id}`);
-  const template = pickItem(random, venue.kind.nameTemplates)[language];
+export function getPlaceName(place: CityPlace, language: Language): string {
+  const random = createRandom(`name:${place.id}`);
+  const template = pickItem(random, place.kind.nameTemplates)[language];
   return template.replace('*', pickItem(random, NAME_WORDS)[language]);
 }

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import type { VenueMapProps } from '../../../src/services/types';
+import type { PlaceMapProps } from '../../../src/services/types';
 
 const PALETTES = {
   light: {
@@ -33,7 +33,7 @@ const TREES = [
 ];
 
 /** Draws an invented neighborhood. `position` determines the angle of its street grid. */
-export function VenueMap({ position, colorScheme }: VenueMapProps) {
+export function PlaceMap({ position, colorScheme }: PlaceMapProps) {
   const patternId = useId();
   const palette = PALETTES[colorScheme];
   const angleDeg = ((Math.abs(position.lat + position.lng) * 1e5) % 60) - 30;

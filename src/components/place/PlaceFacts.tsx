@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { Illustration } from '../Illustration';
 
 /** Category, rating and price level. A missing value is omitted. */
-export function VenueFacts({ place }: { place: Place }) {
+export function PlaceFacts({ place }: { place: Place }) {
   const { t } = useTranslation();
   const { formatCategory, formatPriceLevel, formatRating } = useFormatter();
   const { illustration } = categoryArtwork[parseCategory(place.category)];
@@ -26,7 +26,7 @@ export function VenueFacts({ place }: { place: Place }) {
       {rating !== undefined && (
         <Fact
           text={formatRating(rating)}
-          spokenText={t('venue.ratingLabel', { rating: formatRating(rating) })}
+          spokenText={t('place.ratingLabel', { rating: formatRating(rating) })}
         >
           <Icon name="star" color="star" size={14} />
         </Fact>
@@ -34,7 +34,7 @@ export function VenueFacts({ place }: { place: Place }) {
       {priceLevel !== undefined && (
         <Fact
           text={formatPriceLevel(priceLevel)}
-          spokenText={t('venue.priceLabel', { level: priceLevel })}
+          spokenText={t('place.priceLabel', { level: priceLevel })}
         />
       )}
     </View>

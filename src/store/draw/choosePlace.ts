@@ -10,15 +10,15 @@ import type { DrawFailure } from './drawSlice';
 
 const MAX_ROUTE_ATTEMPTS = 3;
 
-type VenueChoice =
+type PlaceChoice =
   { place: Place; route: WalkingRoute } | { failure: DrawFailure };
 
 /** Picks a random candidate with an acceptable route. Rejects if a request fails. */
-export function chooseVenue(
+export function choosePlace(
   origin: Coordinates,
   filters: FilterSettings,
   signal: AbortSignal,
-): AppThunk<Promise<VenueChoice>> {
+): AppThunk<Promise<PlaceChoice>> {
   return async (_dispatch, getState, { api, random }) => {
     const { radiusM } = filters;
     const search = await api.searchPlaces(origin, filters, signal);

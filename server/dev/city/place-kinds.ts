@@ -3,7 +3,7 @@ import type { Cuisine } from '../../src/schemas/places.schemas.js';
 
 export type Localized = Record<Language, string>;
 
-export interface VenueKind {
+export interface PlaceKind {
   /** Google place types, the primary type first. */
   types: string[];
   typeName: Localized;
@@ -14,7 +14,7 @@ export interface VenueKind {
   sideDishes: string;
 }
 
-export const VENUE_KINDS = {
+export const PLACE_KINDS = {
   ramen: {
     types: ['ramen_restaurant', 'japanese_restaurant', 'restaurant'],
     typeName: { en: 'Ramen restaurant', ja: 'ラーメン屋' },
@@ -185,4 +185,4 @@ export const VENUE_KINDS = {
     mainDishes: '🥧 🍳 🥘',
     sideDishes: '🥖 🥗 🧀 ☕ 🍮',
   },
-} satisfies Record<Cuisine | 'bistro', VenueKind>;
+} satisfies Record<Cuisine | 'bistro', PlaceKind>;

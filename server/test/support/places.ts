@@ -1,32 +1,35 @@
-import type { Venue } from '../../dev/city/city.js';
+import type { CityPlace } from '../../dev/city/city.js';
 import { ALWAYS_OPEN, type Schedule } from '../../dev/city/opening-hours.js';
-import { VENUE_KINDS } from '../../dev/city/venue-kinds.js';
+import { PLACE_KINDS } from '../../dev/city/place-kinds.js';
 import { createRandom } from '../../dev/random.js';
 import { pickPointInCircle } from '../../src/geo.js';
 import { ORIGIN } from './requests.js';
 
 export const ALWAYS_CLOSED: Schedule = { periods: [] };
 
-/** Returns an open venue within 700 m of ORIGIN. */
-export function buildVenue(id: string, overrides?: Partial<Venue>): Venue {
+/** Returns an open place within 700 m of ORIGIN. */
+export function buildPlace(
+  id: string,
+  overrides?: Partial<CityPlace>,
+): CityPlace {
   return {
     id,
     location: pickPointInCircle(
       { center: ORIGIN, radiusM: 700 },
       createRandom(id),
     ),
-    kind: VENUE_KINDS.bistro,
+    kind: PLACE_KINDS.bistro,
     photoCount: 1,
     schedule: ALWAYS_OPEN,
     ...overrides,
   };
 }
 
-export function buildVenues(
+export function buildPlaces(
   count: number,
-  overrides?: Partial<Venue>,
-): Venue[] {
+  overrides?: Partial<CityPlace>,
+): CityPlace[] {
   return Array.from({ length: count }, (_, index) =>
-    buildVenue(`venue${index}`, overrides),
+    buildPlace(`place${index}`, overrides),
   );
 }

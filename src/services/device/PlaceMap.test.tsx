@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { VenueMap } from './VenueMap';
+import { PlaceMap } from './PlaceMap';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -12,7 +12,7 @@ jest.mock('react-native-maps', () => ({
 const position = { lat: 35.68, lng: 139.76 };
 
 it('centers a Google map on the pin', () => {
-  render(<VenueMap position={position} colorScheme="light" />);
+  render(<PlaceMap position={position} colorScheme="light" />);
 
   const center = { latitude: 35.68, longitude: 139.76 };
   expect(screen.UNSAFE_getByType(Marker).props.coordinate).toEqual(center);
@@ -23,9 +23,9 @@ it('centers a Google map on the pin', () => {
 });
 
 it('applies the dark style only in the dark color scheme', () => {
-  render(<VenueMap position={position} colorScheme="dark" />);
+  render(<PlaceMap position={position} colorScheme="dark" />);
   expect(screen.UNSAFE_getByType(MapView).props.customMapStyle).toBeDefined();
 
-  screen.rerender(<VenueMap position={position} colorScheme="light" />);
+  screen.rerender(<PlaceMap position={position} colorScheme="light" />);
   expect(screen.UNSAFE_getByType(MapView).props.customMapStyle).toBeUndefined();
 });

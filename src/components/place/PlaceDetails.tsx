@@ -11,22 +11,22 @@ import { Icon } from '../Icon';
 import { InfoRow } from '../InfoRow';
 import { CreditLink } from './CreditLink';
 import { OpeningHours } from './OpeningHours';
-import { VenueFacts } from './VenueFacts';
+import { PlaceFacts } from './PlaceFacts';
 
-interface VenueDetailsProps {
+interface PlaceDetailsProps {
   visit: Visit;
   /** Precedes the walk's distance and duration, above the name. */
   summaryPrefix: string;
 }
 
-export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
+export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
-  const { VenueMap } = useServices();
+  const { PlaceMap } = useServices();
   const { formatDistance, formatDuration } = useFormatter();
   const isCompact = useIsCompact();
   const { place } = visit;
-  const walk = t('venue.walk', {
+  const walk = t('place.walk', {
     distance: formatDistance(visit.walkedM),
     duration: formatDuration(visit.walkDurationS),
   });
@@ -46,7 +46,7 @@ export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
       >
         {place.name}
       </AppText>
-      <VenueFacts place={place} />
+      <PlaceFacts place={place} />
       <View>
         <OpeningHours place={place} />
         {place.address ? <InfoRow icon="pin" title={place.address} /> : null}
@@ -54,18 +54,18 @@ export function VenueDetails({ visit, summaryPrefix }: VenueDetailsProps) {
       <View
         accessible
         role="img"
-        aria-label={t('venue.mapLabel', { name: place.name })}
+        aria-label={t('place.mapLabel', { name: place.name })}
         style={styles.map}
       >
-        <VenueMap position={place} colorScheme={colorScheme} />
+        <PlaceMap position={place} colorScheme={colorScheme} />
       </View>
       <AppText variant="caption" color="textSecondary">
-        {t('venue.disclaimer')}
+        {t('place.disclaimer')}
       </AppText>
       {place.attributions?.map(({ name, url }) => (
         <CreditLink key={name} url={url}>
           <AppText variant="caption" color={url ? 'linkText' : 'textSecondary'}>
-            {t('venue.dataCredit', { name })}
+            {t('place.dataCredit', { name })}
           </AppText>
         </CreditLink>
       ))}

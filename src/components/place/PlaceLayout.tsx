@@ -15,12 +15,12 @@ import { radii, spacing } from '../../theme/tokens';
 import { PhotoGallery } from './PhotoGallery';
 import { StatusBarScrim } from './StatusBarScrim';
 import { useArrivalAnimation } from './useArrivalAnimation';
-import { VenueDetails } from './VenueDetails';
-import { VenueToolbar } from './VenueToolbar';
+import { PlaceDetails } from './PlaceDetails';
+import { PlaceToolbar } from './PlaceToolbar';
 
 const GALLERY_HEIGHT_FRACTION = 0.36;
 
-interface VenueLayoutProps {
+interface PlaceLayoutProps {
   visit: Visit;
   summaryPrefix: string;
   /** True on Reveal, which animates in and has no back button. */
@@ -31,13 +31,13 @@ interface VenueLayoutProps {
 }
 
 /** The layout of Reveal and Visit Detail: a gallery, a sheet of details and a footer. */
-export function VenueLayout({
+export function PlaceLayout({
   visit,
   summaryPrefix,
   isArrival = false,
   footer,
   children,
-}: VenueLayoutProps) {
+}: PlaceLayoutProps) {
   const { background: backgroundColor, surface } = useTheme().colors;
   // With large text, a fixed footer would leave little room for the details.
   const isFooterFixed = !useIsLargeText();
@@ -71,10 +71,10 @@ export function VenueLayout({
       <Animated.ScrollView bounces={false} onScroll={handleScroll}>
         <Animated.View style={[styles.gallery, galleryStyle]}>
           <PhotoGallery visit={visit} height={galleryHeight} />
-          <VenueToolbar place={visit.place} hasBackButton={!isArrival} />
+          <PlaceToolbar place={visit.place} hasBackButton={!isArrival} />
         </Animated.View>
         <Animated.View style={[styles.sheet, { backgroundColor }, sheetStyle]}>
-          <VenueDetails visit={visit} summaryPrefix={summaryPrefix} />
+          <PlaceDetails visit={visit} summaryPrefix={summaryPrefix} />
           {children}
         </Animated.View>
         {!isFooterFixed && footerView}

@@ -10,7 +10,7 @@ import { refreshPhotos } from '../../store/visits/visitsThunks';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
 import { PhotoBadge } from './PhotoBadge';
 
-interface VenuePhotoProps {
+interface PlacePhotoProps {
   placeId: string;
   photoRef: string;
   size: keyof typeof PHOTO_WIDTH_PX;
@@ -18,12 +18,12 @@ interface VenuePhotoProps {
 }
 
 /** Fills its parent, and is transparent until the photo has loaded. */
-export function VenuePhoto({
+export function PlacePhoto({
   placeId,
   photoRef,
   size,
   contentFit = 'cover',
-}: VenuePhotoProps) {
+}: PlacePhotoProps) {
   const { t } = useTranslation();
   const { api, images } = useServices();
   const dispatch = useAppDispatch();

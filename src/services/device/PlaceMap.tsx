@@ -4,7 +4,7 @@ import MapView, {
   PROVIDER_GOOGLE,
   type MapStyleElement,
 } from 'react-native-maps';
-import type { VenueMapProps } from '../types';
+import type { PlaceMapProps } from '../types';
 
 const STREET_ZOOM = 16;
 
@@ -30,7 +30,7 @@ const DARK_MAP_STYLE: MapStyleElement[] = [
   },
 ];
 
-export function VenueMap({ position, colorScheme }: VenueMapProps) {
+export function PlaceMap({ position, colorScheme }: PlaceMapProps) {
   const center = { latitude: position.lat, longitude: position.lng };
 
   return (

@@ -6,7 +6,7 @@ import {
   pickInteger,
   pickItem,
 } from '../random.js';
-import type { Venue } from './city.js';
+import type { CityPlace } from './city.js';
 import { PALETTES, SURFACES } from './photo-backgrounds.js';
 
 const WIDTH_PX = 1200;
@@ -75,21 +75,21 @@ async function drawDish(
     </g>`;
 }
 
-/** Renders a 4:3 JPEG of a table with the venue's dishes, different for each `photoIndex`. */
-export async function renderVenuePhoto(
-  venue: Venue,
+/** Renders a 4:3 JPEG of a table with the place's dishes, different for each `photoIndex`. */
+export async function renderPlacePhoto(
+  place: CityPlace,
   photoIndex: number,
   maxWidthPx: number,
 ): Promise<Buffer> {
-  const random = createRandom(`photos:${venue.id}`);
+  const random = createRandom(`photos:${place.id}`);
   const palette = pickItem(random, PALETTES);
   const variant = pickInteger(random, 0, 999) + photoIndex;
   const drawSurface = getCyclicItem(SURFACES, variant);
   const rotationDeg = ((variant * 7) % 25) - 12;
   const widthPx = Math.min(maxWidthPx, WIDTH_PX);
 
-  const mainDish = getCyclicItem(venue.kind.mainDishes.split(' '), photoIndex);
-  const sideDishes = venue.kind.sideDishes
+  const mainDish = getCyclicItem(place.kind.mainDishes.split(' '), photoIndex);
+  const sideDishes = place.kind.sideDishes
     .split(' ')
     .filter(dish => dish !== mainDish);
   const plates = [MAIN_PLATE, ...getCyclicItem(SIDE_PLATE_LAYOUTS, variant)];

@@ -6,21 +6,21 @@ import { useExternalAction } from '../../hooks/useExternalAction';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 
-interface VenueActionsProps {
+interface PlaceActionsProps {
   place: Place;
   /** The screen's own button, beside "Open in maps". */
   action: ComponentProps<typeof Button>;
 }
 
-export function VenueActions({ place, action }: VenueActionsProps) {
+export function PlaceActions({ place, action }: PlaceActionsProps) {
   const { t } = useTranslation();
   const runExternalAction = useExternalAction();
 
   function openInMaps() {
     runExternalAction(({ links }) =>
       links.openInMaps(place, {
-        appleMaps: t('venue.appleMaps'),
-        googleMaps: t('venue.googleMaps'),
+        appleMaps: t('place.appleMaps'),
+        googleMaps: t('place.googleMaps'),
         cancel: t('common.cancel'),
       }),
     );
@@ -30,7 +30,7 @@ export function VenueActions({ place, action }: VenueActionsProps) {
     <View style={styles.row}>
       <Button
         variant="secondary"
-        label={t('venue.openInMaps')}
+        label={t('place.openInMaps')}
         onPress={openInMaps}
         style={styles.button}
       />

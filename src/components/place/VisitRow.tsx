@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { CategoryArtwork } from './CategoryArtwork';
-import { VenuePhoto } from './VenuePhoto';
+import { PlacePhoto } from './PlacePhoto';
 
 interface VisitRowProps extends AccessibilityProps {
   visit: Visit;
@@ -42,7 +42,7 @@ export function VisitRow({
           illustrationSize={thumbnailSize * 0.64}
         />
         {photoRef !== undefined && (
-          <VenuePhoto placeId={placeId} photoRef={photoRef} size="thumbnail" />
+          <PlacePhoto placeId={placeId} photoRef={photoRef} size="thumbnail" />
         )}
       </View>
       <View style={styles.text}>

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTodaysHours, parseHoursLine } from '../../domain/places/openingHours';
+import {
+  getTodaysHours,
+  parseHoursLine,
+} from '../../domain/places/openingHours';
 import type { Place } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
@@ -18,8 +21,8 @@ export function OpeningHours({ place }: { place: Place }) {
     getTodaysHours(place.hoursText, device.clockMs, place.utcOffsetMinutes),
   );
   const title = hours
-    ? t('venue.hoursToday', { hours })
-    : t('venue.hoursUnavailable');
+    ? t('place.hoursToday', { hours })
+    : t('place.hoursUnavailable');
 
   if (place.hoursText.length === 0) {
     return <InfoRow icon="clock" title={title} />;

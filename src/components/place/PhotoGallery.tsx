@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { CategoryArtwork } from './CategoryArtwork';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
-import { VenuePhoto } from './VenuePhoto';
+import { PlacePhoto } from './PlacePhoto';
 
 interface PhotoGalleryProps {
   visit: Visit;
@@ -38,7 +38,7 @@ export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
             }
             style={({ pressed }) => [styles.page, pressed && styles.pressed]}
           >
-            <VenuePhoto
+            <PlacePhoto
               placeId={visit.placeId}
               photoRef={photo.ref}
               size="full"

@@ -8,22 +8,22 @@ import { useExternalAction } from '../../hooks/useExternalAction';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 
-interface VenueToolbarProps {
+interface PlaceToolbarProps {
   place: Place;
   hasBackButton: boolean;
 }
 
 /** The buttons on top of the gallery. */
-export function VenueToolbar({ place, hasBackButton }: VenueToolbarProps) {
+export function PlaceToolbar({ place, hasBackButton }: PlaceToolbarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const runExternalAction = useExternalAction();
 
-  function shareVenue() {
+  function sharePlace() {
     const url = buildGoogleMapsUrl(place);
     runExternalAction(({ links }) =>
-      links.shareText(t('venue.shareText', { name: place.name, url })),
+      links.shareText(t('place.shareText', { name: place.name, url })),
     );
   }
 
@@ -38,7 +38,7 @@ export function VenueToolbar({ place, hasBackButton }: VenueToolbarProps) {
           />
         )}
       </View>
-      <IconButton icon="share" label={t('venue.share')} onPress={shareVenue} />
+      <IconButton icon="share" label={t('place.share')} onPress={sharePlace} />
     </View>
   );
 }
