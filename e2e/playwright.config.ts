@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/findChromium';
 
-const API_PORT = 4010;
-const PREVIEW_PORT = 3010;
+const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 3010);
+const API_PORT = PREVIEW_PORT + 1000;
 const viteOptions = '--config dev/preview/vite.config.mts';
 
 export default defineConfig({

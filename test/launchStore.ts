@@ -16,7 +16,7 @@ export async function launchStore(services: TestServices) {
   return {
     ...store,
     getNoticeKind: () => store.getState().notice.latest?.kind,
-    async drawLunch() {
+    async runDraw() {
       store.dispatch(startDraw());
       await advanceTime();
     },
@@ -30,6 +30,6 @@ export async function launchStore(services: TestServices) {
 
 export async function launchStoreWithWalk(services: TestServices) {
   const store = await launchStore(services);
-  await store.drawLunch();
+  await store.runDraw();
   return store;
 }

@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 import { setUpTests } from 'react-native-reanimated';
 import type { FakeReading } from '../dev/fakes/fakeLocation';
 import { App } from '../src/App';
-import { RECORD_KEYS } from '../src/store/persistence/recordFormat';
+import { RECORDS } from '../src/store/persistence/records';
 import { DESTINATION } from './builders';
 import { storeSettings } from './storedData';
 import type { TestServices } from './testServices';
@@ -38,7 +38,7 @@ export async function renderFreshApp(services: TestServices) {
 
 /** Renders the whole app with onboarding completed. */
 export function renderApp(services: TestServices) {
-  if (!services.storage.values.has(RECORD_KEYS.settings)) {
+  if (!services.storage.values.has(RECORDS.settings.key)) {
     storeSettings(services);
   }
   return renderFreshApp(services);

@@ -1,62 +1,80 @@
-import { drawSchema } from '../src/domain/draw/draw';
+import { SIGNED_OUT_ACCOUNT } from '../src/domain/account/account';
 import {
   DEFAULT_FILTERS,
   type FilterSettings,
 } from '../src/domain/draw/filters';
 import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
-import { visitSchema, type Visit } from '../src/domain/visits/visit';
+import type { Visit } from '../src/domain/visits/visit';
 import {
   decodeRecord,
   encodeRecord,
-  getVisitKey,
-  RECORD_KEYS,
-  VISIT_KEY_PREFIX,
 } from '../src/store/persistence/recordFormat';
-import { buildEntitlement, USER } from './builders';
+import {
+  getVisitKey,
+  RECORDS,
+  VISIT_RECORD,
+  type RecordDefinition,
+} from '../src/store/persistence/records';
+import { buildEntitlement, USER } from './accountBuilders';
 import type { TestServices } from './testServices';
 
-export function storeSettings(
+export function storeRecord<Data>(
   { storage }: TestServices,
+  record: RecordDefinition<Data>,
+  data: Data,
+): void {
+  storage.values.set(record.key, encodeRecord(record, data));
+}
+
+export function readStoredRecord<Data>(
+  { storage }: TestServices,
+  record: RecordDefinition<Data>,
+): Data {
+  const text = storage.values.get(record.key);
+  return text === undefined ? record.defaultData : decodeRecord(record, text);
+}
+
+export function storeSettings(
+  services: TestServices,
   overrides: Partial<Settings> = {},
 ): void {
   const settings = { ...DEFAULT_SETTINGS, onboardingDone: true, ...overrides };
-  storage.values.set(RECORD_KEYS.settings, encodeRecord(settings));
+  storeRecord(services, RECORDS.settings, settings);
 }
 
 export function storeFilters(
-  { storage }: TestServices,
+  services: TestServices,
   overrides: Partial<FilterSettings>,
 ): void {
-  const filters = { ...DEFAULT_FILTERS, ...overrides };
-  storage.values.set(RECORD_KEYS.filters, encodeRecord(filters));
+  storeRecord(services, RECORDS.filters, { ...DEFAULT_FILTERS, ...overrides });
 }
 
 export function storeVisits({ storage }: TestServices, visits: Visit[]): void {
   for (const visit of visits) {
-    storage.values.set(getVisitKey(visit), encodeRecord(visit));
+    storage.values.set(getVisitKey(visit), encodeRecord(VISIT_RECORD, visit));
   }
 }
 
 /** Signs the user in, with `entitlement` both cached and on the server. It defaults to an active one. */
 export function storeAccount(
-  { keychain, server, storage }: TestServices,
+  services: TestServices,
   entitlement = buildEntitlement(),
 ): void {
-  keychain.token = 'stored-token';
-  server.entitlement = entitlement;
-  storage.values.set(
-    RECORD_KEYS.account,
-    encodeRecord({ user: USER, entitlement }),
-  );
+  services.keychain.token = 'stored-token';
+  services.server.entitlement = entitlement;
+  storeRecord(services, RECORDS.account, {
+    ...SIGNED_OUT_ACCOUNT,
+    user: USER,
+    entitlement,
+  });
 }
 
-export function readStoredDraw({ storage }: TestServices) {
-  const text = storage.values.get(RECORD_KEYS.draw);
-  return text === undefined ? null : decodeRecord(text, drawSchema);
+export function readStoredDraw(services: TestServices) {
+  return readStoredRecord(services, RECORDS.draw);
 }
 
 export function readStoredVisits({ storage }: TestServices): Visit[] {
   return [...storage.values]
-    .filter(([key]) => key.startsWith(VISIT_KEY_PREFIX))
-    .flatMap(([, text]) => decodeRecord(text, visitSchema) ?? []);
+    .filter(([key]) => key.startsWith(VISIT_RECORD.keyPrefix))
+    .map(([, text]) => decodeRecord(VISIT_RECORD, text));
 }

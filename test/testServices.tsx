@@ -6,9 +6,12 @@ import { createFakeHeading } from '../dev/fakes/fakeHeading';
 import { createFakeLocation } from '../dev/fakes/fakeLocation';
 import { createFakeNetwork } from '../dev/fakes/fakeNetwork';
 import { createFakePermissions } from '../dev/fakes/fakePermissions';
+import { createErrorLog } from '../src/services/errorLog';
 import type { AppServices, Locale } from '../src/services/types';
-import { buildEntitlement, buildPlace, PURCHASE } from './builders';
-import { createFakeApi, type ServerData } from './fakeApi';
+import { buildEntitlement, PURCHASE } from './accountBuilders';
+import { buildPlace } from './builders';
+import { createFakeAccountApi } from './fakeAccountApi';
+import { createFakePlacesApi } from './fakePlacesApi';
 import { createMemoryStorage } from './memoryStorage';
 import { ORIGIN } from './routeBuilders';
 
@@ -21,7 +24,8 @@ export type TestServices = ReturnType<typeof createTestServices>;
 
 /** A device that is online at `ORIGIN`, with location access and one open place nearby. */
 export function createTestServices() {
-  const server: ServerData = {
+  /** The data that the fake API responds with. A test may change it at any time. */
+  const server = {
     places: [buildPlace('A')],
     entitlement: buildEntitlement({ status: 'none', currentPeriodEnd: null }),
   };
@@ -32,11 +36,14 @@ export function createTestServices() {
     language: 'en',
     languageTag: 'en-GB',
     uses24HourClock: true,
+    countryCode: 'GB',
+    currency: 'GBP',
   };
+  const errorLog = createErrorLog(createMemoryStorage());
   let idCount = 0;
 
   const services = {
-    api: createFakeApi(server),
+    api: { ...createFakeAccountApi(server), ...createFakePlacesApi(server) },
     appearance: { setAppearance: jest.fn() },
     appState: createFakeAppState(),
     backButton: { interceptPress: backPresses.subscribe },
@@ -69,6 +76,7 @@ export function createTestServices() {
         />
       ),
       prefetchImage: jest.fn(),
+      clearCache: jest.fn().mockResolvedValue(undefined),
     },
     keepAwake: { acquireWakeLock: jest.fn(() => jest.fn()) },
     links: {
@@ -84,6 +92,8 @@ export function createTestServices() {
       getFraction: jest.fn(() => 0),
       createId: () => `id-${++idCount}`,
     },
+    readErrorLog: errorLog.readErrorLog,
+    reportError: jest.fn(errorLog.reportError),
     screenReader: { announceText: jest.fn() },
     storage: createMemoryStorage(),
     tokenStorage: {

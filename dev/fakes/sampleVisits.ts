@@ -5,10 +5,8 @@ import { DAY_MS, toIsoString } from '../../src/domain/time';
 import type { Visit } from '../../src/domain/visits/visit';
 import { estimateWalkDurationS } from '../../src/domain/draw/walkingTime';
 import type { AppServices } from '../../src/services/types';
-import {
-  encodeRecord,
-  getVisitKey,
-} from '../../src/store/persistence/recordFormat';
+import { encodeRecord } from '../../src/store/persistence/recordFormat';
+import { getVisitKey, VISIT_RECORD } from '../../src/store/persistence/records';
 
 const SAMPLE_VISIT_COUNT = 24;
 
@@ -33,6 +31,9 @@ export async function writeSampleVisits(
       walkDurationS: estimateWalkDurationS(walkedM),
       place: { ...place, fetchedAt: arrivedAt },
     };
-    await storage.setItem(getVisitKey(visit), encodeRecord(visit));
+    await storage.setItem(
+      getVisitKey(visit),
+      encodeRecord(VISIT_RECORD, visit),
+    );
   }
 }

@@ -3,7 +3,7 @@ import type { WalkingRoute } from '../../src/domain/guidance/route';
 import { patchResponse } from './patchResponse';
 import type { Tour } from './types';
 
-export const tourLocationAccess: Tour = async (preview, inspectState) => {
+const tourLocationAccess: Tour = async (preview, inspectState) => {
   const { location, onboarding } = preview.text;
   await preview.launchApp();
   await inspectState('onboarding', onboarding.pickTitle);
@@ -22,7 +22,7 @@ export const tourLocationAccess: Tour = async (preview, inspectState) => {
   }
 };
 
-export const tourDrawFailures: Tour = async (preview, inspectState) => {
+const tourDrawFailures: Tour = async (preview, inspectState) => {
   const { common, drawFailure, home } = preview.text;
   await preview.launchToHome({ hasPoorAccuracy: true });
   await preview.pressButton(home.decide);
@@ -58,4 +58,9 @@ export const tourDrawFailures: Tour = async (preview, inspectState) => {
   await patchResponse<Place[]>(preview.page, '/places', () => []);
   await preview.pressButton(common.tryAgain);
   await inspectState('draw-no-match', drawFailure.noMatch.closed);
+};
+
+export const drawTours = {
+  'location access': tourLocationAccess,
+  'draw failures': tourDrawFailures,
 };

@@ -1,19 +1,18 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
 import type { Preview } from '../support/preview';
-import { tourAccount, tourPremiumFeatures, tourSettings } from './accountTours';
-import { tourDrawFailures, tourLocationAccess } from './drawTours';
-import { tourRenderError, tourUnusualPlaces, tourWalk } from './walkTours';
+import { accountTours } from './accountTours';
+import { drawTours } from './drawTours';
+import { lunchTours } from './lunchTours';
+import { settingsTours } from './settingsTours';
+import { walkTours } from './walkTours';
 
 const tours = {
-  'location access': tourLocationAccess,
-  'draw failures': tourDrawFailures,
-  'a walk': tourWalk,
-  'unusual places': tourUnusualPlaces,
-  'a render error': tourRenderError,
-  settings: tourSettings,
-  'the account': tourAccount,
-  'premium features': tourPremiumFeatures,
+  ...accountTours,
+  ...drawTours,
+  ...lunchTours,
+  ...settingsTours,
+  ...walkTours,
 };
 
 /** Declares one test a tour, which calls `inspect` in each of the tour's states. */

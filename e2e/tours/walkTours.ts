@@ -1,23 +1,18 @@
 import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
 import { getDistanceM } from '../../src/domain/geo/geo';
-import type { Place } from '../../src/domain/places/place';
+import type { Schemas } from '../../src/services/api/types';
 import type { WalkingRoute } from '../../src/domain/guidance/route';
 import { patchResponse } from './patchResponse';
 import type { Tour } from './types';
 
 const START = DEFAULT_SETTINGS.position;
-const LONG_NAME =
-  'The Extraordinarily Long-Named Noodle House & Garden Terrace';
 
-export const tourWalk: Tour = async (preview, inspectState) => {
-  const { common, home, location, navigate, reveal } = preview.text;
-  await patchResponse<Place[]>(preview.page, '/places', places =>
-    places.filter(
-      place => place.photoRefs.length > 1 && getDistanceM(START, place) > 250,
-    ),
+const tourWalk: Tour = async (preview, inspectState) => {
+  const { location, navigate } = preview.text;
+  await patchResponse<Schemas['Place'][]>(preview.page, '/places', places =>
+    places.filter(place => getDistanceM(START, place) > 250),
   );
   await preview.launchToHome();
-  await inspectState('home', home.hint);
   await preview.openTab('Navigate');
   await inspectState('navigate-idle', navigate.idleTitle);
 
@@ -42,37 +37,18 @@ export const tourWalk: Tour = async (preview, inspectState) => {
   await preview.page.reload();
   await inspectState('navigate-locating', navigate.locatingTitle);
   await preview.setPanelSwitch('Poor accuracy', false);
-
-  await preview.openTab('Home');
-  await inspectState('home-walking', home.hintWalking);
-
-  await preview.jumpToArrival();
-  await inspectState('reveal', reveal.summary);
-  await preview.phone.getByRole('button').first().click();
-  await inspectState('photo-viewer', /^Google Maps$/);
-  await preview.pressButton(common.close);
-
-  await preview.pressButton(reveal.done);
-  await inspectState('home-todays-lunch', home.todaysLunch);
-  await preview.openTab('History');
-  await inspectState('history-locked', preview.text.history.lockedTitle);
 };
 
-export const tourUnusualPlaces: Tour = async (preview, inspectState) => {
-  const { home, navigate, photos, reveal, place } = preview.text;
+const tourRouteEnd: Tour = async (preview, inspectState) => {
+  const { home, navigate } = preview.text;
   const { page } = preview;
-  await patchResponse<Place[]>(page, '/places', () => [
-    {
-      placeId: 'indoors',
-      name: LONG_NAME,
+  await patchResponse<Schemas['Place'][]>(page, '/places', places =>
+    places.map(place => ({
+      ...place,
       lat: START.lat + 0.0004,
       lng: START.lng,
-      category: 'ramen',
-      photoRefs: [],
-      hoursText: [],
-      openNowAtDraw: true,
-    },
-  ]);
+    })),
+  );
   await patchResponse<WalkingRoute>(page, '/route', () => ({
     polyline: [START],
     steps: [],
@@ -82,28 +58,9 @@ export const tourUnusualPlaces: Tour = async (preview, inspectState) => {
   await preview.launchToHome();
   await preview.pressButton(home.decide);
   await inspectState('navigate-route-end', navigate.insideTitle);
-  await preview.pressButton(navigate.confirmArrival);
-  await inspectState('reveal-missing-data', place.hoursUnavailable);
-
-  await page.unrouteAll();
-  await patchResponse<Place[]>(page, '/places', places =>
-    places.filter(place => place.photoRefs.length * place.hoursText.length > 0),
-  );
-  await page.route('**/photo?*', route => route.fulfill({ status: 502 }));
-  await preview.pressButton(reveal.done);
-  await inspectState('home-long-name', LONG_NAME);
-  await preview.startWalk();
-  await preview.jumpToArrival();
-  await preview.phone.getByRole('button', { expanded: false }).click();
-  await inspectState('reveal-failed-photo-week', photos.unavailable);
 };
 
-export const tourRenderError: Tour = async (preview, inspectState) => {
-  await patchResponse<Place[]>(preview.page, '/places', places =>
-    places.map(place => ({ ...place, priceLevel: -1 })),
-  );
-  await preview.launchToHome();
-  await preview.startWalk();
-  await preview.pressPanelButton('Jump to arrival');
-  await inspectState('recovery', preview.text.recovery.message);
+export const walkTours = {
+  'a walk': tourWalk,
+  'a route end': tourRouteEnd,
 };

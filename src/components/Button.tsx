@@ -6,8 +6,10 @@ import {
 } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import type { ColorName } from '../theme/colors';
+import type { IconName } from '../theme/icons';
 import { radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type Variant =
@@ -23,6 +25,7 @@ const variantColors: Record<Variant, { text: ColorName; fill?: ColorName }> = {
 
 interface ButtonProps {
   label: string;
+  icon?: IconName;
   onPress?: () => void;
   variant?: Variant;
   isDisabled?: boolean;
@@ -32,6 +35,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  icon,
   onPress,
   variant = 'primary',
   isDisabled = false,
@@ -40,6 +44,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { text, fill } = variantColors[variant];
+  const textColor = isDisabled ? 'textSecondary' : text;
 
   return (
     <Touchable
@@ -54,9 +59,10 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
+      {icon && !isBusy && <Icon name={icon} color={textColor} size={16} />}
       <AppText
         variant={fill ? 'headline' : 'bodyStrong'}
-        color={isDisabled ? 'textSecondary' : text}
+        color={textColor}
         isCentered
       >
         {label}

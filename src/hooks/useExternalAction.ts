@@ -9,8 +9,9 @@ export function useExternalAction() {
   const dispatch = useAppDispatch();
 
   return (action: (services: AppServices) => Promise<void>) => {
-    action(services).catch(() =>
-      dispatch(noticeRaised({ kind: 'openFailed' })),
-    );
+    action(services).catch(error => {
+      services.reportError(error, 'openExternalApp');
+      dispatch(noticeRaised({ kind: 'openFailed' }));
+    });
   };
 }

@@ -1,6 +1,8 @@
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { formatInstruction } from '../i18n/formatInstruction';
 import type { AppStore } from '../store/createAppStore';
 import { instructionCued } from '../store/guidance/guidanceSlice';
 import { useFormatter } from './useFormatter';
@@ -12,7 +14,8 @@ const useAppStore = useStore.withTypes<AppStore>();
 export function useInstructionAnnouncements(): void {
   const { dispatch } = useAppStore();
   const { screenReader } = useServices();
-  const { formatInstruction } = useFormatter();
+  const { t } = useTranslation();
+  const formatter = useFormatter();
 
   useEffect(
     () =>
@@ -20,9 +23,9 @@ export function useInstructionAnnouncements(): void {
         addListener({
           actionCreator: instructionCued,
           effect: ({ payload }) =>
-            screenReader.announceText(formatInstruction(payload)),
+            screenReader.announceText(formatInstruction(payload, t, formatter)),
         }),
       ),
-    [dispatch, formatInstruction, screenReader],
+    [dispatch, formatter, screenReader, t],
   );
 }

@@ -1,10 +1,27 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import { parseCategory } from '../domain/places/cuisine';
-import type { Instruction } from '../domain/guidance/instructions';
-import type { Place } from '../domain/places/place';
+import type { Place, PriceRange } from '../domain/places/place';
 import type { Settings } from '../domain/settings';
 import type { Locale } from '../services/types';
+import { createDistanceFormatter } from './createDistanceFormatter';
+
+/** One-character symbols by currency. Other currencies show a price level as '$'. */
+const PRICE_SYMBOLS: Record<string, string> = {
+  CNY: '¥',
+  EUR: '€',
+  GBP: '£',
+  ILS: '₪',
+  INR: '₹',
+  JPY: '¥',
+  KRW: '₩',
+  NGN: '₦',
+  PHP: '₱',
+  THB: '฿',
+  TRY: '₺',
+  UAH: '₴',
+  VND: '₫',
+};
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -13,7 +30,7 @@ type Time = number | string;
 
 export function createFormatter(
   t: TFunction,
-  { languageTag, uses24HourClock }: Locale,
+  { languageTag, uses24HourClock, currency: localCurrency }: Locale,
   units: Settings['units'],
 ) {
   function createNumberFormat(options: Intl.NumberFormatOptions) {
@@ -27,7 +44,6 @@ export function createFormatter(
   }
 
   const formatInteger = createNumberFormat({ maximumFractionDigits: 0 });
-  const formatHundredths = createNumberFormat({ maximumFractionDigits: 2 });
   const formatTenths = createNumberFormat({
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
@@ -38,24 +54,42 @@ export function createFormatter(
     month: 'short',
   });
 
-  const formatDistanceValue = (distanceM: number) =>
-    units === 'm'
-      ? formatInteger(distanceM)
-      : formatHundredths(distanceM / 1000);
+  const distanceFormatter = createDistanceFormatter(languageTag, units);
+
+  function formatPriceLevel(level: number, currency = localCurrency): string {
+    const symbol = PRICE_SYMBOLS[currency] ?? '$';
+    return level === 0 ? t('format.free') : symbol.repeat(level);
+  }
+
+  function formatPriceRange({ currency, min, max }: PriceRange): string {
+    const formatAmount = createNumberFormat({
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    return (
+      formatAmount(min) + (max === undefined ? '+' : `–${formatInteger(max)}`)
+    );
+  }
 
   return {
-    distanceUnit: units,
-    formatDistanceValue,
-    formatDistance: (distanceM: number) =>
-      `${formatDistanceValue(distanceM)} ${units}`,
-    formatTotalDistance: (distanceM: number) =>
-      `${formatTenths(distanceM / 1000)} km`,
+    ...distanceFormatter,
     formatDuration: (durationS: number) =>
       t('format.minutes', { minutes: Math.max(1, Math.round(durationS / 60)) }),
     formatInteger,
     formatRating: formatTenths,
-    formatPriceLevel: (level: number) =>
-      level === 0 ? t('format.free') : t('format.priceSymbol').repeat(level),
+    formatPriceLevel,
+    /** Returns the price range, else the price level, else undefined. */
+    formatPrice: ({ priceRange, priceLevel, currency }: Place) => {
+      if (priceRange) {
+        return formatPriceRange(priceRange);
+      }
+      return priceLevel === undefined
+        ? undefined
+        : formatPriceLevel(priceLevel, currency);
+    },
 
     formatClockTime: createTimeFormat({
       hour: 'numeric',
@@ -89,17 +123,6 @@ export function createFormatter(
       return category === 'restaurant' && place.categoryName
         ? place.categoryName
         : t(`categories.${category}`);
-    },
-
-    /** The distance to a turn is always in metres, rounded so that it does not flicker. */
-    formatInstruction: ({ action, distanceM }: Instruction) => {
-      const stepM = distanceM < 50 ? 5 : 10;
-      const roundedM = Math.max(stepM, Math.round(distanceM / stepM) * stepM);
-      const distance = `${formatInteger(roundedM)} m`;
-      const timing = t(distanceM < stepM ? 'timing.now' : 'timing.ahead', {
-        distance,
-      });
-      return t(`instructions.${action}`, { distance, timing });
     },
   };
 }

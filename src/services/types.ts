@@ -2,13 +2,15 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Coordinates } from '../domain/geo/coordinates';
 import type { Language } from '../domain/language';
 import type { LocationFix } from '../domain/geo/locationFix';
+import type { MapsUrls } from '../domain/places/mapsUrl';
 import type { Appearance } from '../domain/settings';
-import type { ApiClient, StoreReceipt } from './api/types';
+import type { StoreReceipt } from './api/accountApi';
+import type { ApiClient } from './api/apiClient';
 
 export type Unsubscribe = () => void;
 
 /** Everything that differs between a phone and a test. An entry point passes it to `App`. */
-export interface AppServices {
+export interface AppServices extends ErrorLog {
   api: ApiClient;
   appearance: AppearanceService;
   appState: AppStateService;
@@ -32,7 +34,8 @@ export interface AppServices {
   /** A hook that returns the system's text size factor. */
   useFontScale: () => number;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
-  PlaceMap: ComponentType<PlaceMapProps>;
+  /** Null in a build without a Maps key. */
+  PlaceMap: ComponentType<PlaceMapProps> | null;
 }
 
 export interface AppearanceService {
@@ -92,7 +95,16 @@ export interface DialogService {
   confirmAction(confirmation: Confirmation): Promise<boolean>;
 }
 
-export type HapticPattern = 'left' | 'right' | 'success';
+export interface ErrorLog {
+  /** Logs `error` on the device. `operation` is a constant that names the failed call. */
+  reportError: (error: unknown, operation: string) => void;
+  /** Resolves to the latest errors, one a line. They hold no personal data. */
+  readErrorLog: () => Promise<string>;
+}
+
+/** 'attention' asks the user to look at the screen. */
+export type HapticPattern =
+  'left' | 'right' | 'wrongWay' | 'attention' | 'success';
 
 export interface HapticsService {
   playPattern(pattern: HapticPattern): void;
@@ -122,6 +134,8 @@ export interface ImageService {
   RemoteImage: ComponentType<RemoteImageProps>;
   /** Downloads `url` into the disk cache. A failure is ignored. */
   prefetchImage(url: string): void;
+  /** Removes every image from the memory and disk caches. */
+  clearCache(): Promise<void>;
 }
 
 export interface KeepAwakeService {
@@ -139,10 +153,7 @@ export interface MapsChoiceLabels {
 /** Methods reject if no app can handle the request. */
 export interface LinkService {
   openUrl(url: string): Promise<void>;
-  openInMaps(
-    place: Coordinates & { placeId: string },
-    labels: MapsChoiceLabels,
-  ): Promise<void>;
+  openInMaps(urls: MapsUrls, labels: MapsChoiceLabels): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 
@@ -152,6 +163,10 @@ export interface Locale {
   /** BCP 47 tag in that language, for dates and numbers; for example 'en-GB'. */
   languageTag: string;
   uses24HourClock: boolean;
+  /** ISO 3166 code of the device's region. */
+  countryCode: string;
+  /** ISO 4217 currency of that region. */
+  currency: string;
 }
 
 export type LocationError = 'denied' | 'servicesOff' | 'unavailable';

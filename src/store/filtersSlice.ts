@@ -13,10 +13,7 @@ export const filtersSlice = createSlice({
     filtersReset: () => DEFAULT_FILTERS,
   },
   extraReducers: builder =>
-    builder.addCase(
-      storageLoaded,
-      (state, action) => action.payload.filters ?? state,
-    ),
+    builder.addCase(storageLoaded, (_state, action) => action.payload.filters),
 });
 
 export const { filtersChanged, filtersReset } = filtersSlice.actions;

@@ -12,10 +12,7 @@ export const settingsSlice = createSlice({
     }),
   },
   extraReducers: builder =>
-    builder.addCase(
-      storageLoaded,
-      (state, action) => action.payload.settings ?? state,
-    ),
+    builder.addCase(storageLoaded, (_state, action) => action.payload.settings),
   selectors: { selectSettings: state => state },
 });
 

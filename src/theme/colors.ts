@@ -8,6 +8,7 @@ const fixedColors = {
   viewerBackground: '#000000',
   viewerControl: '#2C2C2E',
   star: '#FF9F0A',
+  heart: '#FF375F',
 };
 
 const lightColors = {
@@ -17,6 +18,7 @@ const lightColors = {
   cardBackground: '#FFFFFF',
   text: '#000000',
   textSecondary: '#666666',
+  attribution: '#5E5E5E',
   border: '#E0E0E0',
   accentStart: '#007AFF',
   accentEnd: '#5856D6',
@@ -39,6 +41,7 @@ const darkColors: Colors = {
   cardBackground: '#1C1C1E',
   text: '#FFFFFF',
   textSecondary: '#ABABAB',
+  attribution: '#FFFFFF',
   border: '#38383A',
   accentStart: '#0A84FF',
   accentEnd: '#5E5CE6',

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { version } from '../../../package.json';
 import { createApiClient } from '../../../src/services/api/apiClient';
+import { createErrorLog } from '../../../src/services/errorLog';
 import type { AppServices } from '../../../src/services/types';
 import type { SimulatedStoreBilling } from '../../fakes/simulatedStoreBilling';
 import type { Simulator } from '../simulator/simulator';
@@ -35,6 +36,7 @@ export function createPreviewServices(
   });
 
   return {
+    ...createErrorLog(AsyncStorage),
     api: createPreviewApi(api, simulator),
     appearance: {
       setAppearance: appearance => systemUi.setState({ appearance }),
@@ -44,8 +46,8 @@ export function createPreviewServices(
     billing: createPreviewBilling(simulator),
     config: {
       appVersion: version,
-      termsUrl: 'https://lunchward.example/terms',
-      privacyUrl: 'https://lunchward.example/privacy',
+      termsUrl: `${apiBaseUrl}/terms?language=${locale.language}`,
+      privacyUrl: `${apiBaseUrl}/privacy?language=${locale.language}`,
     },
     dialogs: createPreviewDialogs(simulator),
     haptics: { playPattern: pattern => logEvent('Haptic', pattern) },

@@ -1,5 +1,5 @@
 import { ApiError } from '../../../src/services/api/apiError';
-import type { ApiClient } from '../../../src/services/api/types';
+import type { ApiClient } from '../../../src/services/api/apiClient';
 import type { Simulator } from '../simulator/simulator';
 import { followPath } from '../simulator/walk';
 

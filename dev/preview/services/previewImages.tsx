@@ -25,4 +25,6 @@ export const previewImages: ImageService = {
     image.crossOrigin = 'anonymous';
     image.src = url;
   },
+  // A page cannot clear the browser's HTTP cache.
+  clearCache: () => Promise.resolve(),
 };

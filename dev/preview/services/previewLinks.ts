@@ -1,4 +1,3 @@
-import { buildGoogleMapsUrl } from '../../../src/domain/places/mapsUrl';
 import type { LinkService } from '../../../src/services/types';
 import type { Simulator } from '../simulator/simulator';
 
@@ -21,7 +20,7 @@ export function createPreviewLinks({
 
   return {
     openUrl: url => showContent('Link', url),
-    openInMaps: place => showContent('Maps', buildGoogleMapsUrl(place)),
+    openInMaps: urls => showContent('Maps', urls.google),
     shareText: text => showContent('Share', text),
   };
 }

@@ -1,6 +1,9 @@
 import { LANGUAGES, type Language } from '../../../src/domain/language';
 import type { Locale } from '../../../src/services/types';
 
+/** A browser does not report its region's currency. */
+const CURRENCIES: Record<string, string> = { GB: 'GBP', JP: 'JPY', US: 'USD' };
+
 function parseLanguage(languageTag: string): Language | undefined {
   return LANGUAGES.find(language => language === languageTag.split('-')[0]);
 }
@@ -16,5 +19,13 @@ export function getPreviewLocale(preference: Language | 'browser'): Locale {
     hour: 'numeric',
   }).resolvedOptions();
 
-  return { language, languageTag, uses24HourClock: !hour12 };
+  const countryCode = new Intl.Locale(languageTag).maximize().region ?? 'US';
+
+  return {
+    language,
+    languageTag,
+    uses24HourClock: !hour12,
+    countryCode,
+    currency: CURRENCIES[countryCode] ?? 'EUR',
+  };
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { getPhotos } from '../../domain/places/place';
 import type { Visit } from '../../domain/visits/visit';
 import { radii, spacing } from '../../theme/tokens';
 import { CategoryArtwork } from './CategoryArtwork';
@@ -17,7 +16,7 @@ interface PhotoGalleryProps {
 export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
   const navigation = useNavigation();
   const [visibleIndex, setVisibleIndex] = useState(0);
-  const photos = getPhotos(visit.place);
+  const { photos } = visit.place;
 
   return (
     <View style={{ height }}>

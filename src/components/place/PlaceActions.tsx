@@ -1,8 +1,9 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { buildPlaceUrls } from '../../domain/places/mapsUrl';
 import type { Place } from '../../domain/places/place';
-import { useExternalAction } from '../../hooks/useExternalAction';
+import { useOpenInMaps } from '../../hooks/useOpenInMaps';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 
@@ -14,24 +15,14 @@ interface PlaceActionsProps {
 
 export function PlaceActions({ place, action }: PlaceActionsProps) {
   const { t } = useTranslation();
-  const runExternalAction = useExternalAction();
-
-  function openInMaps() {
-    runExternalAction(({ links }) =>
-      links.openInMaps(place, {
-        appleMaps: t('place.appleMaps'),
-        googleMaps: t('place.googleMaps'),
-        cancel: t('common.cancel'),
-      }),
-    );
-  }
+  const openInMaps = useOpenInMaps();
 
   return (
     <View style={styles.row}>
       <Button
         variant="secondary"
         label={t('place.openInMaps')}
-        onPress={openInMaps}
+        onPress={() => openInMaps(buildPlaceUrls(place))}
         style={styles.button}
       />
       <Button {...action} style={styles.button} />

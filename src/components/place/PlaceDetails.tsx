@@ -51,14 +51,16 @@ export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
         <OpeningHours place={place} />
         {place.address ? <InfoRow icon="pin" title={place.address} /> : null}
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={t('place.mapLabel', { name: place.name })}
-        style={styles.map}
-      >
-        <PlaceMap position={place} colorScheme={colorScheme} />
-      </View>
+      {PlaceMap && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('place.mapLabel', { name: place.name })}
+          style={styles.map}
+        >
+          <PlaceMap position={place} colorScheme={colorScheme} />
+        </View>
+      )}
       <AppText variant="caption" color="textSecondary">
         {t('place.disclaimer')}
       </AppText>

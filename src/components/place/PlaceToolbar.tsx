@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { buildGoogleMapsUrl } from '../../domain/places/mapsUrl';
+import { buildPlaceUrls } from '../../domain/places/mapsUrl';
 import type { Place } from '../../domain/places/place';
 import { useExternalAction } from '../../hooks/useExternalAction';
 import { spacing } from '../../theme/tokens';
@@ -21,7 +21,7 @@ export function PlaceToolbar({ place, hasBackButton }: PlaceToolbarProps) {
   const runExternalAction = useExternalAction();
 
   function sharePlace() {
-    const url = buildGoogleMapsUrl(place);
+    const url = buildPlaceUrls(place).google;
     runExternalAction(({ links }) =>
       links.shareText(t('place.shareText', { name: place.name, url })),
     );

@@ -22,8 +22,8 @@ export function VisitRow({
   ...accessibilityProps
 }: VisitRowProps) {
   const navigation = useNavigation();
-  const { category, name, photoRefs, placeId } = visit.place;
-  const [photoRef] = photoRefs;
+  const { category, name, photos, placeId } = visit.place;
+  const photoRef = photos[0]?.ref;
 
   return (
     <Touchable

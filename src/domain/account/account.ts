@@ -10,3 +10,5 @@ export const accountSchema = z.object({
 
 export type User = z.infer<typeof userSchema>;
 export type Account = z.infer<typeof accountSchema>;
+
+export const SIGNED_OUT_ACCOUNT: Account = { user: null, entitlement: null };

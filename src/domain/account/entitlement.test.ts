@@ -1,4 +1,5 @@
-import { buildEntitlement, NOW_MS } from '../../../test/builders';
+import { buildEntitlement } from '../../../test/accountBuilders';
+import { NOW_MS } from '../../../test/builders';
 import { getPlanStatus, grantsPremium } from './entitlement';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '../time';
 

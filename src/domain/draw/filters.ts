@@ -12,21 +12,17 @@ export const MIN_RATING_OPTIONS = [3.5, 4, 4.5] as const;
 export const EXCLUDE_DAYS_OPTIONS = [3, 7, 14] as const;
 
 export const filterSettingsSchema = z.object({
-  radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
+  radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M).default(800),
   /** Empty means every cuisine. */
-  categories: z.array(z.enum(CUISINES)),
+  categories: z.array(z.enum(CUISINES)).default([]),
   maxPrice: z.literal(MAX_PRICE_OPTIONS).optional(),
   minRating: z.literal(MIN_RATING_OPTIONS).optional(),
-  excludeDays: z.literal(EXCLUDE_DAYS_OPTIONS),
+  excludeDays: z.literal(EXCLUDE_DAYS_OPTIONS).default(7),
 });
 
 export type FilterSettings = z.infer<typeof filterSettingsSchema>;
 
-export const DEFAULT_FILTERS: FilterSettings = {
-  radiusM: 800,
-  categories: [],
-  excludeDays: 7,
-};
+export const DEFAULT_FILTERS = filterSettingsSchema.parse({});
 
 /** A missing price level passes `maxPrice`; a missing rating fails `minRating`. */
 export function matchesFilters(

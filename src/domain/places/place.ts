@@ -8,7 +8,21 @@ const creditSchema = z.object({
   url: z.string().optional(),
 });
 
-const placeSchema = coordinatesSchema.extend({
+const photoSchema = z.object({
+  ref: z.string(),
+  credits: z.array(creditSchema),
+  /** The photo's page on Google Maps. */
+  sourceUrl: z.string().optional(),
+});
+
+/** The price of a meal, in whole units of an ISO 4217 currency. */
+const priceRangeSchema = z.object({
+  currency: z.string(),
+  min: z.number(),
+  max: z.number().optional(),
+});
+
+export const placeSchema = coordinatesSchema.extend({
   placeId: z.string(),
   name: z.string(),
   address: z.string().optional(),
@@ -18,10 +32,13 @@ const placeSchema = coordinatesSchema.extend({
   /** Every cuisine that the place serves; `category` is the main one. */
   cuisines: z.array(z.string()).optional(),
   priceLevel: z.int().min(0).max(4).optional(),
+  priceRange: priceRangeSchema.optional(),
+  /** ISO 4217 currency of the place's country. */
+  currency: z.string().optional(),
   rating: z.number().optional(),
-  photoRefs: z.array(z.string()),
-  /** The authors of each photo, indexed like `photoRefs`. */
-  photoCredits: z.array(z.array(creditSchema)).optional(),
+  ratingCount: z.int().optional(),
+  websiteUrl: z.string().optional(),
+  photos: z.array(photoSchema),
   attributions: z.array(creditSchema).optional(),
   hoursText: z.array(z.string()),
   openNowAtDraw: z.boolean(),
@@ -35,15 +52,6 @@ export const placeSnapshotSchema = placeSchema.extend({
 
 export type Credit = z.infer<typeof creditSchema>;
 export type Place = z.infer<typeof placeSchema>;
-
-export interface Photo {
-  ref: string;
-  credits: Credit[];
-}
-
-export function getPhotos(place: Place): Photo[] {
-  return place.photoRefs.map((ref, index) => ({
-    ref,
-    credits: place.photoCredits?.[index] ?? [],
-  }));
-}
+export type Photo = z.infer<typeof photoSchema>;
+export type PriceRange = z.infer<typeof priceRangeSchema>;
+export type PlaceSnapshot = z.infer<typeof placeSnapshotSchema>;

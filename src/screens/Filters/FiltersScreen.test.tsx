@@ -7,7 +7,7 @@ import {
   returnToForeground,
   runInApp,
 } from '../../../test/renderApp';
-import { buildEntitlement } from '../../../test/builders';
+import { buildEntitlement } from '../../../test/accountBuilders';
 import { storeAccount } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { DEFAULT_FILTERS } from '../../domain/draw/filters';

@@ -37,7 +37,7 @@ export function HistoryList({ visits }: { visits: Visit[] }) {
               <AppText role="heading" variant="title">
                 {t('screens.History')}
               </AppText>
-              <GoogleMapsAttribution color="textSecondary" />
+              <GoogleMapsAttribution />
             </View>
             <HistoryTotals visits={visits} />
             <SearchField query={query} onChange={setQuery} />

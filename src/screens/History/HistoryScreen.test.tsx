@@ -89,7 +89,7 @@ describe('with visits', () => {
   });
 
   it('totals the distance walked', () => {
-    expect(screen.getByText('2.1 km')).toBeVisible();
+    expect(screen.getByText('2,100 m')).toBeVisible();
   });
 
   it.each([

@@ -7,7 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 
 export function HistoryTotals({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
-  const { formatInteger, formatTotalDistance } = useFormatter();
+  const { formatInteger, formatDistance } = useFormatter();
   const { visitCount, placeCount, walkedM } = useMemo(
     () => getVisitTotals(visits),
     [visits],
@@ -24,7 +24,7 @@ export function HistoryTotals({ visits }: { visits: Visit[] }) {
           value: formatInteger(placeCount),
           label: t('history.placeCount', { count: placeCount }),
         },
-        { value: formatTotalDistance(walkedM), label: t('history.walked') },
+        { value: formatDistance(walkedM), label: t('history.walked') },
       ]}
     />
   );

@@ -53,7 +53,7 @@ it('summarizes the filters', async () => {
 
   expect(
     screen.getByLabelText(
-      'Filters: Ramen, Curry +1 · Up to $$ · 4.0+ · Skip last 7 days',
+      'Filters: Ramen, Curry +1 · Up to ££ · 4.0+ · Skip last 7 days',
     ),
   ).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTheme } from '../../hooks/useTheme';
+import { formatInstruction } from '../../i18n/formatInstruction';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { radii, spacing } from '../../theme/tokens';
 import { ManeuverIcon } from './ManeuverIcon';
@@ -24,7 +25,7 @@ interface CardContent {
 export function InstructionCard({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatInstruction } = useFormatter();
+  const formatter = useFormatter();
   const isCompact = useIsCompact();
 
   function getContent(): CardContent {
@@ -45,7 +46,7 @@ export function InstructionCard({ walk }: { walk: Walk }) {
     const { instruction } = walk;
     return {
       ...instruction,
-      headline: formatInstruction(instruction),
+      headline: formatInstruction(instruction, t, formatter),
       detail: shortenDetail(instruction),
     };
   }

@@ -102,8 +102,8 @@ it('announces each step as it starts and as its turn becomes imminent', async ()
   await moveTo(services, getPoint(300, 50));
 
   expect(services.screenReader.announceText.mock.calls.flat()).toEqual([
-    'Turn right in 300 m',
-    'Turn right in 25 m',
+    'Turn right in 300\u00A0m',
+    'Turn right in 25\u00A0m',
     'Continue to the destination',
   ]);
 });

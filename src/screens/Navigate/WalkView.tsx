@@ -68,17 +68,17 @@ export function WalkView() {
 
 function StraightLineDistance({ distanceM }: { distanceM: number }) {
   const { t } = useTranslation();
-  const { distanceUnit, formatDistanceValue } = useFormatter();
+  const { value, unit } = useFormatter().formatDistanceParts(distanceM);
   const isCompact = useIsCompact();
 
   return (
     <View accessible>
       <View style={styles.distance}>
         <AppText variant={isCompact ? 'title' : 'display'} isTabular>
-          {formatDistanceValue(distanceM)}
+          {value}
         </AppText>
         <AppText variant="heading" color="textSecondary">
-          {distanceUnit}
+          {unit}
         </AppText>
       </View>
       <AppText variant="detail" color="textSecondary" isCentered>

@@ -7,7 +7,9 @@ import { GradientDisc } from '../../components/GradientDisc';
 import { Icon } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
+import { getDefaultUnits } from '../../domain/settings';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { requestLocationAccess } from '../../store/device/locationThunks';
 import { settingsChanged } from '../../store/settingsSlice';
@@ -15,13 +17,19 @@ import { spacing } from '../../theme/tokens';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
+  const { locale } = useServices();
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
 
   // After a refusal, Home shows the blocked state.
   async function completeOnboarding() {
     await dispatch(requestLocationAccess());
-    dispatch(settingsChanged({ onboardingDone: true }));
+    dispatch(
+      settingsChanged({
+        onboardingDone: true,
+        units: getDefaultUnits(locale.countryCode),
+      }),
+    );
   }
 
   return (

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { PhotoCaption } from '../../components/place/PhotoCaption';
 import { PhotoPager } from '../../components/place/PhotoPager';
 import { PlacePhoto } from '../../components/place/PlacePhoto';
-import { getPhotos, type Photo } from '../../domain/places/place';
+import type { Photo } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import type { RootScreenProps } from '../../navigation/types';
@@ -33,7 +33,7 @@ export function PhotoViewerScreen({
   if (!visit) {
     return null;
   }
-  const photos = getPhotos(visit.place);
+  const { photos } = visit.place;
 
   return (
     <View
@@ -82,7 +82,7 @@ export function PhotoViewerScreen({
             isDisabled={index <= 0}
             onPress={() => pager.current?.scrollToIndex({ index: index - 1 })}
           />
-          <GoogleMapsAttribution color="onAccent" />
+          <GoogleMapsAttribution isOnDark />
           <IconButton
             {...controlColors}
             icon="forward"

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildEntitlement,
-  NOW_MS,
   PURCHASE,
   USER,
-} from '../../../test/builders';
+} from '../../../test/accountBuilders';
+import { NOW_MS } from '../../../test/builders';
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
 import { storeAccount } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';

@@ -34,7 +34,7 @@ it('passes the appearance to the system', async () => {
 });
 
 it('keeps the units after a restart', async () => {
-  await pressControl('radio', 'Kilometres (km)');
+  await pressControl('radio', 'Kilometres');
 
   await relaunchApp(services);
 

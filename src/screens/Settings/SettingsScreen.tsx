@@ -24,8 +24,9 @@ export function SettingsScreen() {
   const settings = useAppSelector(selectSettings);
   const user = useAppSelector(selectUser);
   const planStatus = useAppSelector(selectPlanStatus);
-  const confirmClearData = useConfirmation('clearData', () =>
-    dispatch(clearVisitData()),
+  const confirmClearData = useConfirmation(
+    'clearData',
+    () => void dispatch(clearVisitData()),
   );
 
   return (

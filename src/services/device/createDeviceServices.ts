@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApiClient } from '../api/apiClient';
+import { createErrorLog } from '../errorLog';
 import type { AppServices } from '../types';
 import { createAndroidPermissions } from './androidPermissions';
 import { appearance } from './appearance';
@@ -29,6 +30,7 @@ export function createDeviceServices(): AppServices {
   const locale = getLocale();
 
   return {
+    ...createErrorLog(AsyncStorage),
     api: createApiClient({ baseUrl: apiBaseUrl, language: locale.language }),
     appearance,
     appState,

@@ -13,6 +13,8 @@ function createPulse(
 const PATTERNS: Record<HapticPattern, HapticEvent[]> = {
   left: [createPulse(0, 120), createPulse(280, 120)],
   right: [createPulse(0, 500)],
+  wrongWay: [0, 160, 320, 480, 640].map(startMs => createPulse(startMs, 80)),
+  attention: [createPulse(0, 120)],
   success: [
     createPulse(0, 40, 0.4),
     createPulse(100, 40, 0.7),

@@ -24,4 +24,7 @@ export const images: ImageService = {
   RemoteImage,
   // Image.prefetch resolves to false on failure and does not reject.
   prefetchImage: url => void Image.prefetch(url, 'disk'),
+  async clearCache() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
 };

@@ -1,12 +1,5 @@
 import { ActionSheetIOS, Linking, Platform, Share } from 'react-native';
-import type { Coordinates } from '../../domain/geo/coordinates';
-import { buildGoogleMapsUrl } from '../../domain/places/mapsUrl';
 import type { LinkService } from '../types';
-
-/** Holds only coordinates, since Google's place details must not appear on another map. */
-function buildAppleMapsUrl({ lat, lng }: Coordinates): string {
-  return `https://maps.apple.com/?ll=${lat},${lng}&q=${lat},${lng}`;
-}
 
 /** Resolves to undefined if the user cancels. */
 function chooseUrl(
@@ -29,9 +22,9 @@ export const links: LinkService = {
     await Linking.openURL(url);
   },
 
-  async openInMaps(place, labels) {
-    const apple = { label: labels.appleMaps, url: buildAppleMapsUrl(place) };
-    const google = { label: labels.googleMaps, url: buildGoogleMapsUrl(place) };
+  async openInMaps(urls, labels) {
+    const apple = { label: labels.appleMaps, url: urls.apple };
+    const google = { label: labels.googleMaps, url: urls.google };
     const url =
       Platform.OS === 'ios'
         ? await chooseUrl([apple, google], labels.cancel)

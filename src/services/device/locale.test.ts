@@ -4,6 +4,7 @@ import { getLocale } from './locale';
 jest.mock('react-native-localize', () => {
   jest.requireActual('react-native').NativeModules.RNLocalize = {
     getCountry: jest.fn(),
+    getCurrencies: () => ['EUR', 'JPY'],
     getLocales: jest.fn(),
     uses24HourClock: () => true,
   };
@@ -27,6 +28,8 @@ it('uses the first supported language with its own region', () => {
     language: 'ja',
     languageTag: 'ja-JP',
     uses24HourClock: true,
+    countryCode: 'DE',
+    currency: 'EUR',
   });
 });
 

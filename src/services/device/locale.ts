@@ -1,6 +1,7 @@
 import {
   findBestLanguageTag,
   getCountry,
+  getCurrencies,
   getLocales,
   uses24HourClock,
 } from 'react-native-localize';
@@ -22,5 +23,7 @@ export function getLocale(): Locale {
       ? `${language}-${region}`
       : language,
     uses24HourClock: uses24HourClock(),
+    countryCode: getCountry(),
+    currency: getCurrencies()[0] ?? 'USD',
   };
 }

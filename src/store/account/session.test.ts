@@ -1,9 +1,5 @@
-import {
-  buildEntitlement,
-  buildPlace,
-  buildVisit,
-  USER,
-} from '../../../test/builders';
+import { buildEntitlement, USER } from '../../../test/accountBuilders';
+import { buildPlace, buildVisit } from '../../../test/builders';
 import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
 import {
   readStoredDraw,

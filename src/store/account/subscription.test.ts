@@ -1,4 +1,8 @@
-import { buildEntitlement, PURCHASE, USER } from '../../../test/builders';
+import {
+  buildEntitlement,
+  PURCHASE,
+  USER,
+} from '../../../test/accountBuilders';
 import { launchStore } from '../../../test/launchStore';
 import { storeAccount } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';

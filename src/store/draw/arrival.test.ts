@@ -115,7 +115,7 @@ describe('giving up', () => {
 
   it('does not accumulate draws', async () => {
     store.dispatch(abandonDraw());
-    await store.drawLunch();
+    await store.runDraw();
     store.dispatch(abandonDraw());
     await advanceTime();
 

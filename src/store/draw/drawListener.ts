@@ -34,7 +34,7 @@ export function addDrawListener(startListening: StartListening): void {
   startListening({
     actionCreator: drawActivated,
     effect: ({ payload }, { extra: { api, images } }) => {
-      const [photoRef] = payload.place.photoRefs;
+      const photoRef = payload.place.photos[0]?.ref;
       if (photoRef) {
         images.prefetchImage(api.getPhotoUrl(photoRef, PHOTO_WIDTH_PX.full));
       }

@@ -73,7 +73,7 @@ export const drawSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(storageLoaded, (state, { payload }) => {
-        state.current = payload.draw ?? null;
+        state.current = payload.draw;
         // The process may have stopped between writing a visit and writing its draw.
         const visit = payload.visits.find(
           ({ drawId }) => drawId === payload.draw?.id,

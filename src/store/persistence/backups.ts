@@ -1,6 +1,7 @@
-import type { Visit } from '../../domain/visits/visit';
 import type { KeyValueStorage } from '../../services/types';
-import { getVisitKey, RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
+import type { AppThunk } from '../types';
+import { RECORDS, VISIT_RECORD } from './records';
+import { selectRecordEntries } from './recordSelectors';
 
 const BACKUP_KEY_PREFIX = 'lunchward/backup/';
 
@@ -22,23 +23,23 @@ export async function backUpRecord(
   return true;
 }
 
-/** Removes the visit data that the store does not hold: unreadable visits and backups. */
-export async function removeUnreadableVisitData(
-  storage: KeyValueStorage,
-  getLoadedVisits: () => Visit[],
-): Promise<void> {
-  const prefixes = [
-    VISIT_KEY_PREFIX,
-    BACKUP_KEY_PREFIX + VISIT_KEY_PREFIX,
-    BACKUP_KEY_PREFIX + RECORD_KEYS.draw,
-    BACKUP_KEY_PREFIX + RECORD_KEYS.rejections,
-  ];
-  const keys = await storage.getAllKeys();
-  const loadedKeys = new Set(getLoadedVisits().map(getVisitKey));
-  await storage.multiRemove(
-    keys.filter(
-      key =>
-        !loadedKeys.has(key) && prefixes.some(prefix => key.startsWith(prefix)),
-    ),
+function isVisitDataKey(key: string): boolean {
+  const recordKey = key.replace(BACKUP_KEY_PREFIX, '');
+  return (
+    recordKey.startsWith(VISIT_RECORD.keyPrefix) ||
+    Object.values(RECORDS).some(
+      record => record.isVisitData && record.key === recordKey,
+    )
   );
+}
+
+/** Removes the visit data that the store does not hold: unreadable records and their backups. */
+export function removeUnreadableVisitData(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { storage }) => {
+    const keys = await storage.getAllKeys();
+    const entries = selectRecordEntries(getState());
+    await storage.multiRemove(
+      keys.filter(key => isVisitDataKey(key) && !entries.has(key)),
+    );
+  };
 }

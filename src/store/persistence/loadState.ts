@@ -1,12 +1,7 @@
-import { z } from 'zod';
-import { accountSchema } from '../../domain/account/account';
-import { drawSchema } from '../../domain/draw/draw';
-import { filterSettingsSchema } from '../../domain/draw/filters';
-import { settingsSchema } from '../../domain/settings';
-import { rejectionSchema, visitSchema } from '../../domain/visits/visit';
-import type { KeyValueStorage, StorageEntry } from '../../services/types';
+import type { AppServices, StorageEntry } from '../../services/types';
 import { backUpRecord } from './backups';
-import { decodeRecord, RECORD_KEYS, VISIT_KEY_PREFIX } from './recordFormat';
+import { decodeRecord, type RecordFormat } from './recordFormat';
+import { RECORDS, VISIT_RECORD } from './records';
 import type { StoredState } from './storedState';
 
 /** AsyncStorage's `multiGet` takes quadratic time in the number of keys. */
@@ -21,64 +16,79 @@ interface LoadResult {
 }
 
 /** Loads every readable record. Never rejects. */
-export async function loadState(storage: KeyValueStorage): Promise<LoadResult> {
-  const allKeys = await storage.getAllKeys().catch(() => null);
+export async function loadState(services: AppServices): Promise<LoadResult> {
+  const { storage, reportError } = services;
+  const allKeys = await storage
+    .getAllKeys()
+    .catch(error => reportError(error, 'listRecords'));
   const visitKeys =
-    allKeys?.filter(key => key.startsWith(VISIT_KEY_PREFIX)) ?? [];
-  const keys = [...Object.values(RECORD_KEYS), ...visitKeys];
-  const texts = new Map(await readEntries(storage, keys));
+    allKeys?.filter(key => key.startsWith(VISIT_RECORD.keyPrefix)) ?? [];
+  const keys = [...Object.values(RECORDS).map(({ key }) => key), ...visitKeys];
+  const texts = new Map(await readEntries(services, keys));
   const lockedKeys = new Set(keys.filter(key => !texts.has(key)));
-  const undecodableTexts = new Map<string, string>();
+  const undecodableRecords: { key: string; text: string; error: unknown }[] =
+    [];
 
-  function decodeKey<Data>(key: string, schema: z.ZodType<Data>) {
+  function decodeKey<Data>(key: string, format: RecordFormat<Data>) {
     const text = texts.get(key);
     if (typeof text !== 'string') {
       return undefined;
     }
-    const data = decodeRecord(text, schema);
-    if (data === undefined) {
-      undecodableTexts.set(key, text);
+    try {
+      return decodeRecord(format, text);
+    } catch (error) {
+      undecodableRecords.push({ key, text, error });
+      return undefined;
     }
-    return data;
   }
 
-  const state: StoredState = {
-    account: decodeKey(RECORD_KEYS.account, accountSchema),
-    draw: decodeKey(RECORD_KEYS.draw, drawSchema),
-    filters: decodeKey(RECORD_KEYS.filters, filterSettingsSchema),
-    rejections: decodeKey(RECORD_KEYS.rejections, z.array(rejectionSchema)),
-    settings: decodeKey(RECORD_KEYS.settings, settingsSchema),
+  const state = {
+    ...Object.fromEntries(
+      Object.entries(RECORDS).map(([name, record]) => [
+        name,
+        decodeKey<unknown>(record.key, record) ?? record.defaultData,
+      ]),
+    ),
     visits: visitKeys
-      .flatMap(key => decodeKey(key, visitSchema) ?? [])
+      .flatMap(key => decodeKey(key, VISIT_RECORD) ?? [])
       .sort((a, b) => (a.arrivedAt < b.arrivedAt ? -1 : 1)),
-  };
+  } as StoredState;
 
   let hasNewBackup = false;
-  for (const [key, text] of undecodableTexts) {
+  for (const { key, text, error } of undecodableRecords) {
     try {
-      hasNewBackup = (await backUpRecord(storage, key, text)) || hasNewBackup;
-    } catch {
+      if (await backUpRecord(storage, key, text)) {
+        reportError(error, 'decodeRecord');
+        hasNewBackup = true;
+      }
+    } catch (backupError) {
+      reportError(backupError, 'backUpRecord');
       lockedKeys.add(key);
     }
   }
 
-  const hasNewFailure = allKeys === null || lockedKeys.size > 0 || hasNewBackup;
+  const hasNewFailure = !allKeys || lockedKeys.size > 0 || hasNewBackup;
   return { state, lockedKeys, hasNewFailure };
 }
 
 /** Omits the keys that cannot be read. One such key fails its batch, which is then read key by key. */
 async function readEntries(
-  storage: KeyValueStorage,
+  services: AppServices,
   keys: string[],
   batchSize = READ_BATCH_SIZE,
 ): Promise<StorageEntry[]> {
   const entries: StorageEntry[] = [];
   for (let start = 0; start < keys.length; start += batchSize) {
     const batch = keys.slice(start, start + batchSize);
-    const batchEntries = await storage
-      .multiGet(batch)
-      .catch(() => (batchSize > 1 ? readEntries(storage, batch, 1) : []));
-    entries.push(...batchEntries);
+    try {
+      entries.push(...(await services.storage.multiGet(batch)));
+    } catch (error) {
+      if (batchSize > 1) {
+        entries.push(...(await readEntries(services, batch, 1)));
+      } else {
+        services.reportError(error, 'readRecord');
+      }
+    }
   }
   return entries;
 }

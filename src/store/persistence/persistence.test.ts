@@ -11,7 +11,7 @@ import { DAY_MS } from '../../domain/time';
 import { selectRevealedVisit } from '../draw/drawSelectors';
 import { settingsChanged } from '../settingsSlice';
 import { selectVisits } from '../visits/visitsSelectors';
-import { getVisitKey, RECORD_KEYS } from './recordFormat';
+import { getVisitKey, RECORDS } from './records';
 
 const visits = ['X', 'Y', 'Z'].map((id, index) =>
   buildVisit(buildPlace(id), index * DAY_MS),
@@ -106,7 +106,7 @@ describe.each([0, 1, 2])('killed after %i writes of an arrival', writeCount => {
 describe.each([
   ['truncated JSON', '{"version":1,"da'],
   ['an invalid shape', JSON.stringify({ version: 1, data: { id: 1 } })],
-  ['a newer format version', JSON.stringify({ version: 2, data: visitY })],
+  ['a newer format version', JSON.stringify({ version: 99, data: visitY })],
 ])('a visit with %s', (_title, text) => {
   const key = getVisitKey(visitY);
   let store;
@@ -125,7 +125,7 @@ describe.each([
   });
 
   it('survives later saves', async () => {
-    await store.drawLunch();
+    await store.runDraw();
     await arriveAtPlace();
 
     expect(storage.values.get(key)).toBe(text);
@@ -143,7 +143,7 @@ describe('when reading the settings fails', () => {
   let store;
 
   beforeEach(async () => {
-    injectFault(storage.multiGet, keys => keys.includes(RECORD_KEYS.settings));
+    injectFault(storage.multiGet, keys => keys.includes(RECORDS.settings.key));
     store = await launchStore(services);
     store.dispatch(settingsChanged({ haptics: false }));
     await advanceTime();
@@ -154,7 +154,7 @@ describe('when reading the settings fails', () => {
   });
 
   it('does not overwrite them with defaults', () => {
-    expect(storage.values.get(RECORD_KEYS.settings)).toContain('"units":"km"');
+    expect(storage.values.get(RECORDS.settings.key)).toContain('"units":"km"');
   });
 
   it('reports that a change to them was not saved', () => {

@@ -1,40 +1,36 @@
 import { z } from 'zod';
 
-/** Raise it when a schema changes incompatibly, and migrate older records in `decodeRecord`. */
-const FORMAT_VERSION = 1;
-
-export const RECORD_KEYS = {
-  account: 'lunchward/account',
-  draw: 'lunchward/draw',
-  filters: 'lunchward/filters',
-  rejections: 'lunchward/rejections',
-  settings: 'lunchward/settings',
-};
-
-/** Each visit is its own record: Android cannot read a value over 2 MB. */
-export const VISIT_KEY_PREFIX = 'lunchward/visit/';
-
-export function getVisitKey({ id }: { id: string }): string {
-  return VISIT_KEY_PREFIX + id;
+export interface RecordFormat<Data> {
+  schema: z.ZodType<Data>;
+  /** The first converts version 1 to 2, and so on. Their count determines the current version. */
+  migrations: ((data: unknown) => unknown)[];
 }
 
-const envelopeSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  data: z.unknown(),
-});
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
 
-export function encodeRecord(data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+function getVersion({ migrations }: RecordFormat<unknown>): number {
+  return migrations.length + 1;
 }
 
-/** Returns undefined if `text` is corrupt or has another format version. */
+export function encodeRecord<Data>(
+  format: RecordFormat<Data>,
+  data: Data,
+): string {
+  return JSON.stringify({ version: getVersion(format), data });
+}
+
+/** Throws if `text` is corrupt or has a newer version than `format`. */
 export function decodeRecord<Data>(
+  format: RecordFormat<Data>,
   text: string,
-  schema: z.ZodType<Data>,
-): Data | undefined {
-  try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
-  } catch {
-    return undefined;
+): Data {
+  const { version, data } = envelopeSchema.parse(JSON.parse(text));
+  if (version > getVersion(format)) {
+    throw new RangeError(`Record version ${version} is not supported`);
   }
+  return format.schema.parse(
+    format.migrations
+      .slice(version - 1)
+      .reduce((migratedData, migrate) => migrate(migratedData), data),
+  );
 }

@@ -1,8 +1,13 @@
 import type { KeyValueStorage } from '../../services/types';
-import { encodeRecord } from './recordFormat';
+import { encodeRecord, type RecordFormat } from './recordFormat';
 
-/** Record data by storage key, in the order in which it must be written. */
-export type Records = ReadonlyMap<string, unknown>;
+export interface RecordEntry {
+  format: RecordFormat<unknown>;
+  data: unknown;
+}
+
+/** Entries by storage key, in the order in which they must be written. */
+type Records = ReadonlyMap<string, RecordEntry>;
 
 /**
  * Returns a function that makes `storage` match the given records. It writes only
@@ -20,7 +25,7 @@ export function createRecordWriter(
   async function writeChanges(records: Records): Promise<void> {
     const removedKeys = [...saved.keys()].filter(key => !records.has(key));
     const changes = [...records].filter(
-      ([key, data]) => saved.get(key) !== data,
+      ([key, { data }]) => saved.get(key)?.data !== data,
     );
 
     // Removals come first, because they free space on a full disk.
@@ -30,11 +35,11 @@ export function createRecordWriter(
     }
     removedKeys.forEach(key => saved.delete(key));
 
-    for (const [key, data] of changes) {
+    for (const [key, entry] of changes) {
       if (!lockedKeys.has(key)) {
-        await storage.setItem(key, encodeRecord(data));
+        await storage.setItem(key, encodeRecord(entry.format, entry.data));
       }
-      saved.set(key, data);
+      saved.set(key, entry);
     }
 
     const lockedChange = changes.find(([key]) => lockedKeys.has(key));

@@ -34,7 +34,7 @@ describe('deleting one of two visits to a place', () => {
   });
 
   it('keeps the place excluded', async () => {
-    await store.drawLunch();
+    await store.runDraw();
 
     expect(readStoredDraw(services).placeId).toBe('B');
   });

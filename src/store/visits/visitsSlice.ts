@@ -63,8 +63,7 @@ export const visitsSlice = createSlice({
     ) {
       for (const visit of state.records) {
         if (visit.placeId === payload.placeId) {
-          visit.place.photoRefs = payload.photos.map(photo => photo.ref);
-          visit.place.photoCredits = payload.photos.map(photo => photo.credits);
+          visit.place.photos = payload.photos;
         }
       }
     },
@@ -72,7 +71,7 @@ export const visitsSlice = createSlice({
   extraReducers: builder =>
     builder.addCase(storageLoaded, (state, { payload }) => {
       state.records = payload.visits;
-      state.rejections = payload.rejections ?? [];
+      state.rejections = payload.rejections;
     }),
 });
 

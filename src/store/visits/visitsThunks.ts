@@ -16,13 +16,19 @@ export function deleteVisit(visitId: string): AppThunk {
   };
 }
 
-export function clearVisitData(): AppThunk {
-  return (dispatch, getState, { storage }) => {
+export function clearVisitData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { images, reportError }) => {
     dispatch(visitDataCleared());
-    dispatch(noticeRaised({ kind: 'visitDataCleared' }));
-    removeUnreadableVisitData(storage, () => getState().visits.records).catch(
-      () => dispatch(noticeRaised({ kind: 'saveFailed' })),
-    );
+    try {
+      await Promise.all([
+        dispatch(removeUnreadableVisitData()),
+        images.clearCache(),
+      ]);
+      dispatch(noticeRaised({ kind: 'visitDataCleared' }));
+    } catch (error) {
+      reportError(error, 'clearVisitData');
+      dispatch(noticeRaised({ kind: 'saveFailed' }));
+    }
   };
 }
 

@@ -1,0 +1,85 @@
+export const account = {
+  premium: {
+    offerTitle: 'Your kind of surprise',
+    offerDetail: 'Still a mystery. Just more to your taste.',
+    activeTitle: "You're Premium",
+    activeDetail: 'Filters and History are all yours.',
+    filtersTitle: 'Tune the draw',
+    filtersDetail: 'Cuisine, price and rating.',
+    radiusTitle: 'Choose your walk',
+    radiusDetail: 'From {{min}} to {{max}}.',
+    historyTitle: 'Keep every find',
+    historyDetail: 'Names, photos and hours.',
+    waitingVisits_one: 'Your first lunch is waiting.',
+    waitingVisits_other: 'Your {{count}} lunches so far are waiting.',
+    plan: 'Monthly',
+    planDetail: 'Renews monthly until you cancel',
+    renewalTerms:
+      '{{price}} is charged to your store account each month. Cancel in the store at least 24 hours before it renews.',
+    priceLoading: 'Loading the price',
+    priceUnavailable: "Couldn't get the price from the store.",
+    signIn: 'Sign in',
+    signInNote: 'Sign in to subscribe or to restore a subscription.',
+    subscribe: 'Subscribe monthly',
+    restore: 'Restore',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    manage: 'Manage subscription',
+    updatePayment: 'Update payment method',
+    signOut: 'Sign out',
+    deleteAccount: 'Delete account',
+    paidUntil: 'Premium · paid until {{date}}',
+    status: {
+      free: 'Free plan',
+      active: 'Premium is active',
+      grace: 'Payment past due',
+      onHold: 'Payment past due',
+      ended: 'Subscription ended',
+      unconfirmed: 'Plan not confirmed',
+    },
+    statusMessage: {
+      grace:
+        "Your last payment didn't go through. Update it in the store to keep Premium.",
+      onHold:
+        "Premium is paused because your last payment didn't go through. Update it in the store to continue.",
+      ended:
+        'Your subscription has ended. Your filters and visits are kept for when you come back.',
+      unconfirmed:
+        "We couldn't confirm your plan. Check your connection, then tap Restore.",
+    },
+    outcome: {
+      entitled: 'Your subscription is up to date.',
+      pending:
+        'Your purchase is waiting for approval. Premium unlocks as soon as the store confirms it.',
+      noSubscription: 'This store account has no subscription to restore.',
+      boundToOtherAccount:
+        'This subscription belongs to another Lunchward account. Sign in with the email you subscribed with.',
+      unverified:
+        "We couldn't confirm your subscription yet. We'll check again by ourselves, and you won't be charged twice.",
+      storeFailed: "The store couldn't complete that. Please try again.",
+    },
+  },
+  signIn: {
+    emailTitle: "What's your email?",
+    emailMessage: "We'll send you a 6-digit code. No password needed.",
+    emailLabel: 'Email address',
+    sendCode: 'Send code',
+    codeTitle: 'Check your inbox',
+    codeMessage: 'We sent a code to {{email}}. It works for 10 minutes.',
+    codeLabel: '6-digit code',
+    verify: 'Continue',
+    resend: 'Resend code',
+    resendIn: 'Resend code in {{seconds}} s',
+    changeEmail: 'Use another email',
+    errors: {
+      invalidEmail: 'Enter an email address like name@example.com.',
+      incompleteCode: 'Enter all 6 digits.',
+      codeIncorrect: "That code isn't right. Check it and try again.",
+      codeExpired: 'That code has expired. Send yourself a new one.',
+      attemptsExceeded: 'Too many wrong tries. Send yourself a new code.',
+      rateLimited: 'Too many tries. Please wait {{duration}}.',
+      network: "Couldn't connect. Check your connection and try again.",
+      unknown: 'Something went wrong. Please try again.',
+    },
+  },
+};
