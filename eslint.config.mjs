@@ -40,7 +40,16 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  { ignores: ['android', 'ios', 'server', '**/build', '**/dist'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      'server',
+      'src/generated',
+      '**/build',
+      '**/dist',
+    ],
+  },
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Entitlement } from '../../domain/account/entitlement';
 import type { Language } from '../../domain/language';
-import type { operations } from './schema';
+import type { operations } from '../../generated/apiSchema';
 import type { Schemas } from './types';
 
 type Body<Name extends 'sendCode' | 'verifyCode' | 'verifyPurchase'> =

@@ -1,4 +1,4 @@
-import type { components } from './schema';
+import type { components } from '../../generated/apiSchema';
 
 /** 'network_error' covers every request without an answer from the API server, including timeouts. */
 export type ApiErrorCode =

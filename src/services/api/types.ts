@@ -1,4 +1,4 @@
-import type { components, operations } from './schema';
+import type { components, operations } from '../../generated/apiSchema';
 
 export type Schemas = components['schemas'];
 
