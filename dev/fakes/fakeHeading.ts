@@ -1,26 +1,42 @@
 import type { HeadingService } from '../../src/services/types';
 import { createEmitter } from './emitter';
 
-/** A heading of null means that the device has no compass. */
-export function createFakeHeading(initialHeadingDeg: number | null = 0) {
-  const samples = createEmitter<number | null>();
-  let headingDeg = initialHeadingDeg;
+const SAMPLE_INTERVAL_MS = 1000;
+
+/** A heading in degrees, null for a device without a compass, or a compass that sends nothing. */
+type FakeHeading = number | null | 'silent';
+
+/** Reports the heading to each watcher periodically and on each change. */
+export function createFakeHeading(initialHeading: FakeHeading = 0) {
+  const changes = createEmitter<void>();
+  let heading = initialHeading;
 
   const service: HeadingService = {
     watchHeading(_position, onHeading, onUnavailable) {
-      const reportSample = (sampleDeg: number | null) =>
-        sampleDeg === null ? onUnavailable() : onHeading(sampleDeg);
-      reportSample(headingDeg);
-      return samples.subscribe(reportSample);
+      function reportSample() {
+        if (heading === null) {
+          onUnavailable();
+        } else if (heading !== 'silent') {
+          onHeading(heading);
+        }
+      }
+
+      reportSample();
+      const interval = setInterval(reportSample, SAMPLE_INTERVAL_MS);
+      const unsubscribe = changes.subscribe(reportSample);
+      return () => {
+        clearInterval(interval);
+        unsubscribe();
+      };
     },
   };
 
   return {
     ...service,
-    setHeading(nextHeadingDeg: number | null) {
-      headingDeg = nextHeadingDeg;
-      samples.emit(headingDeg);
+    setHeading(nextHeading: FakeHeading) {
+      heading = nextHeading;
+      changes.emit();
     },
-    getWatcherCount: samples.getListenerCount,
+    getWatcherCount: changes.getListenerCount,
   };
 }

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { Arrow, Dial, ProgressRing } from './CompassLayers';
 import { useHeading } from './useHeading';
-import { useSpringAngle } from './useSpringAngle';
+import { useSpringAngle } from '../../hooks/useSpringAngle';
 
 export function Compass({ walk }: { walk: Walk }) {
   const { t } = useTranslation();

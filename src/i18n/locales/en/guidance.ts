@@ -23,6 +23,10 @@ export const guidance = {
     walkingCaution:
       'Walking routes are in beta and may lack clear sidewalks or paths. Take care.',
   },
+  door: {
+    distance: '{{distance}} away',
+    compassDistance: '{{distance}} to the {{point}}',
+  },
   compassPoints: {
     north: 'north',
     northEast: 'north-east',

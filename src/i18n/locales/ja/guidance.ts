@@ -25,6 +25,10 @@ export const guidance: typeof english = {
     walkingCaution:
       '徒歩ルートはベータ版です。歩道のない道を含む場合がありますのでご注意ください。',
   },
+  door: {
+    distance: 'あと{{distance}}',
+    compassDistance: '{{point}}へ{{distance}}',
+  },
   compassPoints: {
     north: '北',
     northEast: '北東',

@@ -4,9 +4,12 @@ import {
   withSpring,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getShortestRotationDeg } from '../../domain/geo/direction';
+import { getShortestRotationDeg } from '../domain/geo/direction';
 
 const SPRING = { mass: 1, stiffness: 110, damping: 16 };
+
+/** Sensor jitter below this would keep the spring running for no visible change. */
+const MIN_ROTATION_DEG = 0.5;
 
 /** An angle that springs to each target by the shortest rotation, without a React render. */
 export function useSpringAngle(initialDeg: number): {
@@ -19,11 +22,14 @@ export function useSpringAngle(initialDeg: number): {
 
   const rotateTo = useCallback(
     (targetDeg: number) => {
-      unwrappedTargetDeg.current += getShortestRotationDeg(
+      const rotationDeg = getShortestRotationDeg(
         unwrappedTargetDeg.current,
         targetDeg,
       );
-      angleDeg.set(withSpring(unwrappedTargetDeg.current, SPRING));
+      if (Math.abs(rotationDeg) >= MIN_ROTATION_DEG) {
+        unwrappedTargetDeg.current += rotationDeg;
+        angleDeg.set(withSpring(unwrappedTargetDeg.current, SPRING));
+      }
     },
     [angleDeg],
   );
