@@ -2,18 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PremiumFeature } from '../navigation/types';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { StateView } from './StateView';
 
 interface LockedViewProps {
+  feature: PremiumFeature;
   title: string;
   message: string;
   /** A preview of what Premium unlocks. */
   children: ReactNode;
 }
 
-export function LockedView({ title, message, children }: LockedViewProps) {
+export function LockedView({
+  feature,
+  title,
+  message,
+  children,
+}: LockedViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -26,7 +33,7 @@ export function LockedView({ title, message, children }: LockedViewProps) {
     >
       <Button
         label={t('common.unlock')}
-        onPress={() => navigation.navigate('Premium')}
+        onPress={() => navigation.navigate('Premium', { feature })}
       />
     </StateView>
   );

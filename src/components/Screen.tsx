@@ -9,11 +9,13 @@ interface ScreenProps {
   /** The edges that no header or tab bar covers, and that therefore need an inset. */
   edges: ('top' | 'bottom')[];
   title?: string;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling page with gutters, whose content is at least as tall as the page. */
-export function Screen({ edges, title, children }: ScreenProps) {
+export function Screen({ edges, title, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const gap = useIsCompact() ? spacing.sm : spacing.lg;
   const topInset = edges.includes('top') ? insets.top : 0;
@@ -26,7 +28,10 @@ export function Screen({ edges, title, children }: ScreenProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { gap, paddingBottom: spacing.lg + bottomInset },
+          {
+            gap,
+            paddingBottom: footer ? spacing.sm : spacing.lg + bottomInset,
+          },
         ]}
       >
         {title !== undefined && (
@@ -36,6 +41,11 @@ export function Screen({ edges, title, children }: ScreenProps) {
         )}
         {children}
       </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -47,4 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

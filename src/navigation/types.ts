@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type PremiumFeature = 'filters' | 'history';
+
 export type TabParamList = {
   Home: undefined;
   Navigate: undefined;
@@ -15,8 +17,10 @@ export type RootStackParamList = {
   VisitDetail: { visitId: string };
   PhotoViewer: { visitId: string; index: number };
   Filters: undefined;
-  Premium: undefined;
+  /** `feature` is the locked feature that the user came from. */
+  Premium: { feature: PremiumFeature } | undefined;
   SignIn: undefined;
+  BlockedPlaces: undefined;
   About: undefined;
   Licenses: undefined;
 };

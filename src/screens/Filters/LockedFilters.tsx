@@ -18,6 +18,7 @@ export function LockedFilters() {
 
   return (
     <LockedView
+      feature="filters"
       title={t('filters.lockedTitle')}
       message={t('filters.lockedMessage')}
     >
@@ -26,7 +27,9 @@ export function LockedFilters() {
           <CuisineChip
             key={cuisine}
             cuisine={cuisine}
-            onPress={() => navigation.navigate('Premium')}
+            onPress={() =>
+              navigation.navigate('Premium', { feature: 'filters' })
+            }
           />
         ))}
       </View>

@@ -18,6 +18,7 @@ export function LockedHistory({ visits }: { visits: Visit[] }) {
 
   return (
     <LockedView
+      feature="history"
       title={t('history.lockedTitle')}
       message={t('history.lockedMessage')}
     >
