@@ -2,7 +2,7 @@ import type { Coordinates } from '../geo/coordinates';
 import { getDistanceM, isWithinLimit } from '../geo/geo';
 import type { LocationFix } from '../geo/locationFix';
 
-const ARRIVAL_RADIUS_M = 30;
+export const ARRIVAL_RADIUS_M = 30;
 const MAX_ARRIVAL_ACCURACY_M = 50;
 const ANY_ACCURACY_ARRIVAL_RADIUS_M = 15;
 
