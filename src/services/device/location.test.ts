@@ -3,6 +3,7 @@ import {
   PositionError,
   type GeoCoordinates,
 } from 'react-native-geolocation-service';
+import { isFixFresh } from '../../domain/geo/locationFix';
 import { location } from './location';
 import { NativeLocationSettings } from './specs/NativeLocationSettings';
 
@@ -165,6 +166,30 @@ describe('watchFixes', () => {
 
     expect(onFix).toHaveBeenCalledTimes(1);
   });
+
+  function emitAndroidPosition(ageMs: number, clockOffsetMs: number) {
+    const gpsTimeMs = Date.now() - clockOffsetMs;
+    DeviceEventEmitter.emit('geolocationDidChange', {
+      ...buildPosition(),
+      timestamp: gpsTimeMs - ageMs,
+      ageMs,
+    });
+  }
+
+  it('reports a new Android fix as fresh when the clock is 31 s ahead of GPS time', () => {
+    emitAndroidPosition(0, 31_000);
+
+    expect(isFixFresh(onFix.mock.lastCall[0], Date.now())).toBe(true);
+  });
+
+  it.each([0, -120_000])(
+    'reports a cached Android fix as stale when the clock is offset by %d ms',
+    clockOffsetMs => {
+      emitAndroidPosition(120_000, clockOffsetMs);
+
+      expect(isFixFresh(onFix.mock.lastCall[0], Date.now())).toBe(false);
+    },
+  );
 
   it('skips a position of unknown accuracy', () => {
     DeviceEventEmitter.emit(

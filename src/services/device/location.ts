@@ -33,11 +33,19 @@ const WATCH_OPTIONS: GeoWatchOptions = {
 };
 
 /**
+ * Returns the time of the position on the device's clock. Android's `timestamp` is GPS time,
+ * which can differ from that clock by any amount, so the library is patched to add `ageMs`.
+ */
+function getTimestampMs({ timestamp, ageMs }: GeoPosition): number {
+  return ageMs === undefined ? timestamp : Date.now() - ageMs;
+}
+
+/**
  * Returns null if the accuracy is unknown. iOS reports an unknown value
  * as a negative number, and Android as 0.
  */
-function parsePosition({ coords, timestamp }: GeoPosition): LocationFix | null {
-  const { latitude, longitude, accuracy, heading, speed } = coords;
+function parsePosition(position: GeoPosition): LocationFix | null {
+  const { latitude, longitude, accuracy, heading, speed } = position.coords;
   if (accuracy <= 0) {
     return null;
   }
@@ -48,7 +56,7 @@ function parsePosition({ coords, timestamp }: GeoPosition): LocationFix | null {
     lat: latitude,
     lng: longitude,
     accuracyM: accuracy,
-    timestampMs: timestamp,
+    timestampMs: getTimestampMs(position),
     courseDeg: hasCourse ? heading : null,
     speedMps: speed !== null && speed >= 0 ? speed : null,
   };
