@@ -1,8 +1,13 @@
-<!-- From Android 12, allowBackup="false" does not prevent a transfer to another device. -->
+<!--
+    Backup and device transfer from Android 12. RKStorage is AsyncStorage's database, and Android
+    adds its -journal and -wal files. An include rule excludes everything else, such as the session
+    token and the image cache.
+-->
 <data-extraction-rules>
+    <cloud-backup>
+        <include domain="database" path="RKStorage" />
+    </cloud-backup>
     <device-transfer>
-        <exclude domain="database" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="database" path="RKStorage" />
     </device-transfer>
 </data-extraction-rules>
