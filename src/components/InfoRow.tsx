@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../theme/icons';
 import { listRowStyle, radii, spacing } from '../theme/tokens';
@@ -31,15 +32,19 @@ export function InfoRow({
   ...accessibilityProps
 }: InfoRowProps) {
   const { colors } = useTheme();
+  // Large text needs the tile's width, or long words break.
+  const hasTile = !useIsLargeText();
   const tileColor = isDestructive
     ? colors.errorBackground
     : colors.accentBackground;
 
   const content = (
     <>
-      <View style={[styles.tile, { backgroundColor: tileColor }]}>
-        <Icon name={icon} color={isDestructive ? 'error' : 'linkText'} />
-      </View>
+      {hasTile && (
+        <View style={[styles.tile, { backgroundColor: tileColor }]}>
+          <Icon name={icon} color={isDestructive ? 'error' : 'linkText'} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {title}
@@ -67,9 +72,10 @@ export function InfoRow({
 }
 
 export function RowDivider() {
-  const { colors } = useTheme();
+  const backgroundColor = useTheme().colors.border;
+  const marginLeft = useIsLargeText() ? 0 : TILE_SIZE + spacing.md;
 
-  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+  return <View style={[styles.divider, { backgroundColor, marginLeft }]} />;
 }
 
 const styles = StyleSheet.create({
@@ -86,6 +92,5 @@ const styles = StyleSheet.create({
   divider: {
     height: StyleSheet.hairlineWidth,
     marginVertical: 2,
-    marginLeft: TILE_SIZE + spacing.md,
   },
 });

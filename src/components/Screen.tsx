@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '../hooks/useIsCompact';
@@ -11,11 +11,18 @@ interface ScreenProps {
   title?: string;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A scrolling page with gutters, whose content is at least as tall as the page. */
-export function Screen({ edges, title, footer, children }: ScreenProps) {
+export function Screen({
+  edges,
+  title,
+  footer,
+  scrollRef,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const gap = useIsCompact() ? spacing.sm : spacing.lg;
   const topInset = edges.includes('top') ? insets.top : 0;
@@ -24,6 +31,7 @@ export function Screen({ edges, title, footer, children }: ScreenProps) {
   return (
     <View style={[styles.screen, { paddingTop: topInset }]}>
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

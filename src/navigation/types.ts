@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Filters: undefined;
   /** `feature` is the locked feature that the user came from. */
   Premium: { feature: PremiumFeature } | undefined;
-  SignIn: undefined;
+  SignIn: { nextOperation: 'purchase' | 'restore' };
   BlockedPlaces: undefined;
   About: undefined;
   Licenses: undefined;

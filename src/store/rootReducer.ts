@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
+import { billingSlice } from './account/billingSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { drawSlice } from './draw/drawSlice';
 import { filtersSlice } from './filtersSlice';
@@ -10,6 +11,7 @@ import { visitsSlice } from './visits/visitsSlice';
 
 export const rootReducer = combineSlices(
   accountSlice,
+  billingSlice,
   deviceSlice,
   drawSlice,
   filtersSlice,

@@ -1,3 +1,4 @@
+import seedling from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import chili from '@lobehub/fluent-emoji-3d/assets/1f336-fe0f.webp';
 import taco from '@lobehub/fluent-emoji-3d/assets/1f32e.webp';
 import burger from '@lobehub/fluent-emoji-3d/assets/1f354.webp';
@@ -20,6 +21,7 @@ import key from '@lobehub/fluent-emoji-3d/assets/1f511.webp';
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import map from '@lobehub/fluent-emoji-3d/assets/1f5fa-fe0f.webp';
 import barrier from '@lobehub/fluent-emoji-3d/assets/1f6a7.webp';
+import door from '@lobehub/fluent-emoji-3d/assets/1f6aa.webp';
 import satellite from '@lobehub/fluent-emoji-3d/assets/1f6f0-fe0f.webp';
 import salad from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
 import flatbread from '@lobehub/fluent-emoji-3d/assets/1f959.webp';
@@ -28,6 +30,7 @@ import steak from '@lobehub/fluent-emoji-3d/assets/1f969.webp';
 import sandwich from '@lobehub/fluent-emoji-3d/assets/1f96a.webp';
 import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import olive from '@lobehub/fluent-emoji-3d/assets/1fad2.webp';
+import hourglass from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
 import coffee from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 import type { Category } from '../domain/places/cuisine';
 import type { tints } from './colors';
@@ -42,9 +45,11 @@ export const illustrations = {
   compass,
   crown,
   curry,
+  door,
   dumpling,
   flatbread,
   fryingPan,
+  hourglass,
   key,
   lock,
   magnifier,
@@ -59,6 +64,7 @@ export const illustrations = {
   salad,
   sandwich,
   satellite,
+  seedling,
   steak,
   stew,
   sushi,

@@ -46,7 +46,7 @@ export function createPreviewApi(
     },
     verifySignInCode: (...args) =>
       sendIfOnline(() => api.verifySignInCode(...args)),
-    signOut: () => sendIfOnline(() => api.signOut()),
+    signOut: (...args) => sendIfOnline(() => api.signOut(...args)),
     deleteAccount: () => sendIfOnline(() => api.deleteAccount()),
     getEntitlement: () => sendIfOnline(() => api.getEntitlement()),
     verifyReceipt: receipt => sendIfOnline(() => api.verifyReceipt(receipt)),

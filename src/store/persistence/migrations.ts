@@ -1,5 +1,6 @@
 // Each migration declares the old fields that it reads, so that it is independent of today's schemas.
 import { z } from 'zod';
+import { DAY_MS, toIsoString } from '../../domain/time';
 
 const placeV1Schema = z.looseObject({
   photoRefs: z.array(z.string()),
@@ -20,4 +21,41 @@ export function joinPhotoArrays(data: unknown): unknown {
     credits: photoCredits?.[index] ?? [],
   }));
   return { ...record, place: { ...place, photos } };
+}
+
+const entitlementV1Schema = z.looseObject({
+  status: z.string(),
+  currentPeriodEnd: z.string().nullable(),
+  checkedAt: z.string(),
+});
+
+const accountV1Schema = z.looseObject({
+  entitlement: entitlementV1Schema.nullable(),
+});
+
+/** Version 1 granted `active` for 7 days after the check, and `past_due` for 3 days after the period. */
+function getPremiumUntil({
+  status,
+  currentPeriodEnd,
+  checkedAt,
+}: z.infer<typeof entitlementV1Schema>): string | null {
+  if (status === 'active') {
+    return toIsoString(Date.parse(checkedAt) + 7 * DAY_MS);
+  }
+  return status === 'past_due' && currentPeriodEnd
+    ? toIsoString(Date.parse(currentPeriodEnd) + 3 * DAY_MS)
+    : null;
+}
+
+/** Gives a cached entitlement the premium time that it had. Whether it renews is unknown. */
+export function addPremiumUntil(data: unknown): unknown {
+  const { entitlement, ...account } = accountV1Schema.parse(data);
+  return {
+    ...account,
+    entitlement: entitlement && {
+      ...entitlement,
+      premiumUntil: getPremiumUntil(entitlement),
+      willRenew: null,
+    },
+  };
 }

@@ -15,7 +15,7 @@ import {
   type Visit,
 } from '../../domain/visits/visit';
 import type { RootState } from '../types';
-import { joinPhotoArrays } from './migrations';
+import { addPremiumUntil, joinPhotoArrays } from './migrations';
 import type { RecordFormat } from './recordFormat';
 
 export interface RecordDefinition<Data> extends RecordFormat<Data> {
@@ -52,7 +52,7 @@ export const RECORDS = {
     key: 'lunchward/account',
     schema: accountSchema,
     defaultData: SIGNED_OUT_ACCOUNT,
-    migrations: [],
+    migrations: [addPremiumUntil],
     selectData: state => state.account,
     isVisitData: false,
   }),

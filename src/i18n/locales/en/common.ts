@@ -88,6 +88,9 @@ export const common = {
     visitDataCleared: 'Visit data cleared.',
     visitDeleted: 'Visit deleted.',
     walkExpired: 'Your last walk was over 3 hours old, so we ended it.',
+    accountDeletionUnconfirmed:
+      "We couldn't confirm the deletion. Check your connection and try again.",
+    signInRequired: 'Sign in again to use your account on this phone.',
   },
   recovery: {
     title: 'Something went wrong',

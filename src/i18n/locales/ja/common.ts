@@ -92,6 +92,10 @@ export const common: typeof english = {
     visitDataCleared: '訪問データを消去しました。',
     visitDeleted: '履歴を削除しました。',
     walkExpired: '抽選から3時間を過ぎたため、案内を終了しました。',
+    accountDeletionUnconfirmed:
+      'アカウントの削除を確認できませんでした。接続を確認して、もう一度お試しください。',
+    signInRequired:
+      'この端末でアカウントを使うには、もう一度ログインしてください。',
   },
   recovery: {
     title: '問題が発生しました',
