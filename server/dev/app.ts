@@ -14,6 +14,8 @@ const LOCAL_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 interface DevOptions {
   databasePath: string;
   logLevel: string;
+  /** `production` applies the default rate limits and budgets. */
+  limits?: 'raised' | 'production';
   /** Selects the real Google instead of the fake. */
   googleMapsApiKey?: string;
   /** Delays each call to the fake Google. */
@@ -21,22 +23,25 @@ interface DevOptions {
   onMail?: (mail: SignInMail) => void;
 }
 
-/** Builds the real app on fake outside services, which stop when the app closes. */
+/** Builds the real app on fake upstream services, which stop when the app closes. */
 export async function buildDevApp({
   databasePath,
   logLevel,
+  limits = 'raised',
   googleMapsApiKey,
   fakeGoogleLatencyMs = 0,
   onMail,
 }: DevOptions): Promise<App> {
-  const ledgerPath =
-    databasePath === ':memory:' ? undefined : `${databasePath}.store.json`;
-  const fakes = await startFakes({ ledgerPath, onMail });
+  const subscriptionsPath =
+    databasePath === ':memory:'
+      ? undefined
+      : `${databasePath}.subscriptions.json`;
+  const fakes = await startFakes({ subscriptionsPath, onMail });
   fakes.google.latencyMs = fakeGoogleLatencyMs;
 
   const config: Config = {
     ...fakes.config,
-    ...RAISED_LIMITS,
+    ...(limits === 'raised' && RAISED_LIMITS),
     databasePath,
     corsOrigins: [LOCAL_ORIGIN],
   };

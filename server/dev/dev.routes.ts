@@ -4,7 +4,11 @@ import type { App } from '../src/routes/types.js';
 import { StoreSchema } from '../src/schemas/billing.schemas.js';
 import type { Fakes } from './fakes.js';
 import { FAILURE_MODES } from './google/fake-google.js';
-import { isCurrent, type FakeSubscription } from './stores/ledger.js';
+import {
+  FAKE_STATES,
+  isCurrent,
+  type FakeSubscription,
+} from './stores/subscription-repository.js';
 
 const storeAccountId = Type.String({ minLength: 1 });
 
@@ -22,7 +26,7 @@ const listPurchasesSchema = { querystring: Type.Object({ storeAccountId }) };
 const changeStateSchema = {
   body: Type.Object({
     storeAccountId,
-    state: Type.Enum(['active', 'past_due', 'ended']),
+    state: Type.Enum(FAKE_STATES),
   }),
 };
 const setFailureSchema = {
@@ -31,7 +35,7 @@ const setFailureSchema = {
 
 /** Adds the routes by which the simulator panel and the app's fake billing control `fakes`. */
 export function registerDevRoutes(app: App, fakes: Fakes): void {
-  const { google, ledger, stores } = fakes;
+  const { google, subscriptions, stores } = fakes;
 
   async function toPurchase(subscription: FakeSubscription) {
     const { store, transactionId } = subscription;
@@ -48,7 +52,7 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
   });
 
   app.post('/dev/store/purchases', { schema: buySchema }, ({ body }) =>
-    toPurchase(ledger.sellSubscription(body)),
+    toPurchase(subscriptions.sellSubscription(body)),
   );
 
   app.get(
@@ -56,7 +60,7 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
     { schema: listPurchasesSchema },
     ({ query }) =>
       Promise.all(
-        ledger
+        subscriptions
           .listSubscriptions(query.storeAccountId)
           .filter(isCurrent)
           .map(toPurchase),
@@ -67,14 +71,16 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
     '/dev/store/subscription',
     { schema: changeStateSchema },
     async ({ body }, reply) => {
-      const latest = ledger.listSubscriptions(body.storeAccountId).at(-1);
+      const latest = subscriptions
+        .listSubscriptions(body.storeAccountId)
+        .at(-1);
       if (!latest) {
         throw new ApiError(
           'not_found',
           'storeAccountId has bought no subscription',
         );
       }
-      const changed = ledger.changeState(latest, body.state);
+      const changed = subscriptions.changeState(latest, body.state);
       const { statusCode } = await app.inject(
         await stores[changed.store].createNotification(changed),
       );

@@ -3,7 +3,7 @@ import { startFakeSmtp, type SignInMail } from './fake-smtp.js';
 import { startFakeGoogle } from './google/fake-google.js';
 import { startFakeAppStore } from './stores/fake-app-store.js';
 import { startFakePlayStore } from './stores/fake-play-store.js';
-import { openLedger } from './stores/ledger.js';
+import { openSubscriptionRepository } from './stores/subscription-repository.js';
 
 /** Limits that test suites and benchmarks running from one address do not reach. */
 export const RAISED_LIMITS = {
@@ -13,20 +13,23 @@ export const RAISED_LIMITS = {
 } satisfies Partial<Config>;
 
 interface FakesOptions {
-  ledgerPath?: string;
+  subscriptionsPath?: string;
   onMail?: (mail: SignInMail) => void;
 }
 
 export type Fakes = Awaited<ReturnType<typeof startFakes>>;
 
 /** Starts a fake of every outside service. `config` points the real clients at them. */
-export async function startFakes({ ledgerPath, onMail }: FakesOptions = {}) {
-  const ledger = openLedger(ledgerPath);
+export async function startFakes({
+  subscriptionsPath,
+  onMail,
+}: FakesOptions = {}) {
+  const subscriptions = openSubscriptionRepository(subscriptionsPath);
   const servers = await Promise.all([
     startFakeGoogle(),
     startFakeSmtp(onMail),
-    startFakeAppStore(ledger),
-    startFakePlayStore(ledger),
+    startFakeAppStore(subscriptions),
+    startFakePlayStore(subscriptions),
   ]);
   const [google, smtp, appStore, playStore] = servers;
 
@@ -44,7 +47,7 @@ export async function startFakes({ ledgerPath, onMail }: FakesOptions = {}) {
     config,
     google: google.state,
     findLatestMail: smtp.findLatestMail,
-    ledger,
+    subscriptions,
     stores: { app_store: appStore, play_store: playStore },
     close: () => Promise.all(servers.map(server => server.close())),
   };

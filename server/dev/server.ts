@@ -6,6 +6,7 @@ import { buildDevApp } from './app.js';
 const EnvironmentSchema = Type.Object({
   ...LISTEN_VARIABLES,
   DATABASE_PATH: Type.String({ default: 'data/development.sqlite' }),
+  LIMITS: Type.Enum(['raised', 'production'], { default: 'raised' }),
   GOOGLE_MAPS_API_KEY: Type.Optional(Type.String()),
   FAKE_GOOGLE_LATENCY_MS: Type.Integer({ minimum: 0, default: 0 }),
 });
@@ -18,6 +19,7 @@ const environment = envSchema<Static<typeof EnvironmentSchema>>({
 const app = await buildDevApp({
   databasePath: environment.DATABASE_PATH,
   logLevel: 'warn',
+  limits: environment.LIMITS,
   googleMapsApiKey: environment.GOOGLE_MAPS_API_KEY,
   fakeGoogleLatencyMs: environment.FAKE_GOOGLE_LATENCY_MS,
   onMail: ({ email, code }) =>

@@ -1,5 +1,6 @@
 export const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  email_rejected: 400,
   code_incorrect: 400,
   code_expired: 400,
   code_attempts_exceeded: 400,
@@ -13,10 +14,19 @@ export const STATUS_BY_ERROR_CODE = {
   internal_error: 500,
   upstream_failed: 502,
   budget_exhausted: 503,
+  storage_unavailable: 503,
   upstream_timeout: 504,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+interface ErrorDetails {
+  /** The request parameter that is invalid. */
+  field?: string;
+  retryAfterS?: number;
+  /** The error code of the upstream service or the system. It is logged, not sent. */
+  reason?: string;
+}
 
 /**
  * An expected failure. `message` is sent to the client and may be logged, so it
@@ -28,7 +38,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { field?: string; retryAfterS?: number } = {},
+    readonly details: ErrorDetails = {},
   ) {
     super(message);
     this.name = 'ApiError';

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { ApiError } from './errors.js';
 
 export interface LogOptions {
   level: string;
@@ -15,10 +16,11 @@ export const logSerializers = {
     method: request.method,
     route: request.routeOptions.url,
   }),
-  err: ({ name, code, message, stack = '' }: FastifyError) => ({
-    type: name,
-    code,
-    message,
-    stack,
+  err: (error: FastifyError) => ({
+    type: error.name,
+    code: error.code,
+    message: error.message,
+    reason: error instanceof ApiError ? error.details.reason : undefined,
+    stack: error.stack ?? '',
   }),
 };

@@ -105,14 +105,14 @@ describe('stored data', () => {
       userId: 'user',
       status: 'canceled',
       currentPeriodEnd: 1,
-      checkedAt: 2,
+      checkedAtMs: 2,
     };
 
     subscriptions.saveSubscription(refunded);
     subscriptions.saveSubscription({
       ...refunded,
       status: 'active',
-      checkedAt: 1,
+      checkedAtMs: 1,
     });
 
     expect(subscriptions.listSubscriptions('user')).toEqual([refunded]);

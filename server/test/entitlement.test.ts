@@ -1,6 +1,6 @@
 import type { RouteHandlerMethod } from 'fastify';
 import { describe, expect, it } from 'vitest';
-import { PERIOD_MS } from '../dev/stores/ledger.js';
+import { PERIOD_MS } from '../dev/stores/subscription-repository.js';
 import type { Config } from '../src/config.js';
 import type { Store } from '../src/schemas/billing.schemas.js';
 import {
@@ -48,13 +48,13 @@ describe.each(STORES)('notifications from %s', store => {
   ] as const)('apply the store state %s as %s', async (state, status) => {
     const { app, session, purchase } = await setUpSubscriber(store);
     advanceClock(PERIOD_MS / 2);
-    const changed = fakes.ledger.changeState(purchase, state);
+    const changed = fakes.subscriptions.changeState(purchase, state);
 
     await app.inject(await createNotification(changed));
 
     expect(await getEntitlement(app, session)).toMatchObject({
       status,
-      currentPeriodEnd: new Date(changed.periodEnd).toISOString(),
+      currentPeriodEnd: new Date(changed.periodEndMs).toISOString(),
     });
   });
 
@@ -72,7 +72,7 @@ describe.each(STORES)('notifications from %s', store => {
     const { app, session, purchase } = await setUpSubscriber(store);
     const renewal = await createNotification(purchase);
     const refund = await createNotification(
-      fakes.ledger.changeState(purchase, 'refunded'),
+      fakes.subscriptions.changeState(purchase, 'refunded'),
     );
 
     for (const notification of [refund, refund, renewal]) {
@@ -113,13 +113,13 @@ describe.each(STORES)('a subscription in %s', store => {
     const { currentPeriodEnd } = await getEntitlement(app, session);
 
     expect(currentPeriodEnd).toBe(
-      new Date(purchase.periodEnd + PERIOD_MS).toISOString(),
+      new Date(purchase.periodEndMs + PERIOD_MS).toISOString(),
     );
   });
 
   it('is not read from the store during its period', async () => {
     const { app, session, purchase } = await setUpSubscriber(store);
-    fakes.ledger.changeState(purchase, 'ended');
+    fakes.subscriptions.changeState(purchase, 'ended');
     advanceClock(PERIOD_MS - 1);
 
     expect((await getEntitlement(app, session)).status).toBe('active');
@@ -134,7 +134,7 @@ describe.each(STORES)('a subscription in %s', store => {
 
     expect(await getEntitlement(app, session)).toMatchObject({
       status: 'active',
-      currentPeriodEnd: new Date(purchase.periodEnd).toISOString(),
+      currentPeriodEnd: new Date(purchase.periodEndMs).toISOString(),
     });
   });
 

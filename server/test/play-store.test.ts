@@ -24,7 +24,8 @@ function buyWithRecord(recordOverrides: object) {
 
 function isAcknowledged({ id }: { id: string }): boolean {
   return (
-    fakes.ledger.findSubscription('play_store', id)?.isAcknowledged ?? false
+    fakes.subscriptions.findSubscription('play_store', id)?.isAcknowledged ??
+    false
   );
 }
 
@@ -93,7 +94,9 @@ describe('a Google Play purchase', () => {
   it("goes to the expired subscription's owner when made outside the app", async () => {
     const { app, session, purchase } = await setUpSubscriber('play_store');
     await app.inject(
-      await createNotification(fakes.ledger.changeState(purchase, 'ended')),
+      await createNotification(
+        fakes.subscriptions.changeState(purchase, 'ended'),
+      ),
     );
     const resubscription = await buyWithRecord({
       outOfAppPurchaseContext: { expiredPurchaseToken: purchase.id },
@@ -116,7 +119,7 @@ describe('a Google Play notification', () => {
 
   it('ends the entitlement of a voided purchase', async () => {
     const { app, session, purchase } = await setUpSubscriber('play_store');
-    fakes.ledger.changeState(purchase, 'refunded');
+    fakes.subscriptions.changeState(purchase, 'refunded');
 
     await app.inject(
       await createPush({

@@ -24,7 +24,7 @@ describe.each(STORES)('POST /billing/verify for %s', store => {
     expect(response.json()).toEqual({
       userId: session.userId,
       status: 'active',
-      currentPeriodEnd: new Date(purchase.periodEnd).toISOString(),
+      currentPeriodEnd: new Date(purchase.periodEndMs).toISOString(),
     });
   });
 
@@ -38,7 +38,7 @@ describe.each(STORES)('POST /billing/verify for %s', store => {
 
   it("reports the store's current state, not the receipt's", async () => {
     const { app, session, purchase } = await setUpSubscriber(store);
-    fakes.ledger.changeState(purchase, 'refunded');
+    fakes.subscriptions.changeState(purchase, 'refunded');
 
     expect((await submitPurchase(app, session, purchase)).json()).toMatchObject(
       { status: 'canceled' },
@@ -121,7 +121,10 @@ describe.each(STORES)('POST /billing/verify for %s', store => {
 
   it('entitles another account that resubscribes with the same store account', async () => {
     const { app, purchase } = await setUpSubscriber(store);
-    const { storeAccountId } = fakes.ledger.changeState(purchase, 'ended');
+    const { storeAccountId } = fakes.subscriptions.changeState(
+      purchase,
+      'ended',
+    );
     const buyer = await signIn(app, OTHER_EMAIL);
 
     const response = await submitPurchase(

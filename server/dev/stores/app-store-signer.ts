@@ -6,12 +6,10 @@ import {
   X509CertificateGenerator,
 } from '@peculiar/x509';
 import { SignJWT } from 'jose';
-import {
-  INTERMEDIATE_CERTIFICATE_OID,
-  SIGNING_CERTIFICATE_OID,
-} from '../../src/clients/stores/app-store.jws.js';
 import { DAY_MS } from '../../src/time.js';
 
+const INTERMEDIATE_CERTIFICATE_OID = '1.2.840.113635.100.6.2.1';
+const SIGNING_CERTIFICATE_OID = '1.2.840.113635.100.6.11.1';
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const ASN1_NULL = new Uint8Array([0x05, 0x00]);
 

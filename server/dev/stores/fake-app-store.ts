@@ -1,33 +1,45 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
 import { jwtVerify } from 'jose';
-import {
-  TRANSACTION_NOT_FOUND_ERROR_CODE,
-  type AppStoreConfig,
-} from '../../src/clients/stores/app-store.client.js';
-import { APP_STORE_STATUS } from '../../src/clients/stores/subscription-state.js';
-import { GRACE_PERIOD_MS } from '../../src/clients/stores/types.js';
+import type { AppStoreConfig } from '../../src/clients/stores/app-store.client.js';
 import { APPLICATION_ID, PRODUCT_ID } from '../../src/config.js';
 import { getBearerToken } from '../../src/routes/bearer-token.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { createAppStoreSigner } from './app-store-signer.js';
-import { type FakeSubscription, type Ledger } from './ledger.js';
+import {
+  GRACE_PERIOD_MS,
+  type FakeSubscription,
+  type FakeSubscriptionRepository,
+} from './subscription-repository.js';
 
 const ISSUER_ID = 'fake-issuer';
 const APP_FIELDS = { bundleId: APPLICATION_ID, environment: 'Sandbox' };
 
 const WIRE_STATES = {
-  active: { status: APP_STORE_STATUS.active, notificationType: 'DID_RENEW' },
+  active: { status: 1, autoRenewStatus: 1, notificationType: 'DID_RENEW' },
+  canceled: {
+    status: 1,
+    autoRenewStatus: 0,
+    notificationType: 'DID_CHANGE_RENEWAL_STATUS',
+  },
   past_due: {
-    status: APP_STORE_STATUS.gracePeriod,
+    status: 4,
+    autoRenewStatus: 1,
     notificationType: 'DID_FAIL_TO_RENEW',
   },
-  ended: { status: APP_STORE_STATUS.expired, notificationType: 'EXPIRED' },
-  refunded: { status: APP_STORE_STATUS.revoked, notificationType: 'REFUND' },
+  on_hold: {
+    status: 3,
+    autoRenewStatus: 1,
+    notificationType: 'GRACE_PERIOD_EXPIRED',
+  },
+  ended: { status: 2, autoRenewStatus: 0, notificationType: 'EXPIRED' },
+  refunded: { status: 5, autoRenewStatus: 0, notificationType: 'REFUND' },
 };
 
 /** Serves the App Store Server API. All purchases are in its sandbox environment. */
-export async function startFakeAppStore(ledger: Ledger) {
+export async function startFakeAppStore(
+  subscriptions: FakeSubscriptionRepository,
+) {
   const signer = await createAppStoreSigner();
   const apiKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
@@ -38,21 +50,24 @@ export async function startFakeAppStore(ledger: Ledger) {
       transactionId: subscription.transactionId,
       originalTransactionId: subscription.id,
       appAccountToken: subscription.accountToken,
-      expiresDate: subscription.periodEnd,
+      expiresDate: subscription.periodEndMs,
       revocationDate:
-        subscription.state === 'refunded' ? subscription.periodEnd : undefined,
+        subscription.state === 'refunded'
+          ? subscription.periodEndMs
+          : undefined,
       ...subscription.recordOverrides,
     });
   }
 
   async function createStatusRecord(subscription: FakeSubscription) {
-    const { state, periodEnd } = subscription;
+    const { state, periodEndMs } = subscription;
     return {
       status: WIRE_STATES[state].status,
       signedTransactionInfo: await signTransaction(subscription),
       signedRenewalInfo: await signer.signPayload({
+        autoRenewStatus: WIRE_STATES[state].autoRenewStatus,
         gracePeriodExpiresDate:
-          state === 'past_due' ? periodEnd + GRACE_PERIOD_MS : undefined,
+          state === 'past_due' ? periodEndMs + GRACE_PERIOD_MS : undefined,
       }),
     };
   }
@@ -76,10 +91,11 @@ export async function startFakeAppStore(ledger: Ledger) {
         }
         const { environment, id } = request.params;
         const subscription =
-          environment === 'sandbox' && ledger.findSubscription('app_store', id);
+          environment === 'sandbox' &&
+          subscriptions.findSubscription('app_store', id);
         if (!subscription) {
           return reply.status(404).send({
-            errorCode: TRANSACTION_NOT_FOUND_ERROR_CODE,
+            errorCode: 4040010,
             errorMessage: 'Transaction id not found.',
           });
         }

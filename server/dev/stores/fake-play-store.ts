@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
 import type { PlayStoreConfig } from '../../src/clients/stores/play-store.client.js';
-import { GRACE_PERIOD_MS } from '../../src/clients/stores/types.js';
 import { APPLICATION_ID, PRODUCT_ID } from '../../src/config.js';
 import { getBearerToken } from '../../src/routes/bearer-token.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { startFakeGoogleOAuth } from './fake-google-oauth.js';
-import { type FakeSubscription, type Ledger } from './ledger.js';
+import {
+  GRACE_PERIOD_MS,
+  type FakeSubscription,
+  type FakeSubscriptionRepository,
+} from './subscription-repository.js';
 
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`;
 
 const WIRE_STATES = {
-  active: { name: 'ACTIVE', notificationType: 2 },
-  past_due: { name: 'IN_GRACE_PERIOD', notificationType: 6 },
-  refunded: { name: 'EXPIRED', notificationType: 12 },
-  ended: { name: 'EXPIRED', notificationType: 13 },
+  active: { name: 'ACTIVE', willRenew: true, notificationType: 2 },
+  canceled: { name: 'CANCELED', willRenew: false, notificationType: 3 },
+  past_due: { name: 'IN_GRACE_PERIOD', willRenew: true, notificationType: 6 },
+  on_hold: { name: 'ON_HOLD', willRenew: true, notificationType: 5 },
+  ended: { name: 'EXPIRED', willRenew: false, notificationType: 13 },
+  refunded: { name: 'EXPIRED', willRenew: false, notificationType: 12 },
 };
 
 interface TokenRoute {
@@ -23,19 +28,23 @@ interface TokenRoute {
 
 function toPurchaseRecord({
   state,
-  periodEnd,
+  periodEndMs,
   accountToken,
   isAcknowledged,
   recordOverrides,
 }: FakeSubscription) {
-  const expiresAt = periodEnd + (state === 'past_due' ? GRACE_PERIOD_MS : 0);
+  const { name, willRenew } = WIRE_STATES[state];
+  const expiresAtMs =
+    periodEndMs + (state === 'past_due' ? GRACE_PERIOD_MS : 0);
   return {
-    subscriptionState: `SUBSCRIPTION_STATE_${WIRE_STATES[state].name}`,
+    subscriptionState: `SUBSCRIPTION_STATE_${name}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     lineItems: [
       {
         productId: PRODUCT_ID,
-        expiryTime: new Date(expiresAt).toISOString(),
+        expiryTime: new Date(expiresAtMs).toISOString(),
+        // Google's JSON omits false values.
+        autoRenewingPlan: willRenew ? { autoRenewEnabled: true } : {},
       },
     ],
     externalAccountIdentifiers: accountToken && {
@@ -46,7 +55,9 @@ function toPurchaseRecord({
 }
 
 /** Serves the subscription methods of the Google Play Developer API. */
-export async function startFakePlayStore(ledger: Ledger) {
+export async function startFakePlayStore(
+  subscriptions: FakeSubscriptionRepository,
+) {
   const oauth = await startFakeGoogleOAuth();
 
   const api = await startLoopbackServer(app => {
@@ -59,7 +70,7 @@ export async function startFakePlayStore(ledger: Ledger) {
     app.get<TokenRoute>(
       `${PURCHASES_PATH}/subscriptionsv2/tokens/:token`,
       ({ params }, reply) => {
-        const subscription = ledger.findSubscription(
+        const subscription = subscriptions.findSubscription(
           'play_store',
           params.token,
         );
@@ -72,14 +83,17 @@ export async function startFakePlayStore(ledger: Ledger) {
     app.post<TokenRoute>(
       `${PURCHASES_PATH}/subscriptions/${PRODUCT_ID}/tokens/:token(^[^:]+)::acknowledge`,
       ({ params }, reply) => {
-        const subscription = ledger.findSubscription(
+        const subscription = subscriptions.findSubscription(
           'play_store',
           params.token,
         );
         if (!subscription) {
           return reply.callNotFound();
         }
-        ledger.saveSubscription({ ...subscription, isAcknowledged: true });
+        subscriptions.saveSubscription({
+          ...subscription,
+          isAcknowledged: true,
+        });
         return reply.status(204).send();
       },
     );

@@ -12,6 +12,13 @@ export const StoreSchema = Type.Enum(['app_store', 'play_store'], {
 });
 export type Store = Static<typeof StoreSchema>;
 
+const defineNullableDateTime = (description: string) =>
+  Type.Unsafe<string | null>({
+    type: ['string', 'null'],
+    format: 'date-time',
+    description,
+  });
+
 export const EntitlementComponent = defineComponent(
   'Entitlement',
   Type.Object({
@@ -19,10 +26,17 @@ export const EntitlementComponent = defineComponent(
     status: Type.Enum(['none', 'active', 'past_due', 'canceled'], {
       type: 'string',
     }),
-    currentPeriodEnd: Type.Unsafe<string | null>({
-      type: ['string', 'null'],
-      format: 'date-time',
-    }),
+    currentPeriodEnd: defineNullableDateTime('The end of the paid period.'),
+    premiumUntil: Type.Optional(
+      defineNullableDateTime(
+        'Premium holds until this instant unless a later response changes it. Null if the user is not premium now.',
+      ),
+    ),
+    willRenew: Type.Optional(
+      Type.Boolean({
+        description: 'Whether the store will try to charge for another period.',
+      }),
+    ),
   }),
 );
 export type Entitlement = Static<typeof EntitlementComponent.ref>;

@@ -1,5 +1,6 @@
 import type { AppStoreClient } from '../clients/stores/app-store.client.js';
 import type { PlayStoreClient } from '../clients/stores/play-store.client.js';
+import { createEndedState } from '../clients/stores/subscription-state.js';
 import type { StoreSubscription } from '../clients/stores/types.js';
 import type { SubscriptionsRepository } from '../db/repositories/subscriptions.repository.js';
 import type { UsersRepository } from '../db/repositories/users.repository.js';
@@ -48,13 +49,13 @@ export function createBillingService({
   }
 
   /** Cancels a stored subscription whose period has ended and that the store has discarded. */
-  function cancelIfEnded(store: Store, id: string, checkedAt: number): void {
+  function cancelIfEnded(store: Store, id: string, checkedAtMs: number): void {
     const stored = subscriptions.findSubscription(store, id);
-    if (stored && (stored.currentPeriodEnd ?? 0) <= checkedAt) {
+    if (stored && (stored.periodEndMs ?? 0) <= checkedAtMs) {
       subscriptions.saveSubscription({
         ...stored,
-        status: 'canceled',
-        checkedAt,
+        ...createEndedState(stored.periodEndMs),
+        checkedAtMs,
       });
     }
   }
@@ -68,13 +69,13 @@ export function createBillingService({
     id: string,
     claimantId?: string,
   ): Promise<string | undefined> {
-    const checkedAt = Date.now();
+    const checkedAtMs = Date.now();
     const current = await storeClients[store].fetchSubscription(
       id,
       AbortSignal.timeout(timeoutMs),
     );
     if (!current) {
-      cancelIfEnded(store, id, checkedAt);
+      cancelIfEnded(store, id, checkedAtMs);
       return undefined;
     }
     const userId = findOwnerId(store, id, current, claimantId);
@@ -82,14 +83,23 @@ export function createBillingService({
       return undefined;
     }
 
-    const { status, currentPeriodEnd, previousId } = current;
+    const { status, periodEndMs, graceEndMs, willRenew, previousId } = current;
     // A purchase that is not paid for yet replaces nothing.
     const replaced =
       previousId && status !== 'none'
-        ? { id: previousId, expiresAt: checkedAt + REPLACED_RETENTION_MS }
+        ? { id: previousId, expiresAtMs: checkedAtMs + REPLACED_RETENTION_MS }
         : undefined;
     subscriptions.saveSubscription(
-      { store, id, userId, status, currentPeriodEnd, checkedAt },
+      {
+        store,
+        id,
+        userId,
+        status,
+        periodEndMs,
+        graceEndMs,
+        willRenew,
+        checkedAtMs,
+      },
       replaced,
     );
     await current.acknowledgePurchase?.();

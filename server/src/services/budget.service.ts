@@ -23,7 +23,7 @@ export function createBudgetService(
         {
           key: `budget:${name}`,
           limit: budgets[name],
-          expiresAt: nextMidnight,
+          expiresAtMs: nextMidnight,
         },
       ]);
       if (exhaustedUntil !== undefined) {

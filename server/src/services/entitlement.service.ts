@@ -3,38 +3,23 @@ import type {
   Subscription,
   SubscriptionsRepository,
 } from '../db/repositories/subscriptions.repository.js';
-import type {
-  Entitlement,
-  EntitlementStatus,
-} from '../schemas/billing.schemas.js';
+import type { Entitlement } from '../schemas/billing.schemas.js';
 import { DAY_MS, MINUTE_MS } from '../time.js';
 import type { BillingService } from './billing.service.js';
+import { toEntitlement } from './entitlement.js';
 
-const STATUS_PRECEDENCE: EntitlementStatus[] = [
-  'active',
-  'past_due',
-  'canceled',
-  'none',
-];
-
-/** Sorts the subscription that grants the most access first. */
-function compareAccess(a: Subscription, b: Subscription): number {
-  return (
-    STATUS_PRECEDENCE.indexOf(a.status) - STATUS_PRECEDENCE.indexOf(b.status) ||
-    (b.currentPeriodEnd ?? 0) - (a.currentPeriodEnd ?? 0)
-  );
-}
-
-/** Returns true if the period has ended and the store was not asked since, or not recently. */
+/** Returns true if the period has ended and the store was not queried since, or not recently. */
 function needsRefresh({
   status,
-  currentPeriodEnd,
-  checkedAt,
+  periodEndMs,
+  checkedAtMs,
 }: Subscription): boolean {
-  const periodEnd = currentPeriodEnd ?? 0;
   const intervalMs = status === 'canceled' ? DAY_MS : MINUTE_MS;
-  const refreshAt = checkedAt < periodEnd ? periodEnd : checkedAt + intervalMs;
-  return refreshAt <= Date.now();
+  const refreshAtMs =
+    periodEndMs !== null && checkedAtMs < periodEndMs
+      ? periodEndMs
+      : checkedAtMs + intervalMs;
+  return refreshAtMs <= Date.now();
 }
 
 export function createEntitlementService(
@@ -42,17 +27,6 @@ export function createEntitlementService(
   billingService: BillingService,
   log: FastifyBaseLogger,
 ) {
-  function toEntitlement(userId: string, owned: Subscription[]): Entitlement {
-    const [best] = owned.toSorted(compareAccess);
-    return {
-      userId,
-      status: best?.status ?? 'none',
-      currentPeriodEnd: best?.currentPeriodEnd
-        ? new Date(best.currentPeriodEnd).toISOString()
-        : null,
-    };
-  }
-
   function getStoredEntitlement(userId: string): Entitlement {
     return toEntitlement(userId, subscriptions.listSubscriptions(userId));
   }
@@ -65,7 +39,7 @@ export function createEntitlementService(
     try {
       await billingService.syncSubscription(store, id);
     } catch (error) {
-      log.warn({ err: error, store }, 'Refreshing a subscription failed');
+      log.error({ err: error, store }, 'Refreshing a subscription failed');
     }
   }
 

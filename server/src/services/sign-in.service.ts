@@ -51,12 +51,12 @@ export function createSignInService({
       {
         key: `codes:${emailHash}`,
         limit: limits.perDay,
-        expiresAt: Date.now() + DAY_MS,
+        expiresAtMs: Date.now() + DAY_MS,
       },
       {
         key: `resend:${emailHash}`,
         limit: limits.perResendInterval,
-        expiresAt: Date.now() + RESEND_INTERVAL_S * SECOND_MS,
+        expiresAtMs: Date.now() + RESEND_INTERVAL_S * SECOND_MS,
       },
     ];
   }

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
-import type { FakeSubscription } from '../../dev/stores/ledger.js';
+import type { FakeSubscription } from '../../dev/stores/subscription-repository.js';
 import type { Config } from '../../src/config.js';
 import type { App } from '../../src/routes/types.js';
 import type { Session } from '../../src/schemas/auth.schemas.js';
@@ -29,13 +29,16 @@ export async function buySubscription(
   accountToken?: string,
   overrides?: Partial<FakeSubscription>,
 ) {
-  const sold = fakes.ledger.sellSubscription({
+  const sold = fakes.subscriptions.sellSubscription({
     store,
     storeAccountId: randomUUID(),
     accountToken,
     ...overrides,
   });
-  const subscription = fakes.ledger.saveSubscription({ ...sold, ...overrides });
+  const subscription = fakes.subscriptions.saveSubscription({
+    ...sold,
+    ...overrides,
+  });
   return {
     ...subscription,
     receipt: await fakes.stores[store].createReceipt(subscription),

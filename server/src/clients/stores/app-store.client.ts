@@ -5,7 +5,7 @@ import { Compile } from 'typebox/compile';
 import { ApiError } from '../../errors.js';
 import {
   fetchUpstream,
-  parseJson,
+  getErrorReason,
   readJson,
   type UpstreamResponse,
 } from '../upstream.js';
@@ -29,7 +29,7 @@ export interface AppStoreClient extends StoreClient {
   verifyNotification(signedPayload: string): Promise<string | undefined>;
 }
 
-export const TRANSACTION_NOT_FOUND_ERROR_CODE = 4040010;
+const TRANSACTION_NOT_FOUND_ERROR_CODE = '4040010';
 
 const transactionValidator = Compile(
   Type.Object({
@@ -47,6 +47,7 @@ const renewalValidator = Compile(
   Type.Object({
     signedDate: Type.Number(),
     gracePeriodExpiresDate: Type.Optional(Type.Integer()),
+    autoRenewStatus: Type.Optional(Type.Integer()),
   }),
 );
 
@@ -60,28 +61,30 @@ const notificationValidator = Compile(
   }),
 );
 
-const LastTransactionSchema = Type.Object({
-  originalTransactionId: Type.String(),
-  status: Type.Integer(),
-  signedTransactionInfo: Type.String(),
-  signedRenewalInfo: Type.String(),
-});
+// The response lists all of the customer's subscriptions, and Apple may omit any field.
+const LastTransactionSchema = Type.Partial(
+  Type.Object({
+    originalTransactionId: Type.String(),
+    status: Type.Integer(),
+    signedTransactionInfo: Type.String(),
+    signedRenewalInfo: Type.String(),
+  }),
+);
 
 const statusesValidator = Compile(
   Type.Object({
     data: Type.Array(
-      Type.Object({ lastTransactions: Type.Array(LastTransactionSchema) }),
+      Type.Object({
+        lastTransactions: Type.Optional(Type.Array(LastTransactionSchema)),
+      }),
     ),
   }),
 );
 
-const errorValidator = Compile(Type.Object({ errorCode: Type.Integer() }));
-
-function isTransactionNotFound({ status, body }: UpstreamResponse): boolean {
+function isTransactionNotFound(response: UpstreamResponse): boolean {
   return (
-    status === 404 &&
-    parseJson(body, errorValidator)?.errorCode ===
-      TRANSACTION_NOT_FOUND_ERROR_CODE
+    response.status === 404 &&
+    getErrorReason(response) === TRANSACTION_NOT_FOUND_ERROR_CODE
   );
 }
 
@@ -107,7 +110,7 @@ async function fetchStatuses(
       },
     );
 
-  // App Review buys in the sandbox, and production answers 401 until the app's
+  // App Review buys in the sandbox, and production returns 401 until the app's
   // first release.
   const response = await sendRequest(config.productionUrl);
   if (response.status !== 401 && !isTransactionNotFound(response)) {
@@ -167,32 +170,31 @@ export function createAppStoreClient(config: AppStoreConfig): AppStoreClient {
         return undefined;
       }
       const latest = readJson(response, statusesValidator)
-        .data.flatMap(group => group.lastTransactions)
+        .data.flatMap(group => group.lastTransactions ?? [])
         .find(({ originalTransactionId }) => originalTransactionId === id);
       if (!latest) {
         return undefined;
       }
+      const { status, signedTransactionInfo = '', signedRenewalInfo } = latest;
       const transaction = await verifySignedData(
-        latest.signedTransactionInfo,
+        signedTransactionInfo,
         transactionValidator,
         root,
       );
-      const renewal = await verifySignedData(
-        latest.signedRenewalInfo,
-        renewalValidator,
-        root,
-      );
-      if (!transaction || !renewal) {
+      const renewal = signedRenewalInfo
+        ? await verifySignedData(signedRenewalInfo, renewalValidator, root)
+        : {};
+      if (status === undefined || !transaction || !renewal) {
         throw new ApiError(
           'upstream_failed',
-          'App Store returned signed data that failed verification',
+          'App Store returned a subscription that is incomplete or failed verification',
         );
       }
       if (!isOwnProduct(transaction)) {
         return undefined;
       }
       return {
-        ...mapAppStoreState(latest.status, { ...renewal, ...transaction }),
+        ...mapAppStoreState(status, { ...renewal, ...transaction }),
         accountToken: transaction.appAccountToken?.toLowerCase(),
       };
     },

@@ -6,8 +6,8 @@ import type { Validator } from '../upstream.js';
 
 // Apple's root also certifies developers' keys. These extensions mark the
 // certificates that sign App Store data.
-export const SIGNING_CERTIFICATE_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_CERTIFICATE_OID = '1.2.840.113635.100.6.2.1';
+const SIGNING_CERTIFICATE_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_CERTIFICATE_OID = '1.2.840.113635.100.6.2.1';
 
 function hasExtension(certificate: X509Certificate, oid: string): boolean {
   const { extensions } = AsnConvert.parse(
@@ -41,7 +41,7 @@ function isValidAt(
 function getTrustedKey(
   x5c: string[],
   root: X509Certificate,
-  signedDate: number,
+  signedAtMs: number,
 ): KeyObject {
   const [leaf, intermediate] = x5c
     .slice(0, 2)
@@ -54,7 +54,7 @@ function getTrustedKey(
     hasExtension(intermediate, INTERMEDIATE_CERTIFICATE_OID) &&
     hasExtension(leaf, SIGNING_CERTIFICATE_OID) &&
     [leaf, intermediate, root].every(certificate =>
-      isValidAt(certificate, signedDate),
+      isValidAt(certificate, signedAtMs),
     );
   if (!isTrusted) {
     throw new Error('x5c is not an App Store certificate chain');

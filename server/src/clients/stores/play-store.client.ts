@@ -3,11 +3,13 @@ import { Compile } from 'typebox/compile';
 import {
   assertSuccess,
   fetchUpstream,
+  getErrorReason,
   parseJson,
   readJson,
+  type UpstreamResponse,
 } from '../upstream.js';
 import { createPlayAuth, type PlayAuthConfig } from './play-store.auth.js';
-import { mapPlayStoreState } from './subscription-state.js';
+import { createEndedState, mapPlayStoreState } from './subscription-state.js';
 import type { StoreClient } from './types.js';
 
 export interface PlayStoreConfig extends PlayAuthConfig {
@@ -26,7 +28,8 @@ export interface PlayStoreClient extends StoreClient {
 
 // A token becomes a URL path segment, where "." and ".." would change the path.
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
-const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+const CONCURRENT_UPDATE_STATUS = 409;
+const TOKEN_NO_LONGER_VALID_STATUS = 410;
 
 const AccountIdentifiersSchema = Type.Optional(
   Type.Object({ obfuscatedExternalAccountId: Type.Optional(Type.String()) }),
@@ -40,6 +43,9 @@ const purchaseValidator = Compile(
       Type.Object({
         productId: Type.String(),
         expiryTime: Type.Optional(Type.String({ format: 'date-time' })),
+        autoRenewingPlan: Type.Optional(
+          Type.Object({ autoRenewEnabled: Type.Optional(Type.Boolean()) }),
+        ),
       }),
     ),
     linkedPurchaseToken: Type.Optional(Type.String()),
@@ -64,6 +70,14 @@ const notificationValidator = Compile(
     voidedPurchaseNotification: PurchaseEventSchema,
   }),
 );
+
+/** `applicationNotFound` has status 404 too, but is a fault of our configuration. */
+function isUnknownToken(response: UpstreamResponse): boolean {
+  return (
+    [400, 404].includes(response.status) &&
+    getErrorReason(response) !== 'applicationNotFound'
+  );
+}
 
 export function createPlayStoreClient(
   config: PlayStoreConfig,
@@ -116,7 +130,10 @@ export function createPlayStoreClient(
         `/subscriptionsv2/${tokenPath}`,
         deadline,
       );
-      if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) {
+      if (response.status === TOKEN_NO_LONGER_VALID_STATUS) {
+        return createEndedState(null);
+      }
+      if (isUnknownToken(response)) {
         return undefined;
       }
       const purchase = readJson(response, purchaseValidator);
@@ -129,12 +146,17 @@ export function createPlayStoreClient(
 
       async function acknowledgePurchase(): Promise<void> {
         const path = `/subscriptions/${config.productId}/${tokenPath}:acknowledge`;
-        assertSuccess(await sendRequest('POST', path, deadline));
+        const acknowledgement = await sendRequest('POST', path, deadline);
+        // The app's verification and Google's notification both acknowledge a new purchase.
+        if (acknowledgement.status !== CONCURRENT_UPDATE_STATUS) {
+          assertSuccess(acknowledgement);
+        }
       }
 
       const state = mapPlayStoreState(
         purchase.subscriptionState,
         item.expiryTime ? Date.parse(item.expiryTime) : undefined,
+        item.autoRenewingPlan?.autoRenewEnabled ?? false,
       );
       const needsAcknowledgement =
         state.status === 'active' &&

@@ -1,12 +1,12 @@
 import type { EntitlementStatus } from '../../schemas/billing.schemas.js';
-import { DAY_MS } from '../../time.js';
-
-/** The app grants premium for this long after a `past_due` period ends. */
-export const GRACE_PERIOD_MS = 3 * DAY_MS;
 
 export interface SubscriptionState {
   status: EntitlementStatus;
-  currentPeriodEnd: number | null;
+  /** The end of the paid period. */
+  periodEndMs: number | null;
+  /** The end of a `past_due` subscription's grace period, if it has one. */
+  graceEndMs: number | null;
+  willRenew: boolean;
 }
 
 export interface StoreSubscription extends SubscriptionState {

@@ -4,7 +4,7 @@ export interface Quota {
   key: string;
   limit: number;
   /** The end of the window if this use starts one. */
-  expiresAt: number;
+  expiresAtMs: number;
 }
 
 export type CountersRepository = ReturnType<typeof createCountersRepository>;
@@ -12,9 +12,9 @@ export type CountersRepository = ReturnType<typeof createCountersRepository>;
 export function createCountersRepository(database: Database) {
   const selectCounter = database.prepare<
     [string, number],
-    { count: number; expiresAt: number }
+    { count: number; expiresAtMs: number }
   >(
-    'SELECT count, expires_at AS expiresAt FROM counters WHERE key = ? AND expires_at > ?',
+    'SELECT count, expires_at AS expiresAtMs FROM counters WHERE key = ? AND expires_at > ?',
   );
   const replaceCounter = database.prepare<[string, number, number]>(
     'REPLACE INTO counters (key, count, expires_at) VALUES (?, ?, ?)',
@@ -37,10 +37,10 @@ export function createCountersRepository(database: Database) {
         }));
         const exhausted = counters.find(({ count, limit }) => count >= limit);
         if (exhausted) {
-          return { exhaustedUntil: exhausted.expiresAt };
+          return { exhaustedUntil: exhausted.expiresAtMs };
         }
-        for (const { key, count, expiresAt } of counters) {
-          replaceCounter.run(key, count + 1, expiresAt);
+        for (const { key, count, expiresAtMs } of counters) {
+          replaceCounter.run(key, count + 1, expiresAtMs);
         }
         return {};
       },

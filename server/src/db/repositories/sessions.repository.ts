@@ -17,8 +17,12 @@ export function createSessionsRepository(database: Database) {
   );
 
   return {
-    insertSession(tokenHash: string, userId: string, expiresAt: number): void {
-      insertRow.run(tokenHash, userId, expiresAt);
+    insertSession(
+      tokenHash: string,
+      userId: string,
+      expiresAtMs: number,
+    ): void {
+      insertRow.run(tokenHash, userId, expiresAtMs);
     },
 
     findUserId(tokenHash: string): string | undefined {

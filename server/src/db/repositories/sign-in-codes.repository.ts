@@ -24,8 +24,8 @@ export function createSignInCodesRepository(database: Database) {
 
   return {
     /** Stores a code in place of any earlier code for the address. */
-    saveCode(emailHash: string, codeHash: string, expiresAt: number): void {
-      replaceRow.run(emailHash, codeHash, expiresAt);
+    saveCode(emailHash: string, codeHash: string, expiresAtMs: number): void {
+      replaceRow.run(emailHash, codeHash, expiresAtMs);
     },
 
     /** Counts an attempt and returns the updated code, unless none is unexpired. */

@@ -1,18 +1,17 @@
 import type { Database } from 'better-sqlite3';
-import type {
-  EntitlementStatus,
-  Store,
-} from '../../schemas/billing.schemas.js';
+import type { SubscriptionState } from '../../clients/stores/types.js';
+import type { Store } from '../../schemas/billing.schemas.js';
 
-export interface Subscription {
+export interface Subscription extends SubscriptionState {
   store: Store;
   id: string;
   userId: string;
-  status: EntitlementStatus;
-  currentPeriodEnd: number | null;
   /** When the store request that returned this state was started. */
-  checkedAt: number;
+  checkedAtMs: number;
 }
+
+/** SQLite has no boolean type. */
+type SubscriptionRow = Omit<Subscription, 'willRenew'> & { willRenew: number };
 
 export type SubscriptionsRepository = ReturnType<
   typeof createSubscriptionsRepository
@@ -20,23 +19,29 @@ export type SubscriptionsRepository = ReturnType<
 
 const SELECT_SUBSCRIPTIONS = `
   SELECT store, id, user_id AS userId, status,
-    current_period_end AS currentPeriodEnd, checked_at AS checkedAt
+    current_period_end AS periodEndMs, grace_period_end AS graceEndMs,
+    will_renew AS willRenew, checked_at AS checkedAtMs
   FROM subscriptions`;
 
+function fromRow(row: SubscriptionRow): Subscription {
+  return { ...row, willRenew: row.willRenew === 1 };
+}
+
 export function createSubscriptionsRepository(database: Database) {
-  const selectById = database.prepare<[Store, string], Subscription>(
+  const selectById = database.prepare<[Store, string], SubscriptionRow>(
     `${SELECT_SUBSCRIPTIONS} WHERE store = ? AND id = ?`,
   );
-  const selectByUser = database.prepare<[string], Subscription>(
+  const selectByUser = database.prepare<[string], SubscriptionRow>(
     `${SELECT_SUBSCRIPTIONS} WHERE user_id = ?`,
   );
-  const upsertRow = database.prepare<Subscription>(
-    `INSERT INTO subscriptions (store, id, user_id, status, current_period_end, checked_at)
-     VALUES (@store, @id, @userId, @status, @currentPeriodEnd, @checkedAt)
+  const upsertRow = database.prepare<SubscriptionRow>(
+    `INSERT INTO subscriptions
+       (store, id, user_id, status, current_period_end, grace_period_end, will_renew, checked_at)
+     VALUES (@store, @id, @userId, @status, @periodEndMs, @graceEndMs, @willRenew, @checkedAtMs)
      ON CONFLICT (store, id) DO UPDATE SET
-       user_id = @userId, status = @status,
-       current_period_end = @currentPeriodEnd, checked_at = @checkedAt
-     WHERE checked_at <= @checkedAt`,
+       user_id = @userId, status = @status, current_period_end = @periodEndMs,
+       grace_period_end = @graceEndMs, will_renew = @willRenew, checked_at = @checkedAtMs
+     WHERE checked_at <= @checkedAtMs`,
   );
   const deleteRow = database.prepare<[Store, string]>(
     'DELETE FROM subscriptions WHERE store = ? AND id = ?',
@@ -50,29 +55,33 @@ export function createSubscriptionsRepository(database: Database) {
 
   return {
     findSubscription(store: Store, id: string): Subscription | undefined {
-      return selectById.get(store, id);
+      const row = selectById.get(store, id);
+      return row && fromRow(row);
     },
 
     listSubscriptions(userId: string): Subscription[] {
-      return selectByUser.all(userId);
+      return selectByUser.all(userId).map(fromRow);
     },
 
     /**
      * Stores `subscription` unless the stored state is from a later store request,
-     * and retires the subscription that it replaces.
+     * and marks the subscription `replaced.id` as replaced.
      */
     saveSubscription: database.transaction(
       (
         subscription: Subscription,
-        replaced?: { id: string; expiresAt: number },
+        replaced?: { id: string; expiresAtMs: number },
       ): void => {
-        upsertRow.run(subscription);
+        upsertRow.run({
+          ...subscription,
+          willRenew: Number(subscription.willRenew),
+        });
         if (replaced) {
           deleteRow.run(subscription.store, replaced.id);
           insertReplaced.run(
             subscription.store,
             replaced.id,
-            replaced.expiresAt,
+            replaced.expiresAtMs,
           );
         }
       },

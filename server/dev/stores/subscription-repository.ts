@@ -4,6 +4,22 @@ import type { Store } from '../../src/schemas/billing.schemas.js';
 import { DAY_MS } from '../../src/time.js';
 
 export const PERIOD_MS = 30 * DAY_MS;
+/** The billing grace period that is configured in both stores. */
+export const GRACE_PERIOD_MS = 3 * DAY_MS;
+
+/**
+ * `canceled` is paid for with auto-renewal off, `past_due` is in the grace period
+ * and `on_hold` is still unpaid after it.
+ */
+export const FAKE_STATES = [
+  'active',
+  'canceled',
+  'past_due',
+  'on_hold',
+  'ended',
+  'refunded',
+] as const;
+export type FakeState = (typeof FAKE_STATES)[number];
 
 export interface FakeSubscription {
   store: Store;
@@ -12,8 +28,8 @@ export interface FakeSubscription {
   id: string;
   transactionId: string;
   accountToken?: string;
-  state: 'active' | 'past_due' | 'ended' | 'refunded';
-  periodEnd: number;
+  state: FakeState;
+  periodEndMs: number;
   /** Google Play only. */
   isAcknowledged?: boolean;
   /** Replaces fields of the store's purchase or transaction record. */
@@ -26,23 +42,46 @@ export interface Order {
   accountToken?: string;
 }
 
-export type Ledger = ReturnType<typeof openLedger>;
+export type FakeSubscriptionRepository = ReturnType<
+  typeof openSubscriptionRepository
+>;
 
+/** Returns true if the store on the phone lists the purchase. */
 export function isCurrent({ state }: FakeSubscription): boolean {
-  return state === 'active' || state === 'past_due';
+  return state === 'active' || state === 'canceled' || state === 'past_due';
 }
 
-/** An active subscription renews by itself. */
-function applyRenewals(subscription: FakeSubscription): FakeSubscription {
-  let { periodEnd } = subscription;
-  while (subscription.state === 'active' && periodEnd <= Date.now()) {
-    periodEnd += PERIOD_MS;
+/** At the end of its period an active subscription renews and a canceled one ends. */
+function applyElapsedTime(subscription: FakeSubscription): FakeSubscription {
+  let { state, periodEndMs } = subscription;
+  while (state === 'active' && periodEndMs <= Date.now()) {
+    periodEndMs += PERIOD_MS;
   }
-  return { ...subscription, periodEnd };
+  if (state === 'canceled' && periodEndMs <= Date.now()) {
+    state = 'ended';
+  }
+  return { ...subscription, state, periodEndMs };
+}
+
+/** Returns the end of the paid period once `subscription` has changed to `state`. */
+function getPeriodEndMs(
+  subscription: FakeSubscription,
+  state: FakeState,
+): number {
+  switch (state) {
+    case 'active':
+      return Date.now() + PERIOD_MS;
+    case 'canceled':
+      return subscription.periodEndMs;
+    case 'on_hold':
+      return Date.now() - GRACE_PERIOD_MS;
+    default:
+      return Date.now();
+  }
 }
 
 /** The subscriptions that both fake stores have sold, kept in the JSON file `path` if given. */
-export function openLedger(path?: string) {
+export function openSubscriptionRepository(path?: string) {
   let subscriptions =
     path && existsSync(path)
       ? (JSON.parse(readFileSync(path, 'utf8')) as FakeSubscription[])
@@ -63,7 +102,7 @@ export function openLedger(path?: string) {
   function listSubscriptions(storeAccountId: string): FakeSubscription[] {
     return subscriptions
       .filter(subscription => subscription.storeAccountId === storeAccountId)
-      .map(applyRenewals);
+      .map(applyElapsedTime);
   }
 
   return {
@@ -74,16 +113,15 @@ export function openLedger(path?: string) {
       const subscription = subscriptions.find(
         item => item.store === store && item.id === id,
       );
-      return subscription && applyRenewals(subscription);
+      return subscription && applyElapsedTime(subscription);
     },
 
-    /** Becoming active starts a new period; every other state ends the period now. */
     changeState(
       subscription: FakeSubscription,
-      state: FakeSubscription['state'],
+      state: FakeState,
     ): FakeSubscription {
-      const periodEnd = Date.now() + (state === 'active' ? PERIOD_MS : 0);
-      return saveSubscription({ ...subscription, state, periodEnd });
+      const periodEndMs = getPeriodEndMs(subscription, state);
+      return saveSubscription({ ...subscription, state, periodEndMs });
     },
 
     /** Starts a subscription, or returns the one that the store account already has. */
@@ -104,7 +142,7 @@ export function openLedger(path?: string) {
             : `fake.${randomUUID()}`,
         transactionId,
         state: 'active',
-        periodEnd: Date.now() + PERIOD_MS,
+        periodEndMs: Date.now() + PERIOD_MS,
       });
     },
   };
