@@ -15,7 +15,7 @@ import { registerOpenApi } from './openapi.js';
 import { registerRoutes } from './routes/index.js';
 import type { App } from './routes/types.js';
 import { MAX_PLACE_ID_LENGTH } from './schemas/photos.schemas.js';
-import { FILTERED_COUNT_HEADER } from './schemas/places.schemas.js';
+import { SearchHeadersSchema } from './schemas/places.schemas.js';
 import { createServices } from './services/index.js';
 import { SECOND_MS } from './time.js';
 
@@ -54,7 +54,10 @@ export async function buildApp(
   await app.register(cors, {
     origin: config.corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: [FILTERED_COUNT_HEADER, 'Retry-After'],
+    exposedHeaders: [
+      ...Object.keys(SearchHeadersSchema.properties),
+      'Retry-After',
+    ],
   });
   await app.register(rateLimit, { global: false });
   await registerOpenApi(app);

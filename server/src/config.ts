@@ -11,10 +11,8 @@ export interface Config {
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   corsOrigins: (string | RegExp)[];
-  /** Deadline for all the outside calls of one request. */
+  /** Deadline for all the upstream calls of one request. */
   upstreamTimeoutMs: number;
-  /** Nearby searches per draw where a single search reaches Google's result cap. */
-  searchSampleCount: number;
   ipLimitMultiplier: number;
   codeLimits: CodeLimits;
   dailyBudgets: DailyBudgets;
@@ -25,11 +23,11 @@ export interface Config {
 }
 
 export const DEFAULT_CONFIG = {
-  trustedProxies: [],
+  // The TLS proxy usually runs on the same host.
+  trustedProxies: ['loopback'],
   corsOrigins: [],
   // The app's own timeout is 10 s.
   upstreamTimeoutMs: 7000,
-  searchSampleCount: 3,
   ipLimitMultiplier: 1,
   codeLimits: { perResendInterval: 1, perDay: 10 },
   dailyBudgets: { searches: 3000, routes: 3000, photos: 8000 },

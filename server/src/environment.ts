@@ -12,15 +12,12 @@ import {
 } from './config.js';
 
 const RequiredString = Type.String({ minLength: 1 });
-const CommaSeparatedList = Type.Unsafe<string[]>(
-  Type.String({ separator: ',', default: '' }),
-);
-const {
-  dailyBudgets,
-  ipLimitMultiplier,
-  searchSampleCount,
-  upstreamTimeoutMs,
-} = DEFAULT_CONFIG;
+const defineList = (defaultItems: string[]) =>
+  Type.Unsafe<string[]>(
+    Type.String({ separator: ',', default: defaultItems.join() }),
+  );
+const { dailyBudgets, ipLimitMultiplier, trustedProxies, upstreamTimeoutMs } =
+  DEFAULT_CONFIG;
 
 export const LISTEN_VARIABLES = {
   HOST: Type.String({ default: '127.0.0.1' }),
@@ -32,17 +29,12 @@ const EnvironmentSchema = Type.Object({
   LOG_LEVEL: Type.Enum(['error', 'warn', 'info'], { default: 'info' }),
   DATABASE_PATH: RequiredString,
   AUTH_SECRET: Type.String({ minLength: 32 }),
-  TRUSTED_PROXIES: CommaSeparatedList,
-  CORS_ORIGINS: CommaSeparatedList,
+  TRUSTED_PROXIES: defineList(trustedProxies),
+  CORS_ORIGINS: defineList([]),
   UPSTREAM_TIMEOUT_MS: Type.Integer({
     minimum: 1000,
     maximum: 9000,
     default: upstreamTimeoutMs,
-  }),
-  SEARCH_SAMPLE_COUNT: Type.Integer({
-    minimum: 1,
-    maximum: 10,
-    default: searchSampleCount,
   }),
   IP_LIMIT_MULTIPLIER: Type.Number({
     minimum: 0.1,
@@ -111,7 +103,6 @@ export function loadConfig(environment: Environment): Config {
     trustedProxies: environment.TRUSTED_PROXIES.map(proxy => proxy.trim()),
     corsOrigins: environment.CORS_ORIGINS.map(origin => origin.trim()),
     upstreamTimeoutMs: environment.UPSTREAM_TIMEOUT_MS,
-    searchSampleCount: environment.SEARCH_SAMPLE_COUNT,
     ipLimitMultiplier: environment.IP_LIMIT_MULTIPLIER,
     codeLimits: DEFAULT_CONFIG.codeLimits,
     dailyBudgets: {

@@ -4,7 +4,12 @@ import { SessionComponent } from './schemas/auth.schemas.js';
 import { EntitlementComponent } from './schemas/billing.schemas.js';
 import { ErrorResponseComponent } from './schemas/common.schemas.js';
 import { CreditComponent, PhotoComponent } from './schemas/photos.schemas.js';
-import { CuisineComponent, PlaceComponent } from './schemas/places.schemas.js';
+import {
+  CuisineComponent,
+  DietComponent,
+  PlaceComponent,
+  PriceRangeComponent,
+} from './schemas/places.schemas.js';
 import {
   ManeuverComponent,
   RouteComponent,
@@ -13,11 +18,13 @@ import {
 const COMPONENTS = [
   CreditComponent,
   CuisineComponent,
+  DietComponent,
   EntitlementComponent,
   ErrorResponseComponent,
   ManeuverComponent,
   PhotoComponent,
   PlaceComponent,
+  PriceRangeComponent,
   RouteComponent,
   SessionComponent,
 ];

@@ -186,3 +186,24 @@ export const PLACE_KINDS = {
     sideDishes: '🥖 🥗 🧀 ☕ 🍮',
   },
 } satisfies Record<Cuisine | 'bistro', PlaceKind>;
+
+function defineNonDiningKind(
+  primaryType: string,
+  typeName: Localized,
+): PlaceKind {
+  return {
+    ...PLACE_KINDS.bistro,
+    types: [primaryType, 'restaurant'],
+    typeName,
+    nameTemplates: [{ en: `* ${typeName.en}`, ja: `${typeName.ja} *` }],
+  };
+}
+
+/** Businesses that Google also lists as restaurants. */
+export const NON_DINING_KINDS = [
+  defineNonDiningKind('resort_hotel', { en: 'Resort', ja: 'リゾートホテル' }),
+  defineNonDiningKind('grocery_store', { en: 'Grocery', ja: '食料品店' }),
+  defineNonDiningKind('catering_service', { en: 'Catering', ja: '仕出し' }),
+  defineNonDiningKind('pizza_delivery', { en: 'Delivery', ja: '宅配ピザ' }),
+  defineNonDiningKind('book_store', { en: 'Bookshop', ja: '書店' }),
+];

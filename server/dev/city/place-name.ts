@@ -35,6 +35,9 @@ const NAME_WORDS: Localized[] = [
 ];
 
 export function getPlaceName(place: CityPlace, language: Language): string {
+  if (place.name) {
+    return place.name[language];
+  }
   const random = createRandom(`name:${place.id}`);
   const template = pickItem(random, place.kind.nameTemplates)[language];
   return template.replace('*', pickItem(random, NAME_WORDS)[language]);

@@ -1,9 +1,4 @@
-import type {
-  FastifyError,
-  FastifyReply,
-  FastifyRequest,
-  onRequestHookHandler,
-} from 'fastify';
+import type { FastifyError, FastifyReply, onRequestHookHandler } from 'fastify';
 import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { App } from '../../src/routes/types.js';
 import { generatedCity, type City } from '../city/city.js';
@@ -19,7 +14,8 @@ import {
   searchTextSchema,
 } from './request.schemas.js';
 import { createRouteRecord } from './route-record.js';
-import { searchNearby, searchText } from './search.js';
+import { hasConflictingTypes, searchNearby, searchText } from './search.js';
+import { PLACE_FIELDS, ROUTE_FIELDS, SEARCH_FIELDS } from './vocabulary.js';
 
 const API_KEY = 'fake-google-api-key';
 const HTTP_STATUSES = { INVALID_ARGUMENT: 400, NOT_FOUND: 404, INTERNAL: 500 };
@@ -57,18 +53,15 @@ function sendError(
   return reply.status(code).send({ error: { code, message, status, details } });
 }
 
-function sendMasked(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  body: object,
-) {
-  const fieldMask = request.headers['x-goog-fieldmask'];
-  return typeof fieldMask === 'string' && /^[\w.,]+$/.test(fieldMask)
+function sendMasked(reply: FastifyReply, validFields: string[], body: object) {
+  const fieldMask = reply.request.headers['x-goog-fieldmask'];
+  return typeof fieldMask === 'string' &&
+    fieldMask.split(',').every(field => validFields.includes(field))
     ? reply.send(applyFieldMask(body, fieldMask))
     : sendError(
         reply,
         'INVALID_ARGUMENT',
-        'X-Goog-FieldMask is missing or malformed',
+        'X-Goog-FieldMask is missing or names an unknown field',
       );
 }
 
@@ -101,10 +94,17 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     '/v1/places::searchNearby',
     { schema: searchNearbySchema, onRequest },
     (request, reply) => {
+      if (hasConflictingTypes(request.body)) {
+        return sendError(
+          reply,
+          'INVALID_ARGUMENT',
+          'A type is both included and excluded',
+        );
+      }
       const places = searchNearby(state.city, request.body).map(place =>
         toPlaceRecord(place, request.body.languageCode),
       );
-      return sendMasked(request, reply, { places });
+      return sendMasked(reply, SEARCH_FIELDS, { places });
     },
   );
 
@@ -115,7 +115,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
       const places = searchText(state.city, request.body).map(place =>
         toPlaceRecord(place, request.body.languageCode),
       );
-      return sendMasked(request, reply, { places });
+      return sendMasked(reply, SEARCH_FIELDS, { places });
     },
   );
 
@@ -129,7 +129,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
         fromLatLng(destination.location.latLng),
         languageCode,
       );
-      return sendMasked(request, reply, { routes: [route] });
+      return sendMasked(reply, ROUTE_FIELDS, { routes: [route] });
     },
   );
 
@@ -139,7 +139,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     (request, reply) => {
       const place = state.city.findPlace(request.params.id);
       return place
-        ? sendMasked(request, reply, toPlaceRecord(place, 'en'))
+        ? sendMasked(reply, PLACE_FIELDS, toPlaceRecord(place, 'en'))
         : sendError(reply, 'NOT_FOUND', 'Unknown place ID');
     },
   );

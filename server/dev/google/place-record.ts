@@ -1,6 +1,7 @@
 import { toLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
 import type { CityPlace } from '../city/city.js';
+import { getCountry } from '../city/countries.js';
 import {
   describeOpeningHours,
   getUtcOffsetMinutes,
@@ -16,6 +17,17 @@ const PRICE_LEVEL_NAMES = [
   'VERY_EXPENSIVE',
 ];
 const PHOTO_AUTHOR = { en: 'Sample illustration', ja: 'サンプルイラスト' };
+
+function toPriceRange({ location, priceRangeLevel }: CityPlace) {
+  if (priceRangeLevel === undefined) {
+    return undefined;
+  }
+  const { currencyCode, startPrices } = getCountry(location);
+  const [startPrice, endPrice] = startPrices
+    .slice(priceRangeLevel - 1)
+    .map(price => ({ currencyCode, units: String(price) }));
+  return { startPrice, endPrice };
+}
 
 /** Returns `place` in the format of the Places API. */
 export function toPlaceRecord(place: CityPlace, language: Language) {
@@ -35,12 +47,20 @@ export function toPlaceRecord(place: CityPlace, language: Language) {
       languageCode: language,
     },
     formattedAddress: getAddress(location, language),
+    shortFormattedAddress: getAddress(location, language),
+    addressComponents: [
+      { shortText: getCountry(location).code, types: ['country', 'political'] },
+    ],
     businessStatus: 'OPERATIONAL',
     priceLevel:
       priceLevel === undefined
         ? undefined
         : `PRICE_LEVEL_${PRICE_LEVEL_NAMES[priceLevel]}`,
+    priceRange: toPriceRange(place),
     rating: place.rating,
+    userRatingCount: place.ratingCount,
+    websiteUri: place.hasWebsite ? `https://www.example.com/${id}` : undefined,
+    servesVegetarianFood: place.servesVegetarianFood,
     utcOffsetMinutes: getUtcOffsetMinutes(location.lng),
     currentOpeningHours:
       schedule && describeOpeningHours(schedule, location.lng, language),
@@ -48,6 +68,7 @@ export function toPlaceRecord(place: CityPlace, language: Language) {
       name: `places/${id}/photos/${index}`,
       widthPx: 1200,
       heightPx: 900,
+      googleMapsUri: `https://maps.example.com/${id}/photos/${index}`,
       authorAttributions: [
         {
           displayName: PHOTO_AUTHOR[language],

@@ -1,6 +1,7 @@
 import Type, { type TProperties } from 'typebox';
 import { LatLngSchema } from '../../src/clients/google-maps/google-api.js';
 import { LanguageSchema } from '../../src/schemas/common.schemas.js';
+import { PLACE_TYPES } from './vocabulary.js';
 
 // The subset of Google's requests that the fake implements, with Google's limits.
 
@@ -17,24 +18,32 @@ const ResultCountSchema = Type.Integer({ minimum: 1, maximum: 20 });
 const WaypointSchema = Type.Object({
   location: Type.Object({ latLng: LatLngSchema }),
 });
+const AreaSchema = Type.Object({
+  circle: Type.Object({
+    center: LatLngSchema,
+    radius: Type.Number({ exclusiveMinimum: 0, maximum: 50_000 }),
+  }),
+});
+const PlaceTypeSchema = Type.String({ enum: PLACE_TYPES });
+const PlaceTypesSchema = Type.Optional(
+  Type.Array(PlaceTypeSchema, { maxItems: 50 }),
+);
 
 export const searchNearbySchema = defineBody({
-  locationRestriction: Type.Object({
-    circle: Type.Object({
-      center: LatLngSchema,
-      radius: Type.Number({ exclusiveMinimum: 0, maximum: 50_000 }),
-    }),
-  }),
-  includedTypes: Type.Array(Type.String(), { maxItems: 50 }),
+  locationRestriction: AreaSchema,
+  includedTypes: PlaceTypesSchema,
+  excludedTypes: PlaceTypesSchema,
+  excludedPrimaryTypes: PlaceTypesSchema,
   rankPreference: Type.Literal('DISTANCE'),
   maxResultCount: ResultCountSchema,
 });
 
 export const searchTextSchema = defineBody({
   textQuery: Type.String({ minLength: 1 }),
-  locationRestriction: Type.Object({
-    rectangle: Type.Object({ low: LatLngSchema, high: LatLngSchema }),
-  }),
+  includedType: PlaceTypeSchema,
+  strictTypeFiltering: Type.Literal(true),
+  locationBias: AreaSchema,
+  rankPreference: Type.Literal('DISTANCE'),
   openNow: Type.Literal(true),
   minRating: Type.Optional(
     Type.Number({ minimum: 0, maximum: 5, multipleOf: 0.5 }),

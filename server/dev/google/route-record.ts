@@ -4,9 +4,10 @@ import { getDistanceM, type Coordinates } from '../../src/geo.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
 import { getStreetName } from '../city/streets.js';
 import { planWalk, type Leg } from '../city/walk.js';
-import { getCyclicItem } from '../random.js';
+import { createRandom, getCyclicItem } from '../random.js';
 
 const WALKING_SPEED_M_PER_S = 1.3;
+const STAIRS_PROBABILITY = 0.06;
 
 const PHRASES = {
   en: {
@@ -14,6 +15,7 @@ const PHRASES = {
     DEPART: 'Head {direction} on {street}',
     TURN_LEFT: 'Turn left onto {street}',
     TURN_RIGHT: 'Turn right onto {street}',
+    stairs: 'Take the stairs',
     destination: 'Destination will be on the right',
   },
   ja: {
@@ -21,6 +23,7 @@ const PHRASES = {
     DEPART: '{street}を{direction}に進む',
     TURN_LEFT: '左折して{street}に入る',
     TURN_RIGHT: '右折して{street}に入る',
+    stairs: '階段を使う',
     destination: '目的地は前方右側です',
   },
 };
@@ -50,8 +53,13 @@ export function createRouteRecord(
         '{direction}',
         getCyclicItem(phrases.directions, leg.bearingDeg / 90),
       );
-    const instructions =
-      index === legs.length - 1 ? `${text}\n${phrases.destination}` : text;
+    const hasStairs =
+      createRandom(JSON.stringify(leg.end))() < STAIRS_PROBABILITY;
+    const instructions = [
+      text,
+      ...(hasStairs ? [phrases.stairs] : []),
+      ...(index === legs.length - 1 ? [phrases.destination] : []),
+    ].join('\n');
     return {
       distanceMeters: Math.round(getDistanceM(leg.start, leg.end)),
       startLocation: { latLng: toLatLng(leg.start) },

@@ -1,14 +1,6 @@
 import type { Static } from 'typebox';
 import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
-import {
-  getTextQuery,
-  matchCuisines,
-} from '../../src/clients/google-maps/place-types.js';
-import {
-  getDistanceM,
-  wrapLongitude,
-  type Coordinates,
-} from '../../src/geo.js';
+import { getDistanceM, type Circle } from '../../src/geo.js';
 import type { City, CityPlace } from '../city/city.js';
 import { isOpenNow } from '../city/opening-hours.js';
 import type {
@@ -16,65 +8,78 @@ import type {
   searchTextSchema,
 } from './request.schemas.js';
 
-export function searchNearby(
-  city: City,
-  request: Static<typeof searchNearbySchema.body>,
-): CityPlace[] {
-  const { circle } = request.locationRestriction;
-  const center = fromLatLng(circle.center);
+type NearbyRequest = Static<typeof searchNearbySchema.body>;
+type TextRequest = Static<typeof searchTextSchema.body>;
+
+/** A location bias does not restrict, so results come from this far beyond its circle. */
+const BIAS_MARGIN_M = 500;
+
+function listByDistance(city: City, circle: Circle): CityPlace[] {
   return city
-    .listPlaces({ center, radiusM: circle.radius })
-    .filter(place =>
-      place.kind.types.some(type => request.includedTypes.includes(type)),
-    )
-    .map(place => ({ place, distanceM: getDistanceM(center, place.location) }))
+    .listPlaces(circle)
+    .map(place => ({
+      place,
+      distanceM: getDistanceM(circle.center, place.location),
+    }))
     .sort((a, b) => a.distanceM - b.distanceM)
-    .slice(0, request.maxResultCount)
     .map(({ place }) => place);
 }
 
-function listPlacesInRectangle(
-  city: City,
-  low: Coordinates,
-  high: Coordinates,
-): CityPlace[] {
-  const halfHeightDeg = (high.lat - low.lat) / 2;
-  const halfWidthDeg = wrapLongitude(high.lng - low.lng) / 2;
-  const center = {
-    lat: low.lat + halfHeightDeg,
-    lng: wrapLongitude(low.lng + halfWidthDeg),
-  };
-  return city
-    .listPlaces({ center, radiusM: getDistanceM(center, low) })
-    .filter(
-      ({ location }) =>
-        Math.abs(location.lat - center.lat) <= halfHeightDeg &&
-        Math.abs(wrapLongitude(location.lng - center.lng)) <= halfWidthDeg,
-    );
+export function hasConflictingTypes({
+  includedTypes = [],
+  excludedTypes = [],
+}: NearbyRequest): boolean {
+  return includedTypes.some(type => excludedTypes.includes(type));
 }
 
-/** Understands only the queries that the real client sends. */
-function matchesQuery(place: CityPlace, textQuery: string): boolean {
+function matchesTypes(
+  { kind: { types } }: CityPlace,
+  {
+    includedTypes = [],
+    excludedTypes = [],
+    excludedPrimaryTypes = [],
+  }: NearbyRequest,
+): boolean {
   return (
-    textQuery === getTextQuery([]) ||
-    matchCuisines(place.kind.types).some(cuisine =>
-      textQuery.includes(getTextQuery([cuisine])),
-    )
+    (includedTypes.length === 0 ||
+      types.some(type => includedTypes.includes(type))) &&
+    !types.some(type => excludedTypes.includes(type)) &&
+    !excludedPrimaryTypes.some(type => type === types[0])
   );
 }
 
-/** The rating stands in for Google's relevance ranking. */
-export function searchText(
-  city: City,
-  request: Static<typeof searchTextSchema.body>,
-): CityPlace[] {
-  const { low, high } = request.locationRestriction.rectangle;
-  return listPlacesInRectangle(city, fromLatLng(low), fromLatLng(high))
-    .filter(place => matchesQuery(place, request.textQuery))
+export function searchNearby(city: City, request: NearbyRequest): CityPlace[] {
+  const { center, radius } = request.locationRestriction.circle;
+  return listByDistance(city, { center: fromLatLng(center), radiusM: radius })
+    .filter(place => matchesTypes(place, request))
+    .slice(0, request.maxResultCount);
+}
+
+/** Every word of the query must occur in the place's types. No word is an operator. */
+function matchesText(
+  { kind: { types } }: CityPlace,
+  { textQuery, includedType }: TextRequest,
+): boolean {
+  const words = types.flatMap(type => type.split('_'));
+  return (
+    types.includes(includedType) &&
+    textQuery
+      .toLowerCase()
+      .split(' ')
+      .every(word => words.includes(word))
+  );
+}
+
+export function searchText(city: City, request: TextRequest): CityPlace[] {
+  const { center, radius } = request.locationBias.circle;
+  return listByDistance(city, {
+    center: fromLatLng(center),
+    radiusM: radius + BIAS_MARGIN_M,
+  })
+    .filter(place => (place.rating ?? 0) >= (request.minRating ?? 0))
+    .filter(place => matchesText(place, request))
     .filter(
       ({ schedule, location }) => schedule && isOpenNow(schedule, location.lng),
     )
-    .filter(place => (place.rating ?? 0) >= (request.minRating ?? 0))
-    .sort((a, b) => (b.rating ?? 0) - (a.rating ?? 0))
     .slice(0, request.pageSize);
 }

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../time.js';
 
 /** Requests per IP address, sized for an office of about 100 behind one address. */
 export const IP_LIMITS = {
-  places: { perMinute: 60, perDay: 300 },
+  places: { perMinute: 120, perDay: 600 },
   route: { perMinute: 120, perDay: 600 },
   photos: { perMinute: 600, perDay: 2000 },
   sendCode: { perMinute: 10, perDay: 100 },

@@ -30,6 +30,12 @@ export const PhotoComponent = defineComponent(
   Type.Object({
     ref: PhotoRefSchema,
     credits: Type.Array(CreditComponent.ref),
+    sourceUrl: Type.Optional(
+      Type.String({
+        description:
+          'The https URL of the photo on Google Maps. Users must be able to open it.',
+      }),
+    ),
   }),
 );
 export type Photo = Static<typeof PhotoComponent.ref>;

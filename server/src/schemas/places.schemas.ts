@@ -7,9 +7,11 @@ import {
   LatitudeSchema,
   LongitudeSchema,
 } from './common.schemas.js';
-import { CreditComponent, MAX_PHOTO_COUNT } from './photos.schemas.js';
-
-export const FILTERED_COUNT_HEADER = 'X-Filtered-Count';
+import {
+  CreditComponent,
+  MAX_PHOTO_COUNT,
+  PhotoComponent,
+} from './photos.schemas.js';
 
 export const CUISINES = [
   'ramen',
@@ -36,6 +38,32 @@ export const CuisineComponent = defineComponent(
 );
 export type Cuisine = Static<typeof CuisineComponent.ref>;
 
+export const DIETS = ['vegetarian', 'vegan', 'halal'] as const;
+
+export const DietComponent = defineComponent(
+  'Diet',
+  Type.Enum(DIETS, { type: 'string' }),
+);
+export type Diet = Static<typeof DietComponent.ref>;
+
+export const CurrencySchema = Type.String({
+  pattern: '^[A-Z]{3}$',
+  description: 'An ISO 4217 code.',
+});
+
+export const PriceRangeComponent = defineComponent(
+  'PriceRange',
+  Type.Object(
+    {
+      currency: CurrencySchema,
+      min: Type.Integer({ minimum: 0 }),
+      max: Type.Optional(Type.Integer({ minimum: 0 })),
+    },
+    { description: 'The price per person, in whole units of the currency.' },
+  ),
+);
+export type PriceRange = Static<typeof PriceRangeComponent.ref>;
+
 export const PlaceComponent = defineComponent(
   'Place',
   Type.Object({
@@ -54,7 +82,13 @@ export const PlaceComponent = defineComponent(
     openNowAtDraw: Type.Boolean(),
     address: Type.Optional(Type.String()),
     priceLevel: Type.Optional(Type.Integer({ minimum: 0, maximum: 4 })),
+    priceRange: Type.Optional(PriceRangeComponent.ref),
+    currency: Type.Optional(CurrencySchema),
     rating: Type.Optional(Type.Number()),
+    ratingCount: Type.Optional(Type.Integer({ minimum: 0 })),
+    websiteUrl: Type.Optional(
+      Type.String({ description: 'An absolute http or https URL.' }),
+    ),
     cuisines: Type.Optional(Type.Array(CuisineComponent.ref)),
     categoryName: Type.Optional(
       Type.String({
@@ -63,9 +97,10 @@ export const PlaceComponent = defineComponent(
     ),
     closesAt: Type.Optional(Type.String({ format: 'date-time' })),
     utcOffsetMinutes: Type.Optional(Type.Integer()),
-    photoCredits: Type.Optional(
-      Type.Array(Type.Array(CreditComponent.ref), {
-        description: 'The authors of the photo at the same index of photoRefs.',
+    photos: Type.Optional(
+      Type.Array(PhotoComponent.ref, {
+        maxItems: MAX_PHOTO_COUNT,
+        description: 'The photos of photoRefs, with their credits and sources.',
       }),
     ),
     attributions: Type.Optional(
@@ -77,9 +112,49 @@ export const PlaceComponent = defineComponent(
 );
 export type Place = Static<typeof PlaceComponent.ref>;
 
+const SearchMethodSchema = Type.Enum(['nearest', 'open'], {
+  type: 'string',
+  description:
+    '"nearest", the default, examines the 20 places nearest to the search point. "open" skips places that are closed or under minRating, but omits many others and searches for only the first of categories.',
+});
+export type SearchMethod = Static<typeof SearchMethodSchema>;
+
+export const SearchHeadersSchema = Type.Object({
+  'X-Filtered-Count': Type.Integer({
+    description:
+      'The number of open places in the circle that were found but failed the filters.',
+  }),
+  'X-Closed-Count': Type.Integer({
+    description:
+      'The number of places in the circle that were found but are not known to be open.',
+  }),
+  'X-Complete': Type.Enum(['true', 'false'], {
+    type: 'string',
+    description:
+      'True if the search found every place of the searched types in the circle. The types depend only on categories, excludedCategories and diet.',
+  }),
+  'X-Covered-Radius': Type.Optional(
+    Type.Integer({
+      description:
+        'Metres from the search point to the farthest place examined. Sent only for an incomplete "nearest" search.',
+    }),
+  ),
+});
+export type SearchHeaders = Static<typeof SearchHeadersSchema>;
+
+const defineCuisineList = (description: string) =>
+  Type.Optional(
+    Type.Array(CuisineComponent.ref, {
+      maxItems: CUISINES.length,
+      description,
+    }),
+  );
+
 export const searchPlacesSchema = {
   operationId: 'searchPlaces',
-  summary: 'Sample the open places in a circle',
+  summary: 'Find open places in a circle with one upstream search',
+  description:
+    'The search starts from searchLat and searchLng, which default to a random point in the circle.',
   querystring: Type.Object({
     lat: LatitudeSchema,
     lng: LongitudeSchema,
@@ -89,14 +164,18 @@ export const searchPlacesSchema = {
       description: 'In metres.',
     }),
     openNow: Type.Literal(true),
-    categories: Type.Optional(
-      Type.Array(CuisineComponent.ref, { maxItems: CUISINES.length }),
-    ),
+    searchLat: Type.Optional(LatitudeSchema),
+    searchLng: Type.Optional(LongitudeSchema),
+    method: Type.Optional(SearchMethodSchema),
+    categories: defineCuisineList('A place must have one of these.'),
+    excludedCategories: defineCuisineList('A place must have none of these.'),
+    diet: Type.Optional(DietComponent.ref),
     maxPrice: Type.Optional(
       Type.Integer({
         minimum: 1,
         maximum: 4,
-        description: 'A place without a price level passes.',
+        description:
+          'A place without a price level is judged by its price range, and passes if it has neither.',
       }),
     ),
     minRating: Type.Optional(
@@ -112,12 +191,7 @@ export const searchPlacesSchema = {
     200: Type.Array(PlaceComponent.ref, {
       description:
         'Distinct open places within the radius that pass the filters',
-      headers: {
-        [FILTERED_COUNT_HEADER]: Type.Integer({
-          description:
-            'The number of open places in the circle that were found but failed the filters.',
-        }),
-      },
+      headers: SearchHeadersSchema.properties,
     }),
     ...describeErrors(...GOOGLE_MAPS_CALL_ERRORS),
   },

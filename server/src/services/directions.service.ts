@@ -27,7 +27,7 @@ export function createDirectionsService(
       }
       budgetService.consumeBudget('routes');
       const route = await routesClient.computeWalkingRoute(query, deadline);
-      if (!route) {
+      if (!route || route.steps.some(step => step.maneuver === 'ferry')) {
         throw new ApiError(
           'no_route',
           'No walking route connects the origin and the destination',

@@ -66,13 +66,10 @@ export function createServices(
       secret: config.authSecret,
       limits: config.codeLimits,
     }),
-    placesService: createPlacesService({
-      placesClient: createPlacesClient(placesUrl, apiKey),
+    placesService: createPlacesService(
+      createPlacesClient(placesUrl, apiKey),
       budgetService,
-      sampleCount: config.searchSampleCount,
-      random: Math.random,
-      log,
-    }),
+    ),
     directionsService: createDirectionsService(
       createRoutesClient(routesUrl, apiKey),
       budgetService,

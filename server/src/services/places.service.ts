@@ -1,130 +1,96 @@
-import type { FastifyBaseLogger } from 'fastify';
+import type { Listing } from '../clients/google-maps/place.parser.js';
 import type {
-  PlaceFilters,
   PlaceQuery,
   PlacesClient,
 } from '../clients/google-maps/places.client.js';
-import { getDistanceM, isInCircle, pickPointInCircle } from '../geo.js';
-import type { Place } from '../schemas/places.schemas.js';
+import { getDistanceM, isInCircle, type Coordinates } from '../geo.js';
+import type { Place, SearchMethod } from '../schemas/places.schemas.js';
 import type { BudgetService } from './budget.service.js';
-import {
-  MIN_CANDIDATE_COUNT,
-  removeDuplicates,
-  thinSamples,
-  type Sample,
-} from './place-sampling.js';
+import { removeDuplicates } from './place-duplicates.js';
+import { passesFilters } from './place-filters.js';
 
-interface Dependencies {
-  placesClient: PlacesClient;
-  budgetService: BudgetService;
-  sampleCount: number;
-  random: () => number;
-  log: Pick<FastifyBaseLogger, 'warn'>;
+interface PlaceSearch extends PlaceQuery {
+  method: SearchMethod;
+  searchPoint: Coordinates;
 }
 
 interface Candidates {
+  /** The open places in the circle that pass the filters. */
   places: Place[];
-  /** Open places in the circle that were found but failed the filters. */
   filteredCount: number;
+  closedCount: number;
 }
 
-function passesFilters(
-  place: Place,
-  { cuisines, maxPrice = Infinity, minRating = 0 }: PlaceFilters,
-): boolean {
-  return (
-    (cuisines.length === 0 ||
-      cuisines.some(cuisine => place.cuisines?.includes(cuisine))) &&
-    (place.priceLevel ?? 0) <= maxPrice &&
-    (place.rating ?? 0) >= minRating
+export interface PlaceSearchResult extends Candidates {
+  /** True if no place of the searched types in the circle was missed. */
+  isComplete: boolean;
+  /** No such place was missed within this distance of the search point. */
+  coveredRadiusM?: number;
+}
+
+function selectCandidates(
+  listings: Listing[],
+  { circle, filters }: PlaceQuery,
+): Candidates {
+  const diningPlaces = removeDuplicates(
+    listings.filter(listing => listing.isDining),
   );
+  const placesInCircle = diningPlaces.filter(place =>
+    isInCircle(place, circle),
+  );
+  const openPlaces = placesInCircle.filter(place => place.openNowAtDraw);
+  const places = openPlaces.filter(place => passesFilters(place, filters));
+  return {
+    places,
+    filteredCount: openPlaces.length - places.length,
+    closedCount: placesInCircle.length - openPlaces.length,
+  };
 }
 
 /**
- * Google returns 20 places at most, so a search from the circle's center would
- * offer the same 20 every day. This service searches from random points instead.
+ * Google returns only the 20 places nearest to a point. The app varies that point
+ * between draws, guided by the radius that each search has covered.
  */
-export function createPlacesService({
-  placesClient,
-  budgetService,
-  sampleCount,
-  random,
-  log,
-}: Dependencies) {
-  function logSearchFailure(error: unknown): undefined {
-    log.warn({ err: error }, 'An additional place search failed');
-  }
-
-  /** The search covers the whole circle, so an unsaturated sample is complete. */
-  async function fetchSample(
-    query: PlaceQuery,
-    deadline: AbortSignal,
-  ): Promise<Sample> {
-    const origin = pickPointInCircle(query.circle, random);
-    const radiusM =
-      query.circle.radiusM + getDistanceM(origin, query.circle.center);
-    budgetService.consumeBudget('searches');
-    const result = await placesClient.searchNearest(
-      { ...query, circle: { center: origin, radiusM } },
-      deadline,
-    );
-    return { ...result, origin };
-  }
-
-  /** Only the first search must succeed. With fewer samples the draw is less fair. */
-  async function fetchSamples(
-    query: PlaceQuery,
-    deadline: AbortSignal,
-  ): Promise<Sample[]> {
-    const first = await fetchSample(query, deadline);
-    const remainingCount = first.isSaturated ? sampleCount - 1 : 0;
-    const remaining = await Promise.all(
-      Array.from({ length: remainingCount }, () =>
-        fetchSample(query, deadline).catch(logSearchFailure),
-      ),
-    );
-    return [first, ...remaining.filter(sample => sample !== undefined)];
-  }
-
+export function createPlacesService(
+  placesClient: PlacesClient,
+  budgetService: BudgetService,
+) {
   return {
     async searchPlaces(
-      query: PlaceQuery,
+      { method, searchPoint, ...query }: PlaceSearch,
       deadline: AbortSignal,
-    ): Promise<Candidates> {
-      const isOpenInCircle = (place: Place) =>
-        place.openNowAtDraw && isInCircle(place, query.circle);
-      const isMatch = (place: Place) =>
-        isOpenInCircle(place) && passesFilters(place, query.filters);
+    ): Promise<PlaceSearchResult> {
+      // This radius reaches all of the circle, so an unsaturated result is complete.
+      const radiusM =
+        query.circle.radiusM + getDistanceM(searchPoint, query.circle.center);
+      const upstreamQuery = {
+        ...query,
+        circle: { center: searchPoint, radiusM },
+      };
+      budgetService.consumeBudget('searches');
 
-      function selectCandidates(found: Place[]): Candidates {
-        const openPlaces = removeDuplicates(found).filter(isOpenInCircle);
-        const places = openPlaces.filter(isMatch);
-        return { places, filteredCount: openPlaces.length - places.length };
-      }
-
-      const samples = await fetchSamples(query, deadline);
-      const sampledPlaces = samples.flatMap(sample => sample.places);
-      const candidates = selectCandidates(sampledPlaces);
-      if (samples.some(sample => !sample.isSaturated)) {
-        return candidates;
-      }
-      if (candidates.places.length >= MIN_CANDIDATE_COUNT) {
-        return { ...candidates, places: thinSamples(samples, isMatch, random) };
+      if (method === 'open') {
+        const { listings } = await placesClient.searchOpen(
+          upstreamQuery,
+          deadline,
+        );
+        return { ...selectCandidates(listings, query), isComplete: false };
       }
 
-      // Most sampled places are closed or filtered out. Text Search can skip those.
-      try {
-        budgetService.consumeBudget('searches');
-        const { places } = await placesClient.searchOpen(query, deadline);
-        return selectCandidates([...sampledPlaces, ...places]);
-      } catch (error) {
-        // An empty result would tell the user that nothing matches.
-        if (candidates.places.length === 0) {
-          throw error;
-        }
-        logSearchFailure(error);
-        return candidates;
-      }
+      const { listings, isSaturated } = await placesClient.searchNearest(
+        upstreamQuery,
+        deadline,
+      );
+      const distancesM = listings.map(listing =>
+        getDistanceM(searchPoint, listing),
+      );
+      return {
+        ...selectCandidates(listings, query),
+        isComplete: !isSaturated,
+        coveredRadiusM: isSaturated
+          ? Math.round(Math.max(...distancesM))
+          : undefined,
+      };
     },
   };
 }

@@ -6,6 +6,8 @@ import {
 } from '../../schemas/common.schemas.js';
 import { fetchUpstream } from '../upstream.js';
 
+export const OptionalString = Type.Optional(Type.String());
+
 // Google's JSON omits zero values, so either coordinate can be absent.
 export const LatLngSchema = Type.Partial(
   Type.Object({ latitude: LatitudeSchema, longitude: LongitudeSchema }),

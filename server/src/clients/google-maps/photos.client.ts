@@ -5,11 +5,12 @@ import type { Photo } from '../../schemas/photos.schemas.js';
 import {
   assertSuccess,
   fetchUpstream,
+  getErrorReason,
   readJson,
   type UpstreamResponse,
 } from '../upstream.js';
 import { createGoogleRequester } from './google-api.js';
-import { parsePhotos } from './place.parser.js';
+import { parsePhotos } from './photo.parser.js';
 
 const RASTER_CONTENT_TYPE = /^image\/(jpeg|png|webp|gif|avif)\b/;
 
@@ -26,8 +27,11 @@ export interface Image {
 export type PhotosClient = ReturnType<typeof createPhotosClient>;
 
 /** An expired ID or reference gives 400 or 404, but so does an invalid API key (400). */
-function isUnknownResource({ status, body }: UpstreamResponse): boolean {
-  return status === 404 || (status === 400 && !body.includes('API_KEY_'));
+function isUnknownResource(response: UpstreamResponse): boolean {
+  return (
+    [400, 404].includes(response.status) &&
+    !getErrorReason(response)?.startsWith('API_KEY_')
+  );
 }
 
 export function createPhotosClient(baseUrl: string, apiKey: string) {

@@ -1,131 +1,100 @@
-import { CUISINES, type Cuisine } from '../../schemas/places.schemas.js';
+import {
+  CUISINES,
+  DIETS,
+  type Cuisine,
+  type Diet,
+} from '../../schemas/places.schemas.js';
 
-const MAX_INCLUDED_TYPE_COUNT = 50;
+// Every type in this module is from Table A of the Places API.
 
 const toRestaurantTypes = (...prefixes: string[]) =>
   prefixes.map(prefix => `${prefix}_restaurant`);
 
-/** Each cuisine's Text Search query and its place types from Google's Table A. */
-const CUISINE_DEFINITIONS: Record<Cuisine, { query: string; types: string[] }> =
-  {
-    ramen: { query: 'ramen restaurant', types: toRestaurantTypes('ramen') },
-    sushi: { query: 'sushi restaurant', types: toRestaurantTypes('sushi') },
-    japanese: {
-      query: 'Japanese restaurant',
-      types: toRestaurantTypes(
-        'japanese',
-        'japanese_izakaya',
-        'tonkatsu',
-        'yakitori',
-      ),
-    },
-    curry: {
-      query: 'curry restaurant',
-      types: toRestaurantTypes(
-        'japanese_curry',
-        'indian',
-        'north_indian',
-        'south_indian',
-        'pakistani',
-        'bangladeshi',
-        'sri_lankan',
-      ),
-    },
-    chinese: {
-      query: 'Chinese restaurant',
-      types: toRestaurantTypes(
-        'chinese',
-        'chinese_noodle',
-        'cantonese',
-        'dim_sum',
-        'dumpling',
-        'hot_pot',
-        'taiwanese',
-      ),
-    },
-    korean: {
-      query: 'Korean restaurant',
-      types: toRestaurantTypes('korean', 'korean_barbecue'),
-    },
-    southeast_asian: {
-      query: 'Southeast Asian restaurant',
-      types: toRestaurantTypes(
-        'thai',
-        'vietnamese',
-        'indonesian',
-        'malaysian',
-        'filipino',
-        'burmese',
-        'cambodian',
-      ),
-    },
-    italian: {
-      query: 'Italian restaurant',
-      types: toRestaurantTypes('italian', 'pizza'),
-    },
-    burgers: {
-      query: 'hamburger restaurant',
-      types: toRestaurantTypes('hamburger'),
-    },
-    mexican: {
-      query: 'Mexican restaurant',
-      types: toRestaurantTypes('mexican', 'taco', 'burrito', 'tex_mex'),
-    },
-    mediterranean: {
-      query: 'Mediterranean restaurant',
-      types: [
-        ...toRestaurantTypes(
-          'mediterranean',
-          'greek',
-          'spanish',
-          'tapas',
-          'turkish',
-          'lebanese',
-          'moroccan',
-          'middle_eastern',
-          'falafel',
-          'gyro',
-          'shawarma',
-        ),
-        'kebab_shop',
-      ],
-    },
-    grill: {
-      query: 'grill restaurant',
-      types: [
-        ...toRestaurantTypes('barbecue', 'yakiniku', 'korean_barbecue'),
-        'steak_house',
-        'bar_and_grill',
-      ],
-    },
-    sandwiches: {
-      query: 'sandwich shop',
-      types: ['sandwich_shop', 'deli', 'bagel_shop'],
-    },
-    cafe: {
-      query: 'cafe',
-      types: [
-        ...toRestaurantTypes('brunch', 'breakfast'),
-        'cafe',
-        'coffee_shop',
-        'bakery',
-      ],
-    },
-    vegetarian: {
-      query: 'vegetarian restaurant',
-      types: toRestaurantTypes('vegetarian', 'vegan'),
-    },
-    halal: { query: 'halal restaurant', types: toRestaurantTypes('halal') },
-  };
+/** The most general type of each cuisine is first. */
+const CUISINE_TYPES: Record<Cuisine, string[]> = {
+  ramen: toRestaurantTypes('ramen'),
+  sushi: toRestaurantTypes('sushi'),
+  japanese: toRestaurantTypes(
+    'japanese',
+    'japanese_izakaya',
+    'tonkatsu',
+    'yakitori',
+  ),
+  curry: toRestaurantTypes(
+    'indian',
+    'japanese_curry',
+    'north_indian',
+    'south_indian',
+    'pakistani',
+    'bangladeshi',
+    'sri_lankan',
+  ),
+  chinese: toRestaurantTypes(
+    'chinese',
+    'chinese_noodle',
+    'cantonese',
+    'dim_sum',
+    'dumpling',
+    'hot_pot',
+    'taiwanese',
+  ),
+  korean: toRestaurantTypes('korean', 'korean_barbecue'),
+  southeast_asian: toRestaurantTypes(
+    'thai',
+    'vietnamese',
+    'indonesian',
+    'malaysian',
+    'filipino',
+    'burmese',
+    'cambodian',
+  ),
+  italian: toRestaurantTypes('italian', 'pizza'),
+  burgers: toRestaurantTypes('hamburger'),
+  mexican: toRestaurantTypes('mexican', 'taco', 'burrito', 'tex_mex'),
+  mediterranean: [
+    ...toRestaurantTypes(
+      'mediterranean',
+      'greek',
+      'spanish',
+      'tapas',
+      'turkish',
+      'lebanese',
+      'moroccan',
+      'middle_eastern',
+      'falafel',
+      'gyro',
+      'shawarma',
+    ),
+    'kebab_shop',
+  ],
+  grill: [
+    ...toRestaurantTypes('barbecue', 'yakiniku', 'korean_barbecue'),
+    'steak_house',
+    'bar_and_grill',
+  ],
+  sandwiches: ['sandwich_shop', 'deli', 'bagel_shop'],
+  cafe: [
+    'cafe',
+    'coffee_shop',
+    'bakery',
+    ...toRestaurantTypes('brunch', 'breakfast'),
+  ],
+  vegetarian: toRestaurantTypes('vegetarian', 'vegan'),
+  halal: toRestaurantTypes('halal'),
+};
 
-function getCuisineTypes(cuisines: readonly Cuisine[]): string[] {
-  return [
-    ...new Set(cuisines.flatMap(cuisine => CUISINE_DEFINITIONS[cuisine].types)),
-  ];
+export const DIET_TYPES: Record<Diet, string[]> = {
+  vegetarian: CUISINE_TYPES.vegetarian,
+  vegan: toRestaurantTypes('vegan'),
+  halal: CUISINE_TYPES.halal,
+};
+
+export function getCuisineTypes(cuisines: readonly Cuisine[]): string[] {
+  return [...new Set(cuisines.flatMap(cuisine => CUISINE_TYPES[cuisine]))];
 }
 
 /** Covers every cuisine, since a place with a `_restaurant` type also has `restaurant`. */
-const LUNCH_TYPES = [
+export const DINING_TYPES = [
   'restaurant',
   'fast_food_restaurant',
   'bistro',
@@ -133,47 +102,70 @@ const LUNCH_TYPES = [
   'diner',
   'food_court',
   'gastropub',
+  'hot_dog_stand',
   'meal_takeaway',
   'noodle_shop',
   'salad_shop',
   ...getCuisineTypes(CUISINES).filter(type => !type.endsWith('_restaurant')),
 ];
 
-/** Businesses that often have a food type although their main purpose is another. */
+/** The commonest businesses that have a dining type although their main purpose is not meals. */
 export const NON_DINING_PRIMARY_TYPES = [
+  'banquet_hall',
+  'bar',
+  'bowling_alley',
+  'butcher_shop',
+  'cake_shop',
+  'catering_service',
+  'cocktail_bar',
+  'confectionery',
   'convenience_store',
+  'department_store',
+  'dessert_restaurant',
+  'dessert_shop',
+  'event_venue',
   'gas_station',
+  'golf_course',
+  'grocery_store',
   'hotel',
+  'ice_cream_shop',
   'karaoke',
+  'meal_delivery',
   'movie_theater',
+  'night_club',
+  'pastry_shop',
+  'pizza_delivery',
+  'pub',
+  'resort_hotel',
   'shopping_mall',
   'supermarket',
+  'wine_bar',
 ];
 
-/**
- * Returns Nearby Search's `includedTypes`. Where `cuisines` have more types than
- * Google accepts, the search covers all lunch types and the caller filters.
- */
-export function getIncludedTypes(cuisines: Cuisine[]): string[] {
-  const types = getCuisineTypes(cuisines);
-  return types.length === 0 || types.length > MAX_INCLUDED_TYPE_COUNT
-    ? LUNCH_TYPES
-    : types;
-}
-
-export function getTextQuery(cuisines: Cuisine[]): string {
+/** The allow-list: returns true if a business of `primaryType` mainly serves meals. */
+export function isDiningType(primaryType: string): boolean {
   return (
-    cuisines.map(cuisine => CUISINE_DEFINITIONS[cuisine].query).join(' or ') ||
-    'restaurant'
+    (DINING_TYPES.includes(primaryType) ||
+      primaryType.endsWith('_restaurant')) &&
+    !NON_DINING_PRIMARY_TYPES.includes(primaryType)
   );
 }
 
 /** Returns the cuisines that match `types`, in the order of `types`. */
 export function matchCuisines(types: string[]): Cuisine[] {
   const cuisines = types.flatMap(type =>
-    CUISINES.filter(cuisine =>
-      CUISINE_DEFINITIONS[cuisine].types.includes(type),
-    ),
+    CUISINES.filter(cuisine => CUISINE_TYPES[cuisine].includes(type)),
   );
   return [...new Set(cuisines)];
+}
+
+export function matchDiets(
+  types: string[],
+  servesVegetarianFood = false,
+): Diet[] {
+  return DIETS.filter(
+    diet =>
+      DIET_TYPES[diet].some(type => types.includes(type)) ||
+      (diet === 'vegetarian' && servesVegetarianFood),
+  );
 }

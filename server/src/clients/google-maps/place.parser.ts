@@ -1,15 +1,18 @@
 import Type from 'typebox';
 import { Compile } from 'typebox/compile';
-import {
-  MAX_PHOTO_COUNT,
-  PhotoRefSchema,
-  PlaceIdSchema,
-  type Credit,
-  type Photo,
-} from '../../schemas/photos.schemas.js';
-import type { Place } from '../../schemas/places.schemas.js';
-import { fromLatLng, LatLngSchema } from './google-api.js';
-import { matchCuisines, NON_DINING_PRIMARY_TYPES } from './place-types.js';
+import { PlaceIdSchema } from '../../schemas/photos.schemas.js';
+import type { Diet, Place } from '../../schemas/places.schemas.js';
+import { fromLatLng, LatLngSchema, OptionalString } from './google-api.js';
+import { parseCredit, parseWebUrl } from './link.parser.js';
+import { parsePhotos } from './photo.parser.js';
+import { isDiningType, matchCuisines, matchDiets } from './place-types.js';
+import { parseCountryCurrency, parsePriceRange } from './price.parser.js';
+
+/** A business in a search result, with the facts that only the server's checks need. */
+export interface Listing extends Place {
+  isDining: boolean;
+  diets: Diet[];
+}
 
 const PRICE_LEVELS = new Map([
   ['PRICE_LEVEL_FREE', 0],
@@ -18,19 +21,6 @@ const PRICE_LEVELS = new Map([
   ['PRICE_LEVEL_EXPENSIVE', 3],
   ['PRICE_LEVEL_VERY_EXPENSIVE', 4],
 ]);
-
-const OptionalString = Type.Optional(Type.String());
-
-const photoValidator = Compile(
-  Type.Object({
-    name: PhotoRefSchema,
-    authorAttributions: Type.Optional(
-      Type.Array(
-        Type.Object({ displayName: OptionalString, uri: OptionalString }),
-      ),
-    ),
-  }),
-);
 
 const GooglePlaceSchema = Type.Object({
   id: PlaceIdSchema,
@@ -41,9 +31,14 @@ const GooglePlaceSchema = Type.Object({
   primaryTypeDisplayName: Type.Optional(Type.Object({ text: OptionalString })),
   formattedAddress: OptionalString,
   shortFormattedAddress: OptionalString,
+  addressComponents: Type.Optional(Type.Array(Type.Unknown())),
   businessStatus: OptionalString,
   priceLevel: OptionalString,
+  priceRange: Type.Optional(Type.Unknown()),
   rating: Type.Optional(Type.Number()),
+  userRatingCount: Type.Optional(Type.Integer({ minimum: 0 })),
+  websiteUri: OptionalString,
+  servesVegetarianFood: Type.Optional(Type.Boolean()),
   currentOpeningHours: Type.Optional(
     Type.Object({
       openNow: Type.Optional(Type.Boolean()),
@@ -61,45 +56,30 @@ const GooglePlaceSchema = Type.Object({
 });
 const placeValidator = Compile(GooglePlaceSchema);
 
-/** The fields that `parsePlace` reads. Google bills them at the Enterprise tier. */
-export const PLACE_FIELDS = Object.keys(GooglePlaceSchema.properties);
-
-function parseCredit(name?: string, uri?: string): Credit | undefined {
-  // Older author URIs are protocol-relative.
-  const url = uri?.replace(/^(http:)?\/\//, 'https://');
-  return name
-    ? { name, url: url?.startsWith('https://') ? url : undefined }
-    : undefined;
+/**
+ * Returns the fields to request for `parseListing`. Google bills them at the
+ * Enterprise tier, except that `servesVegetarianFood` costs more.
+ */
+export function getListingFields(diet?: Diet): string[] {
+  return Object.keys(GooglePlaceSchema.properties).filter(
+    field => field !== 'servesVegetarianFood' || diet === 'vegetarian',
+  );
 }
 
-/** Returns the first well-formed photos of `records`. */
-export function parsePhotos(records: unknown[] = []): Photo[] {
-  return records
-    .filter(record => photoValidator.Check(record))
-    .slice(0, MAX_PHOTO_COUNT)
-    .map(({ name, authorAttributions = [] }) => ({
-      ref: name,
-      credits: authorAttributions.flatMap(
-        ({ displayName, uri }) => parseCredit(displayName, uri) ?? [],
-      ),
-    }));
-}
-
-/** Returns undefined if `record` is malformed or is not primarily a dining business. */
-export function parsePlace(record: unknown): Place | undefined {
+/** Returns undefined if `record` is malformed. */
+export function parseListing(record: unknown): Listing | undefined {
   if (!placeValidator.Check(record)) {
     return undefined;
   }
   const {
-    primaryType = 'restaurant',
     types = [],
+    primaryType = types[0] ?? 'restaurant',
     businessStatus = 'OPERATIONAL',
     currentOpeningHours: hours,
   } = record;
-  if (NON_DINING_PRIMARY_TYPES.includes(primaryType)) {
-    return undefined;
-  }
-  const cuisines = matchCuisines([primaryType, ...types]);
+  const allTypes = [primaryType, ...types];
+  const cuisines = matchCuisines(allTypes);
+  const priceRange = parsePriceRange(record.priceRange);
   const photos = parsePhotos(record.photos);
   return {
     placeId: record.id,
@@ -107,16 +87,23 @@ export function parsePlace(record: unknown): Place | undefined {
     ...fromLatLng(record.location),
     category: cuisines[0] ?? 'restaurant',
     cuisines,
+    isDining: isDiningType(primaryType),
+    diets: matchDiets(allTypes, record.servesVegetarianFood),
     categoryName: record.primaryTypeDisplayName?.text,
     address: record.shortFormattedAddress ?? record.formattedAddress,
     priceLevel: PRICE_LEVELS.get(record.priceLevel ?? ''),
+    priceRange,
+    currency:
+      priceRange?.currency ?? parseCountryCurrency(record.addressComponents),
     rating: record.rating,
+    ratingCount: record.userRatingCount,
+    websiteUrl: parseWebUrl(record.websiteUri),
     openNowAtDraw: businessStatus === 'OPERATIONAL' && hours?.openNow === true,
     hoursText: hours?.weekdayDescriptions ?? [],
     closesAt: hours?.nextCloseTime,
     utcOffsetMinutes: record.utcOffsetMinutes,
     photoRefs: photos.map(photo => photo.ref),
-    photoCredits: photos.map(photo => photo.credits),
+    photos,
     attributions: record.attributions?.flatMap(
       ({ provider, providerUri }) => parseCredit(provider, providerUri) ?? [],
     ),

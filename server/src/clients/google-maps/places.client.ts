@@ -1,24 +1,28 @@
 import Type from 'typebox';
 import { Compile } from 'typebox/compile';
-import { offsetCoordinates, type Circle } from '../../geo.js';
+import { ApiError } from '../../errors.js';
+import type { Circle } from '../../geo.js';
 import type { Language } from '../../schemas/common.schemas.js';
-import type { Cuisine, Place } from '../../schemas/places.schemas.js';
 import { readJson } from '../upstream.js';
 import { createGoogleRequester, toLatLng } from './google-api.js';
-import { getIncludedTypes, getTextQuery } from './place-types.js';
-import { parsePlace, PLACE_FIELDS } from './place.parser.js';
+import {
+  getListingFields,
+  parseListing,
+  type Listing,
+} from './place.parser.js';
+import {
+  getNearbyTypeFilter,
+  getTextTypeFilter,
+  type FoodFilters,
+} from './type-filters.js';
 
-export const MAX_RESULT_COUNT = 20;
-
-const SEARCH_FIELDS = PLACE_FIELDS.map(field => `places.${field}`);
+const MAX_RESULT_COUNT = 20;
 
 const searchValidator = Compile(
   Type.Object({ places: Type.Optional(Type.Array(Type.Unknown())) }),
 );
 
-export interface PlaceFilters {
-  /** Empty means any cuisine. */
-  cuisines: Cuisine[];
+export interface PlaceFilters extends FoodFilters {
   maxPrice?: number;
   minRating?: number;
 }
@@ -30,75 +34,78 @@ export interface PlaceQuery {
 }
 
 export interface SearchResult {
-  places: Place[];
+  /** Ordered by distance from the center of the query's circle. */
+  listings: Listing[];
   /** True if Google returned its maximum count, so more places may match. */
   isSaturated: boolean;
 }
 
-/** Each search applies only the filters that Google supports for it. */
-export interface PlacesClient {
-  /** Returns the places nearest to the circle's center, open or not. */
-  searchNearest(
-    query: PlaceQuery,
-    deadline: AbortSignal,
-  ): Promise<SearchResult>;
-  /** Returns the most relevant open places in the circle's bounding box. */
-  searchOpen(query: PlaceQuery, deadline: AbortSignal): Promise<SearchResult>;
+export type PlacesClient = ReturnType<typeof createPlacesClient>;
+
+function toArea({ center, radiusM }: Circle) {
+  return { circle: { center: toLatLng(center), radius: radiusM } };
 }
 
-export function createPlacesClient(
-  baseUrl: string,
-  apiKey: string,
-): PlacesClient {
+/** Each search applies only the filters that Google supports for it. */
+export function createPlacesClient(baseUrl: string, apiKey: string) {
   const sendRequest = createGoogleRequester('Places API', baseUrl, apiKey);
 
   async function searchPlaces(
     path: string,
-    body: object,
+    parameters: object,
+    { filters, language }: PlaceQuery,
     deadline: AbortSignal,
   ): Promise<SearchResult> {
-    const response = await sendRequest(
-      { path, fields: SEARCH_FIELDS, body },
-      deadline,
-    );
-    const records = readJson(response, searchValidator).places ?? [];
-    return {
-      places: records.flatMap(record => parsePlace(record) ?? []),
-      isSaturated: records.length >= MAX_RESULT_COUNT,
+    const request = {
+      path,
+      fields: getListingFields(filters.diet).map(field => `places.${field}`),
+      body: {
+        ...parameters,
+        rankPreference: 'DISTANCE',
+        languageCode: language,
+      },
     };
+    const response = await sendRequest(request, deadline);
+    const records = readJson(response, searchValidator).places ?? [];
+    const listings = records.flatMap(record => parseListing(record) ?? []);
+    if (records.length > 0 && listings.length === 0) {
+      throw new ApiError(
+        'upstream_failed',
+        'Places API returned only malformed places',
+      );
+    }
+    return { listings, isSaturated: records.length >= MAX_RESULT_COUNT };
   }
 
   return {
-    searchNearest({ circle, filters, language }, deadline) {
-      const body = {
-        locationRestriction: {
-          circle: { center: toLatLng(circle.center), radius: circle.radiusM },
-        },
-        includedTypes: getIncludedTypes(filters.cuisines),
-        rankPreference: 'DISTANCE',
+    /** Nearby Search: the places in the circle, open or not. */
+    searchNearest(query: PlaceQuery, deadline: AbortSignal) {
+      const parameters = {
+        ...getNearbyTypeFilter(query.filters),
+        locationRestriction: toArea(query.circle),
         maxResultCount: MAX_RESULT_COUNT,
-        languageCode: language,
       };
-      return searchPlaces('/v1/places:searchNearby', body, deadline);
+      return searchPlaces(
+        '/v1/places:searchNearby',
+        parameters,
+        query,
+        deadline,
+      );
     },
 
-    searchOpen({ circle: { center, radiusM }, filters, language }, deadline) {
+    /** Text Search: some of the open places in and around the circle. */
+    searchOpen(query: PlaceQuery, deadline: AbortSignal) {
+      const { minRating } = query.filters;
       // `priceLevels` is not sent because it drops places without a price level.
-      const body = {
-        textQuery: getTextQuery(filters.cuisines),
-        locationRestriction: {
-          rectangle: {
-            low: toLatLng(offsetCoordinates(center, -radiusM, -radiusM)),
-            high: toLatLng(offsetCoordinates(center, radiusM, radiusM)),
-          },
-        },
+      const parameters = {
+        ...getTextTypeFilter(query.filters),
+        locationBias: toArea(query.circle),
         openNow: true,
         // Google would round up to a multiple of 0.5 and drop matching places.
-        minRating: filters.minRating && Math.floor(filters.minRating * 2) / 2,
+        minRating: minRating && Math.floor(minRating * 2) / 2,
         pageSize: MAX_RESULT_COUNT,
-        languageCode: language,
       };
-      return searchPlaces('/v1/places:searchText', body, deadline);
+      return searchPlaces('/v1/places:searchText', parameters, query, deadline);
     },
   };
 }
