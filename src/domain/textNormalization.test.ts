@@ -1,4 +1,4 @@
-import { normalizeText, splitTokens } from './textNormalization';
+import { normalizeText, splitTokens, splitWords } from './textNormalization';
 
 describe('normalizeText', () => {
   it.each([
@@ -31,5 +31,11 @@ describe('splitTokens', () => {
       'の',
       '前',
     ]);
+  });
+});
+
+describe('splitWords', () => {
+  it('splits at punctuation and where Latin text meets Japanese', () => {
+    expect(splitWords('cafe椿・本店')).toEqual(['cafe', '椿', '本店']);
   });
 });

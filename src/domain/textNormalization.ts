@@ -32,6 +32,10 @@ const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 const TOKEN_PATTERN =
   /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\d]+|[\p{L}\p{N}]\p{M}*/gu;
 
+const SPACED_WORD_PATTERN =
+  /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\d]+/gu;
+const LETTER_RUN_PATTERN = /(?:[\p{L}\p{N}]\p{M}*)+/gu;
+
 /** Removes differences of case, character width, accents and kana script. */
 export function normalizeText(text: string): string {
   const foldedText = text
@@ -56,6 +60,15 @@ export function normalizeText(text: string): string {
  */
 export function splitTokens(normalizedText: string): string[] {
   return normalizedText.match(TOKEN_PATTERN) ?? [];
+}
+
+/** Like `splitTokens`, but keeps a run of characters of a script without spaces together. */
+export function splitWords(normalizedText: string): string[] {
+  return (
+    normalizedText
+      .replace(SPACED_WORD_PATTERN, ' $& ')
+      .match(LETTER_RUN_PATTERN) ?? []
+  );
 }
 
 function toKatakana(hiragana: string): string {

@@ -1,23 +1,8 @@
 import { z } from 'zod';
+import { maneuverValues } from '../../generated/apiSchema';
 import { coordinatesSchema } from '../geo/coordinates';
 
-const maneuverSchema = z.enum([
-  'depart',
-  'straight',
-  'turn_left',
-  'turn_right',
-  'slight_left',
-  'slight_right',
-  'sharp_left',
-  'sharp_right',
-  'uturn_left',
-  'uturn_right',
-  'keep_left',
-  'keep_right',
-  'roundabout_left',
-  'roundabout_right',
-  'ferry',
-]);
+const maneuverSchema = z.enum(maneuverValues);
 
 /** `maneuver` and `instruction` apply at the start of the step. */
 const routeStepSchema = z.object({
@@ -29,6 +14,8 @@ const routeStepSchema = z.object({
   endLng: z.number(),
   /** True if `instruction` was removed because it could identify the place. */
   isRedacted: z.boolean().optional(),
+  /** True if there are stairs somewhere along the step. */
+  hasStairs: z.boolean().optional(),
 });
 
 export const walkingRouteSchema = z.object({
