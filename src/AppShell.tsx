@@ -7,6 +7,7 @@ import {
   StyleSheet,
   useColorScheme,
 } from 'react-native';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { NoticeToast } from './components/NoticeToast';
 import { FormatterContext } from './hooks/useFormatter';
 import { useServices } from './hooks/useServices';
@@ -50,11 +51,15 @@ export function AppShell() {
           behavior="padding"
           style={[styles.shell, { backgroundColor }]}
         >
-          <ErrorBoundary FallbackComponent={RecoveryScreen}>
+          <ErrorBoundary
+            FallbackComponent={RecoveryScreen}
+            onError={error => services.reportError(error, 'render')}
+          >
             {isLaunched && <RootNavigator />}
           </ErrorBoundary>
         </KeyboardAvoidingView>
         <NoticeToast />
+        {isLaunched && <DoubleTapGuard />}
       </FormatterContext>
     </ColorSchemeContext>
   );

@@ -1,6 +1,7 @@
 import type { Photo, Place } from '../src/domain/places/place';
 import { DAY_MS, toIsoString } from '../src/domain/time';
 import type { Visit } from '../src/domain/visits/visit';
+import type { PlaceSearchResult } from '../src/services/api/placesApi';
 import { getPoint } from './routeBuilders';
 
 /** Tuesday noon, local time. */
@@ -31,6 +32,19 @@ export function buildPlace(
     ],
     hoursText: ['Mon: Closed', 'Tue: 11:00–21:00'],
     openNowAtDraw: true,
+    ...overrides,
+  };
+}
+
+export function buildSearchResult(
+  places: Place[],
+  overrides: Partial<PlaceSearchResult> = {},
+): PlaceSearchResult {
+  return {
+    places,
+    closedCount: 0,
+    filteredCount: 0,
+    isComplete: true,
     ...overrides,
   };
 }

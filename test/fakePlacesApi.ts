@@ -1,16 +1,20 @@
+import { getDistanceM } from '../src/domain/geo/geo';
 import type { Place } from '../src/domain/places/place';
 import type { PlacesApi } from '../src/services/api/placesApi';
+import { buildSearchResult } from './builders';
 import { buildRoute } from './routeBuilders';
 
 export function createFakePlacesApi(server: {
   places: Place[];
 }): jest.Mocked<PlacesApi> {
   return {
-    searchPlaces: jest
-      .fn()
-      .mockImplementation(() =>
-        Promise.resolve({ places: server.places, filteredCount: 0 }),
+    searchPlaces: jest.fn((...[center, { radiusM }]) =>
+      Promise.resolve(
+        buildSearchResult(
+          server.places.filter(place => getDistanceM(center, place) <= radiusM),
+        ),
       ),
+    ),
     getRoute: jest.fn((from, to) =>
       Promise.resolve(
         buildRoute([
@@ -23,6 +27,9 @@ export function createFakePlacesApi(server: {
     getPlacePhotos: jest.fn(placeId =>
       Promise.resolve([{ ref: `${placeId}-fresh-photo`, credits: [] }]),
     ),
-    getPhotoUrl: jest.fn((photoRef, widthPx) => `${photoRef}@${widthPx}`),
+    getPhotoSource: jest.fn((photoRef, widthPx) => ({
+      uri: `${photoRef}@${widthPx}`,
+      headers: {},
+    })),
   };
 }

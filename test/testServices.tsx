@@ -67,10 +67,10 @@ export function createTestServices() {
     haptics: { playPattern: jest.fn() },
     heading: createFakeHeading(),
     images: {
-      RemoteImage: ({ url, onLoad, onError }) => (
+      RemoteImage: ({ source, onLoad, onError }) => (
         <Image
-          testID={url}
-          source={{ uri: url }}
+          testID={source.uri}
+          source={source}
           onLoad={onLoad}
           onError={onError}
         />

@@ -15,7 +15,10 @@ export async function writeSampleVisits(
   { api, storage }: AppServices,
   position: Coordinates,
 ): Promise<void> {
-  const { places } = await api.searchPlaces(position, DEFAULT_FILTERS);
+  const { places } = await api.searchPlaces(position, DEFAULT_FILTERS, {
+    method: 'open',
+    point: position,
+  });
 
   const visitedPlaces = [...places, ...places].slice(0, SAMPLE_VISIT_COUNT);
   for (const [index, place] of visitedPlaces.entries()) {

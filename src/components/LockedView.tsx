@@ -29,7 +29,7 @@ export function LockedView({
       illustration="lock"
       title={title}
       message={message}
-      preview={<View style={styles.preview}>{children}</View>}
+      preview={children && <View style={styles.preview}>{children}</View>}
     >
       <Button
         label={t('common.unlock')}

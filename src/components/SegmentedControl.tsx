@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing } from '../theme/tokens';
@@ -11,6 +12,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string; spokenLabel?: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  /** Controls that the selected option applies to. */
+  children?: ReactNode;
 }
 
 export function SegmentedControl<Value>({
@@ -19,6 +22,7 @@ export function SegmentedControl<Value>({
   options,
   selectedValue,
   onChange,
+  children,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
 
@@ -54,6 +58,7 @@ export function SegmentedControl<Value>({
           );
         })}
       </View>
+      {children}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import { parseCategory } from '../domain/places/cuisine';
+import { toPlaceTimeMs } from '../domain/places/openingHours';
 import type { Place, PriceRange } from '../domain/places/place';
 import type { Settings } from '../domain/settings';
 import type { Locale } from '../services/types';
@@ -53,6 +54,12 @@ export function createFormatter(
     day: 'numeric',
     month: 'short',
   });
+  const clockOptions = {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+  } as const;
+  const formatUtcTime = createTimeFormat({ ...clockOptions, timeZone: 'UTC' });
 
   const distanceFormatter = createDistanceFormatter(languageTag, units);
 
@@ -91,11 +98,9 @@ export function createFormatter(
         : formatPriceLevel(priceLevel, currency);
     },
 
-    formatClockTime: createTimeFormat({
-      hour: 'numeric',
-      minute: '2-digit',
-      hourCycle: uses24HourClock ? 'h23' : 'h12',
-    }),
+    formatClockTime: createTimeFormat(clockOptions),
+    formatPlaceTime: (timeMs: number, { utcOffsetMinutes }: Place) =>
+      formatUtcTime(toPlaceTimeMs(timeMs, utcOffsetMinutes)),
     formatLongDay: createTimeFormat({
       weekday: 'long',
       day: 'numeric',

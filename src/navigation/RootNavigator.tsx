@@ -7,6 +7,7 @@ import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { LicensesScreen } from '../screens/About/LicensesScreen';
+import { BlockedPlacesScreen } from '../screens/BlockedPlaces/BlockedPlacesScreen';
 import { FiltersScreen } from '../screens/Filters/FiltersScreen';
 import { ResetButton } from '../screens/Filters/ResetButton';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -39,7 +40,7 @@ export function RootNavigator() {
   useInstructionAnnouncements();
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group screenOptions={{ animation: 'fade' }}>
           {phase === 'onboarding' && (
@@ -77,6 +78,8 @@ export function RootNavigator() {
               component={FiltersScreen}
               options={{
                 title: t('screens.Filters'),
+                // On iOS 26 the gesture would start on the radius slider. The edge swipe remains.
+                fullScreenGestureEnabled: false,
                 headerRight: isPremium ? () => <ResetButton /> : undefined,
               }}
             />
@@ -89,6 +92,11 @@ export function RootNavigator() {
               name="SignIn"
               component={SignInScreen}
               options={{ title: t('screens.SignIn') }}
+            />
+            <Stack.Screen
+              name="BlockedPlaces"
+              component={BlockedPlacesScreen}
+              options={{ title: t('screens.BlockedPlaces') }}
             />
             <Stack.Screen
               name="About"

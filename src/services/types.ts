@@ -6,6 +6,7 @@ import type { MapsUrls } from '../domain/places/mapsUrl';
 import type { Appearance } from '../domain/settings';
 import type { StoreReceipt } from './api/accountApi';
 import type { ApiClient } from './api/apiClient';
+import type { PhotoSource } from './api/placesApi';
 
 export type Unsubscribe = () => void;
 
@@ -124,7 +125,7 @@ export interface HeadingService {
 
 /** The image fills its parent and is hidden from screen readers. */
 export interface RemoteImageProps {
-  url: string;
+  source: PhotoSource;
   contentFit: 'cover' | 'contain';
   onLoad?: () => void;
   onError?: () => void;
@@ -132,8 +133,8 @@ export interface RemoteImageProps {
 
 export interface ImageService {
   RemoteImage: ComponentType<RemoteImageProps>;
-  /** Downloads `url` into the disk cache. A failure is ignored. */
-  prefetchImage(url: string): void;
+  /** Downloads `source` into the disk cache. A failure is ignored. */
+  prefetchImage(source: PhotoSource): void;
   /** Removes every image from the memory and disk caches. */
   clearCache(): Promise<void>;
 }

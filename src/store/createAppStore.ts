@@ -10,7 +10,10 @@ export function createAppStore(services: AppServices) {
     RootState,
     AppDispatch,
     AppServices
-  >({ extra: services });
+  >({
+    extra: services,
+    onError: error => services.reportError(error, 'runListener'),
+  });
   addDrawListener(listeners.startListening);
   addGuidanceListener(listeners.startListening);
 

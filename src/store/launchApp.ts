@@ -17,7 +17,7 @@ import {
 } from './draw/drawThunks';
 import { startPersistence } from './persistence/startPersistence';
 import type { AppThunk } from './types';
-import { deletedVisitsPurged } from './visits/visitsSlice';
+import { purgeDeletedVisits } from './visits/visitsThunks';
 
 /** Restores the state and connects the store to the device. The result disconnects it. */
 export function launchApp(): AppThunk<Promise<Unsubscribe>> {
@@ -27,7 +27,7 @@ export function launchApp(): AppThunk<Promise<Unsubscribe>> {
       dispatch(checkLocationAccess()),
     ]);
     dispatch(discardSupersededDraw());
-    dispatch(deletedVisitsPurged());
+    dispatch(purgeDeletedVisits());
     if (selectIsDrawing(getState())) {
       dispatch(failDraw());
     }

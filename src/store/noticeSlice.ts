@@ -1,37 +1,64 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { visitDataCleared } from './visits/visitsSlice';
+
+type NoticeKind =
+  | 'accountDeleted'
+  | 'accountDeletionFailed'
+  | 'accountDeletionUnconfirmed'
+  | 'loadFailed'
+  | 'openFailed'
+  | 'placeUnblocked'
+  | 'saveFailed'
+  | 'sessionExpired'
+  | 'signInRequired'
+  | 'visitDataCleared'
+  | 'visitDeleted'
+  | 'walkExpired';
 
 /** A short message, shown as a toast. */
-export type Notice =
-  | { kind: 'visitDeleted'; visitId: string }
-  | {
-      kind:
-        | 'accountDeleted'
-        | 'accountDeletionFailed'
-        | 'loadFailed'
-        | 'offline'
-        | 'openFailed'
-        | 'saveFailed'
-        | 'sessionExpired'
-        | 'visitDataCleared'
-        | 'walkExpired';
-    };
-
-interface NoticeState {
-  latest: Notice | null;
+export interface Notice {
+  kind: NoticeKind;
+  /** One for each change that "Undo" reverts. */
+  undoActions: UnknownAction[];
 }
 
-const initialState: NoticeState = { latest: null };
+/** Oldest first. The latest is shown, and the others wait until it is dismissed. */
+const initialState: Notice[] = [];
 
 export const noticeSlice = createSlice({
-  name: 'notice',
+  name: 'notices',
   initialState,
   reducers: {
-    noticeRaised(state, action: PayloadAction<Notice>) {
-      state.latest = action.payload;
+    /** Merges with a waiting notice of the same kind, so that no Undo is lost. */
+    noticeRaised(
+      state,
+      action: PayloadAction<{ kind: NoticeKind; undoAction?: UnknownAction }>,
+    ) {
+      const { kind, undoAction } = action.payload;
+      const undoActions =
+        state.find(notice => notice.kind === kind)?.undoActions ?? [];
+      return [
+        ...removeNotice(state, kind),
+        { kind, undoActions: undoActions.concat(undoAction ?? []) },
+      ];
     },
+    noticeDismissed: (state, action: PayloadAction<NoticeKind>) =>
+      removeNotice(state, action.payload),
   },
-  selectors: { selectLatestNotice: state => state.latest },
+  extraReducers: builder =>
+    builder.addCase(visitDataCleared, state =>
+      state.filter(notice => notice.undoActions.length === 0),
+    ),
+  selectors: { selectLatestNotice: state => state.at(-1) },
 });
 
-export const { noticeRaised } = noticeSlice.actions;
+function removeNotice(notices: Notice[], kind: NoticeKind): Notice[] {
+  return notices.filter(notice => notice.kind !== kind);
+}
+
+export const { noticeDismissed, noticeRaised } = noticeSlice.actions;
 export const { selectLatestNotice } = noticeSlice.selectors;

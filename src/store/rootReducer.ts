@@ -3,10 +3,13 @@ import { accountSlice } from './account/accountSlice';
 import { billingSlice } from './account/billingSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { drawSlice } from './draw/drawSlice';
+import { lastWalkSlice } from './draw/lastWalkSlice';
+import { searchAreasSlice } from './draw/searchAreasSlice';
 import { filtersSlice } from './filtersSlice';
 import { guidanceSlice } from './guidance/guidanceSlice';
 import { noticeSlice } from './noticeSlice';
 import { settingsSlice } from './settingsSlice';
+import { verdictsSlice } from './visits/verdictsSlice';
 import { visitsSlice } from './visits/visitsSlice';
 
 export const rootReducer = combineSlices(
@@ -16,7 +19,10 @@ export const rootReducer = combineSlices(
   drawSlice,
   filtersSlice,
   guidanceSlice,
+  lastWalkSlice,
   noticeSlice,
+  searchAreasSlice,
   settingsSlice,
+  verdictsSlice,
   visitsSlice,
 );

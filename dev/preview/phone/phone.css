@@ -29,7 +29,7 @@
 
   /* The photo viewer is black in both schemes, and react-native-web has no status bar to tell. */
   &[data-appearance='dark'],
-  &:has([data-testid='photo-viewer']) {
+  &:has(img[data-fit='contain']) {
     color-scheme: dark;
   }
 }

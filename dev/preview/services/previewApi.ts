@@ -38,7 +38,7 @@ export function createPreviewApi(
       return route;
     },
     getPlacePhotos: placeId => sendIfOnline(() => api.getPlacePhotos(placeId)),
-    getPhotoUrl: (...args) => api.getPhotoUrl(...args),
+    getPhotoSource: (...args) => api.getPhotoSource(...args),
     async requestSignInCode(email) {
       const result = await sendIfOnline(() => api.requestSignInCode(email));
       simulator.refreshInbox();

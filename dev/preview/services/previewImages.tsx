@@ -3,12 +3,19 @@ import type {
   RemoteImageProps,
 } from '../../../src/services/types';
 
-function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
+/** An `img` element cannot send `source.headers`, so the preview requests photos anonymously. */
+function RemoteImage({
+  source,
+  contentFit,
+  onLoad,
+  onError,
+}: RemoteImageProps) {
   return (
     <img
       className="fill-parent"
       style={{ objectFit: contentFit }}
-      src={url}
+      data-fit={contentFit}
+      src={source.uri}
       alt=""
       crossOrigin="anonymous"
       draggable={false}
@@ -20,10 +27,10 @@ function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
 
 export const previewImages: ImageService = {
   RemoteImage,
-  prefetchImage(url) {
+  prefetchImage({ uri }) {
     const image = new Image();
     image.crossOrigin = 'anonymous';
-    image.src = url;
+    image.src = uri;
   },
   // A page cannot clear the browser's HTTP cache.
   clearCache: () => Promise.resolve(),

@@ -1,15 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ReactNode } from 'react';
+import { useFixPrefetch } from '../../hooks/useFixPrefetch';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLocationAccess } from '../../store/device/deviceSlice';
 import {
-  selectCanReadLocation,
-  selectLocationAccess,
-} from '../../store/device/deviceSlice';
-import { prefetchFix } from '../../store/device/locationThunks';
-import { selectDrawFailure } from '../../store/draw/drawSelectors';
+  selectDrawFailure,
+  selectDrawStage,
+} from '../../store/draw/drawSelectors';
 import { Button } from '../Button';
 import { DrawFailureView } from './DrawFailureView';
+import { IndoorsView } from './IndoorsView';
 import { LocationBlockedView } from './LocationBlockedView';
+import { NoMatchView } from './NoMatchView';
 
 interface DrawGateProps {
   /** The label of the draw button, which is shown disabled without location access. */
@@ -17,10 +18,11 @@ interface DrawGateProps {
   children: ReactNode;
 }
 
-/** Shows `children`, unless location access is missing or the last draw failed. */
+/** Shows `children`, unless location access is missing, or the draw waits for a fix or has failed. */
 export function DrawGate({ drawLabel, children }: DrawGateProps) {
   const access = useAppSelector(selectLocationAccess);
   const failure = useAppSelector(selectDrawFailure);
+  const stage = useAppSelector(selectDrawStage);
   useFixPrefetch();
 
   if (access !== 'granted') {
@@ -30,19 +32,11 @@ export function DrawGate({ drawLabel, children }: DrawGateProps) {
       </LocationBlockedView>
     );
   }
-  return failure ? <DrawFailureView failure={failure} /> : children;
-}
-
-/** Requests one fix whenever the draw button comes into view. */
-function useFixPrefetch(): void {
-  const dispatch = useAppDispatch();
-  const canReadLocation = useAppSelector(selectCanReadLocation);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (canReadLocation) {
-        dispatch(prefetchFix());
-      }
-    }, [canReadLocation, dispatch]),
-  );
+  if (stage === 'indoors') {
+    return <IndoorsView />;
+  }
+  if (failure?.reason === 'noMatch') {
+    return <NoMatchView failure={failure} />;
+  }
+  return failure ? <DrawFailureView reason={failure.reason} /> : children;
 }

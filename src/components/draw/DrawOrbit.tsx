@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectIsDrawing } from '../../store/draw/drawSelectors';
+import {
+  selectDrawStage,
+  selectIsDrawing,
+} from '../../store/draw/drawSelectors';
 import { abandonDraw, startDraw } from '../../store/draw/drawThunks';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -13,6 +16,7 @@ export function DrawOrbit() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isDrawing = useAppSelector(selectIsDrawing);
+  const stage = useAppSelector(selectDrawStage);
 
   return (
     <View style={styles.container}>
@@ -24,11 +28,16 @@ export function DrawOrbit() {
       />
       <View style={styles.caption}>
         {isDrawing ? (
-          <Button
-            variant="link"
-            label={t('common.cancel')}
-            onPress={() => dispatch(abandonDraw())}
-          />
+          <>
+            <AppText variant="detail" color="textSecondary" isCentered>
+              {t(`drawStages.${stage ?? 'locating'}`)}
+            </AppText>
+            <Button
+              variant="link"
+              label={t('common.cancel')}
+              onPress={() => dispatch(abandonDraw())}
+            />
+          </>
         ) : (
           <AppText variant="detail" color="textSecondary" isCentered>
             {t('home.hint')}
@@ -41,5 +50,12 @@ export function DrawOrbit() {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  caption: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  caption: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+  },
 });

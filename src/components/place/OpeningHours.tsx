@@ -2,36 +2,32 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  getTodaysHours,
   parseHoursLine,
+  summarizeHours,
 } from '../../domain/places/openingHours';
-import type { Place } from '../../domain/places/place';
+import type { Visit } from '../../domain/visits/visit';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { InfoRow } from '../InfoRow';
 
-/** Today's hours, which expand to the whole week. */
-export function OpeningHours({ place }: { place: Place }) {
-  const { t } = useTranslation();
+/** The hours in brief, which expand to the whole week. */
+export function OpeningHours({ visit }: { visit: Visit }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
-  const hours = useAppSelector(({ device }) =>
-    getTodaysHours(place.hoursText, device.clockMs, place.utcOffsetMinutes),
-  );
-  const title = hours
-    ? t('place.hoursToday', { hours })
-    : t('place.hoursUnavailable');
+  const texts = useHoursTexts(visit);
+  const { place } = visit;
 
   if (place.hoursText.length === 0) {
-    return <InfoRow icon="clock" title={title} />;
+    return <InfoRow icon="clock" {...texts} />;
   }
   return (
     <>
       <InfoRow
         icon="clock"
-        title={title}
+        {...texts}
         trailingIcon={isExpanded ? 'collapse' : 'expand'}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -50,6 +46,37 @@ export function OpeningHours({ place }: { place: Place }) {
       )}
     </>
   );
+}
+
+function useHoursTexts({ arrivedAt, place }: Visit): {
+  title: string;
+  detail?: string;
+} {
+  const { t } = useTranslation();
+  const { formatDate, formatPlaceTime } = useFormatter();
+  const nowMs = useAppSelector(state => state.device.clockMs);
+  const { closesAtMs, day, line } = summarizeHours(
+    place,
+    Date.parse(arrivedAt),
+    nowMs,
+  );
+  const hours =
+    line &&
+    t(day === 'today' ? 'place.hoursToday' : 'place.hoursOnWeekday', {
+      ...line,
+    });
+
+  if (closesAtMs !== undefined) {
+    const time = formatPlaceTime(closesAtMs, place);
+    return { title: t('place.openUntil', { time }), detail: hours };
+  }
+  if (day === 'today') {
+    return { title: hours ?? t('place.hoursUnavailable') };
+  }
+  return {
+    title: t('place.hoursOnDate', { date: formatDate(arrivedAt) }),
+    detail: hours ?? t('place.hoursNotListed'),
+  };
 }
 
 const styles = StyleSheet.create({

@@ -1,24 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme/tokens';
+import type { IconName } from '../../theme/icons';
+import { radii, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
-/** Text that stays legible on any photo. */
-export function PhotoBadge({ text }: { text: string }) {
+/** A photo does not grow with the text, and must hold its status and credit together. */
+const MAX_TEXT_SCALE = 1.4;
+
+/** Text or an icon that stays legible on any photo. */
+export function PhotoBadge(props: { text: string } | { icon: IconName }) {
   const { colors } = useTheme();
 
   return (
     <View style={[styles.badge, { backgroundColor: colors.photoScrim }]}>
-      <AppText variant="caption" color="onAccent" numberOfLines={2}>
-        {text}
-      </AppText>
+      {'icon' in props ? (
+        <Icon name={props.icon} color="onAccent" size={12} />
+      ) : (
+        <AppText
+          variant="caption"
+          color="onAccent"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          numberOfLines={2}
+        >
+          {props.text}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    paddingHorizontal: spacing.md,
+    minHeight: typography.caption.lineHeight + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },

@@ -1,22 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Visit } from '../../domain/visits/visit';
 import { radii, spacing } from '../../theme/tokens';
 import { CategoryArtwork } from './CategoryArtwork';
-import { PhotoCaption } from './PhotoCaption';
+import { PhotoCaption, PhotoPosition } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
 import { PlacePhoto } from './PlacePhoto';
 
 interface PhotoGalleryProps {
   visit: Visit;
   height: number;
+  /** Shown on the photo, above its caption. */
+  children?: ReactNode;
 }
 
-export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
+export function PhotoGallery({ visit, height, children }: PhotoGalleryProps) {
   const navigation = useNavigation();
   const [visibleIndex, setVisibleIndex] = useState(0);
   const { photos } = visit.place;
+  const visiblePhoto = photos[visibleIndex];
 
   return (
     <View style={{ height }}>
@@ -41,12 +44,18 @@ export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
               placeId={visit.placeId}
               photoRef={photo.ref}
               size="full"
+              hasStatus
             />
           </Pressable>
         )}
       />
-      <View style={styles.caption}>
-        <PhotoCaption photos={photos} index={visibleIndex} />
+      <View style={[styles.caption, !visiblePhoto && styles.padded]}>
+        {children}
+        {visiblePhoto && (
+          <PhotoCaption photo={visiblePhoto}>
+            <PhotoPosition index={visibleIndex} count={photos.length} />
+          </PhotoCaption>
+        )}
       </View>
     </View>
   );
@@ -54,6 +63,7 @@ export function PhotoGallery({ visit, height }: PhotoGalleryProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  padded: { paddingBottom: spacing.md },
   pressed: { opacity: 0.9 },
   caption: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -7,34 +7,28 @@ import type { Photo } from '../../domain/places/place';
 interface PhotoPagerProps {
   photos: Photo[];
   height: number;
-  initialIndex?: number;
   onIndexChange: (index: number) => void;
   /** `label` describes the photo to a screen reader. */
   renderPhoto: (photo: Photo, label: string, index: number) => ReactElement;
-  ref?: Ref<FlatList<Photo>>;
 }
 
 /** Screen-wide pages. Only the visible page and its neighbours load, since each photo costs money. */
 export function PhotoPager({
   photos,
   height,
-  initialIndex,
   onIndexChange,
   renderPhoto,
-  ref,
 }: PhotoPagerProps) {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
 
   return (
     <FlatList
-      ref={ref}
       data={photos}
       horizontal
       pagingEnabled
       bounces={false}
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialIndex}
       initialNumToRender={1}
       windowSize={2}
       getItemLayout={(_photos, index) => ({

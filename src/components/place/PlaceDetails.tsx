@@ -1,6 +1,8 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Visit } from '../../domain/visits/visit';
+import { useExternalAction } from '../../hooks/useExternalAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
@@ -13,13 +15,21 @@ import { CreditLink } from './CreditLink';
 import { OpeningHours } from './OpeningHours';
 import { PlaceFacts } from './PlaceFacts';
 
+const HOST_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+)/i;
+
 interface PlaceDetailsProps {
   visit: Visit;
   /** Precedes the walk's distance and duration, above the name. */
   summaryPrefix: string;
+  /** Shown below the name and its facts. */
+  children?: ReactNode;
 }
 
-export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
+export function PlaceDetails({
+  visit,
+  summaryPrefix,
+  children,
+}: PlaceDetailsProps) {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const { PlaceMap } = useServices();
@@ -36,7 +46,7 @@ export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
       <View style={styles.summary}>
         <Icon name="check" color="success" size={15} />
         <AppText variant="label" color="success">
-          {summaryPrefix} · {walk}
+          {visit.walkedM > 0 ? `${summaryPrefix} · ${walk}` : summaryPrefix}
         </AppText>
       </View>
       <AppText
@@ -47,9 +57,11 @@ export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
         {place.name}
       </AppText>
       <PlaceFacts place={place} />
+      {children}
       <View>
-        <OpeningHours place={place} />
+        <OpeningHours visit={visit} />
         {place.address ? <InfoRow icon="pin" title={place.address} /> : null}
+        {place.websiteUrl ? <WebsiteRow url={place.websiteUrl} /> : null}
       </View>
       {PlaceMap && (
         <View
@@ -72,6 +84,22 @@ export function PlaceDetails({ visit, summaryPrefix }: PlaceDetailsProps) {
         </CreditLink>
       ))}
     </View>
+  );
+}
+
+function WebsiteRow({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const runExternalAction = useExternalAction();
+
+  return (
+    <InfoRow
+      role="link"
+      icon="globe"
+      title={t('place.website')}
+      detail={HOST_PATTERN.exec(url)?.[1]}
+      trailingIcon="external"
+      onPress={() => runExternalAction(({ links }) => links.openUrl(url))}
+    />
   );
 }
 

@@ -11,12 +11,14 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Illustration } from '../Illustration';
 
-/** Category, rating and price level. A missing value is omitted. */
+/** Category, rating and price. A missing value is omitted. */
 export function PlaceFacts({ place }: { place: Place }) {
   const { t } = useTranslation();
-  const { formatCategory, formatPriceLevel, formatRating } = useFormatter();
+  const { formatCategory, formatInteger, formatPrice, formatRating } =
+    useFormatter();
   const { illustration } = categoryArtwork[parseCategory(place.category)];
-  const { rating, priceLevel } = place;
+  const { priceLevel, priceRange, rating, ratingCount } = place;
+  const price = formatPrice(place);
 
   return (
     <View style={styles.facts}>
@@ -25,16 +27,24 @@ export function PlaceFacts({ place }: { place: Place }) {
       </Fact>
       {rating !== undefined && (
         <Fact
-          text={formatRating(rating)}
-          spokenText={t('place.ratingLabel', { rating: formatRating(rating) })}
+          text={
+            formatRating(rating) +
+            (ratingCount ? ` (${formatInteger(ratingCount)})` : '')
+          }
+          spokenText={t(
+            ratingCount ? 'place.reviewsLabel' : 'place.ratingLabel',
+            { rating: formatRating(rating), count: ratingCount },
+          )}
         >
           <Icon name="star" color="star" size={14} />
         </Fact>
       )}
-      {priceLevel !== undefined && (
+      {price !== undefined && (
         <Fact
-          text={formatPriceLevel(priceLevel)}
-          spokenText={t('place.priceLabel', { level: priceLevel })}
+          text={price}
+          spokenText={
+            priceRange ? price : t('place.priceLabel', { level: priceLevel })
+          }
         />
       )}
     </View>

@@ -12,18 +12,21 @@ import type { Visit } from '../../domain/visits/visit';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
+import { GoogleMapsAttribution } from '../GoogleMapsAttribution';
+import { DoorPointer } from '../guidance/DoorPointer';
 import { PhotoGallery } from './PhotoGallery';
 import { StatusBarScrim } from './StatusBarScrim';
 import { useArrivalAnimation } from './useArrivalAnimation';
 import { PlaceDetails } from './PlaceDetails';
 import { PlaceToolbar } from './PlaceToolbar';
+import { VerdictButtons } from './VerdictButtons';
 
-const GALLERY_HEIGHT_FRACTION = 0.36;
+const GALLERY_HEIGHT_FRACTION = 0.45;
 
 interface PlaceLayoutProps {
   visit: Visit;
   summaryPrefix: string;
-  /** True on Reveal, which animates in and has no back button. */
+  /** True on Reveal, which animates in and points to the door. It has no back or verdict buttons. */
   isArrival?: boolean;
   footer: ReactNode;
   /** Scrolls with the details, below them. */
@@ -53,33 +56,41 @@ export function PlaceLayout({
   );
 
   const footerView = (
-    <View
-      style={[
-        styles.footer,
-        {
-          borderColor: surface,
-          paddingBottom: Math.max(insets.bottom, spacing.sm),
-        },
-      ]}
-    >
-      {footer}
-    </View>
+    <View style={[styles.footer, { borderColor: surface }]}>{footer}</View>
   );
 
   return (
     <View style={styles.screen}>
       <Animated.ScrollView bounces={false} onScroll={handleScroll}>
         <Animated.View style={[styles.gallery, galleryStyle]}>
-          <PhotoGallery visit={visit} height={galleryHeight} />
+          <PhotoGallery visit={visit} height={galleryHeight}>
+            {isArrival && (
+              <View style={styles.doorPointer}>
+                <DoorPointer
+                  destination={visit.place}
+                  arrivedAt={visit.arrivedAt}
+                />
+              </View>
+            )}
+          </PhotoGallery>
           <PlaceToolbar place={visit.place} hasBackButton={!isArrival} />
         </Animated.View>
         <Animated.View style={[styles.sheet, { backgroundColor }, sheetStyle]}>
-          <PlaceDetails visit={visit} summaryPrefix={summaryPrefix} />
+          <PlaceDetails visit={visit} summaryPrefix={summaryPrefix}>
+            {!isArrival && <VerdictButtons place={visit.place} />}
+          </PlaceDetails>
           {children}
         </Animated.View>
         {!isFooterFixed && footerView}
       </Animated.ScrollView>
       {isFooterFixed && footerView}
+      <View
+        style={{
+          paddingBottom: Math.max(insets.bottom - spacing.md, spacing.xs),
+        }}
+      >
+        <GoogleMapsAttribution />
+      </View>
       <StatusBarScrim scrollY={scrollY} opaqueAtY={galleryHeight / 2} />
     </View>
   );
@@ -88,6 +99,7 @@ export function PlaceLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   gallery: { overflow: 'hidden' },
+  doorPointer: { alignSelf: 'flex-start' },
   sheet: {
     marginTop: -radii.lg,
     padding: spacing.lg,
@@ -98,6 +110,7 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     borderTopWidth: 1,
   },
 });

@@ -1,17 +1,19 @@
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import type { Visit } from '../../domain/visits/visit';
-import { listRowStyle, radii } from '../../theme/tokens';
+import { listRowStyle, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { CategoryArtwork } from './CategoryArtwork';
 import { PlacePhoto } from './PlacePhoto';
+import { Thumbnail } from './Thumbnail';
 
 interface VisitRowProps extends AccessibilityProps {
   visit: Visit;
   detail: string;
   thumbnailSize: number;
+  isLoved?: boolean;
 }
 
 /** A visit's thumbnail and name. Pressing it opens Visit Detail. */
@@ -19,11 +21,17 @@ export function VisitRow({
   visit,
   detail,
   thumbnailSize,
+  isLoved = false,
   ...accessibilityProps
 }: VisitRowProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { category, name, photos, placeId } = visit.place;
-  const photoRef = photos[0]?.ref;
+  const {
+    category,
+    name,
+    photos: [photo],
+    placeId,
+  } = visit.place;
 
   return (
     <Touchable
@@ -31,24 +39,21 @@ export function VisitRow({
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
       style={styles.row}
     >
-      <View
-        style={[
-          styles.thumbnail,
-          { width: thumbnailSize, height: thumbnailSize },
-        ]}
-      >
-        <CategoryArtwork
-          category={category}
-          illustrationSize={thumbnailSize * 0.64}
-        />
-        {photoRef !== undefined && (
-          <PlacePhoto placeId={placeId} photoRef={photoRef} size="thumbnail" />
+      <Thumbnail category={category} size={thumbnailSize}>
+        {photo && (
+          <PlacePhoto placeId={placeId} photoRef={photo.ref} size="thumbnail" />
         )}
-      </View>
+      </Thumbnail>
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </AppText>
+        <View style={styles.name}>
+          {/* Never truncated: branches of a chain differ at the end of the name. */}
+          <AppText variant="bodyStrong">{name}</AppText>
+          {isLoved && (
+            <View role="img" aria-label={t('verdicts.loved')}>
+              <Icon name="heart" color="heart" size={15} />
+            </View>
+          )}
+        </View>
         <AppText variant="detail" color="textSecondary">
           {detail}
         </AppText>
@@ -60,6 +65,6 @@ export function VisitRow({
 
 const styles = StyleSheet.create({
   row: listRowStyle,
-  thumbnail: { borderRadius: radii.sm, overflow: 'hidden' },
   text: { flex: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

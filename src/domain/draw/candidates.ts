@@ -1,66 +1,101 @@
-import type { Coordinates } from '../geo/coordinates';
-import { matchesFilters, type FilterSettings } from './filters';
 import { getDistanceM } from '../geo/geo';
-import type { Place } from '../places/place';
+import type { LocationFix } from '../geo/locationFix';
+import { hasArrived } from '../guidance/arrival';
+import { isSamePlace, type Place } from '../places/place';
 import { DAY_MS, getElapsedMs, MINUTE_MS } from '../time';
-import {
-  isRejectionCurrent,
-  type Rejection,
-  type Visit,
-} from '../visits/visit';
+import type { PlaceVerdict } from '../visits/verdict';
+import type { Rejection, Visit } from '../visits/visit';
 import { estimateWalkDurationS } from './walkingTime';
 
 const CLOSING_MARGIN_MS = 15 * MINUTE_MS;
-/** Typical ratio of a walking route's length to the straight-line distance. */
-const DETOUR_FACTOR = 1.3;
 
-interface CandidateCriteria {
-  origin: Coordinates;
-  filters: FilterSettings;
+export interface CandidateCriteria {
+  origin: LocationFix;
+  blockedPlaces: PlaceVerdict[];
+  rejections: Rejection[];
   /** Newest first, without deleted visits. */
   visits: Visit[];
-  rejections: Rejection[];
+  excludeDays: number;
   nowMs: number;
 }
 
-/** How many open places within the radius each rule removed. */
-export interface RemovalCounts {
-  filtered: number;
-  closingSoon: number;
-  rejected: number;
-  visited: number;
+export interface CandidateSelection {
+  candidates: Place[];
+  /** True if `candidates` were visited recently or are where the user stands, for lack of others. */
+  isRelaxed: boolean;
+  /** How many places each rule removed. */
+  removalCounts: Record<
+    'blocked' | 'closingSoon' | 'rejected' | 'visited',
+    number
+  >;
 }
 
+/** Applies the rules that only the phone knows. `places` are open and match the filters. */
 export function findCandidates(
   places: Place[],
-  { origin, filters, visits, rejections, nowMs }: CandidateCriteria,
-): { candidates: Place[]; removalCounts: RemovalCounts } {
-  const open = removeDuplicates(places).filter(
-    place =>
-      place.openNowAtDraw && getDistanceM(origin, place) <= filters.radiusM,
-  );
-  const matching = open.filter(place => matchesFilters(place, filters));
-  const reachable = matching.filter(place => staysOpen(place, origin, nowMs));
-  const eligible = excludePlaces(
-    reachable,
-    rejections.filter(rejection => isRejectionCurrent(rejection, nowMs)),
-  );
-  const candidates = excludeRecentPlaces(
-    eligible,
+  {
+    origin,
+    blockedPlaces,
+    rejections,
     visits,
-    filters.excludeDays,
+    excludeDays,
     nowMs,
+  }: CandidateCriteria,
+): CandidateSelection {
+  const distinct = places.filter(
+    (place, index) =>
+      places.findIndex(other => isSamePlace(place, other)) === index,
+  );
+  const unblocked = excludePlaces(distinct, blockedPlaces);
+  const reachable = unblocked.filter(place =>
+    isOpenAfterWalk(
+      place,
+      estimateWalkDurationS(getDistanceM(origin, place)),
+      nowMs,
+    ),
+  );
+  const eligible = reachable.filter(
+    place => !rejections.some(({ placeId }) => placeId === place.placeId),
+  );
+
+  const recentPlaces = visits
+    .filter(
+      visit => getElapsedMs(visit.arrivedAt, nowMs) < excludeDays * DAY_MS,
+    )
+    .map(visit => visit.place);
+  const unvisited = excludePlaces(eligible, recentPlaces);
+  const allowed =
+    unvisited.length > 0
+      ? unvisited
+      : excludePlaces(eligible, recentPlaces.slice(0, 1));
+  // The next fix may be more accurate than `origin`, and would then count as an arrival.
+  const elsewhere = allowed.filter(
+    place => !hasArrived({ ...origin, accuracyM: 0 }, place),
   );
 
   return {
-    candidates,
+    candidates: elsewhere.length > 0 ? elsewhere : allowed,
+    isRelaxed: unvisited.length === 0 || elsewhere.length === 0,
     removalCounts: {
-      filtered: open.length - matching.length,
-      closingSoon: matching.length - reachable.length,
+      blocked: distinct.length - unblocked.length,
+      closingSoon: unblocked.length - reachable.length,
       rejected: reachable.length - eligible.length,
-      visited: eligible.length - candidates.length,
+      visited: eligible.length - allowed.length,
     },
   };
+}
+
+/** Returns true unless `place` closes within the margin after a walk that starts at `nowMs`. */
+export function isOpenAfterWalk(
+  { closesAt }: Place,
+  walkDurationS: number,
+  nowMs: number,
+): boolean {
+  const arrivalMs = nowMs + walkDurationS * 1000;
+  return (
+    closesAt === undefined ||
+    Date.parse(closesAt) - arrivalMs >= CLOSING_MARGIN_MS
+  );
 }
 
 /** Returns up to `count` distinct items, each chosen uniformly from those that remain. */
@@ -78,40 +113,11 @@ export function pickRandomItems<Item>(
   return picked;
 }
 
-function removeDuplicates(places: Place[]): Place[] {
-  return [...new Map(places.map(place => [place.placeId, place])).values()];
-}
-
-/** Returns true unless `place` closes within the margin after the estimated walk. */
-function staysOpen(place: Place, origin: Coordinates, nowMs: number): boolean {
-  if (place.closesAt === undefined) {
-    return true;
-  }
-  const walkM = getDistanceM(origin, place) * DETOUR_FACTOR;
-  const arrivalMs = nowMs + estimateWalkDurationS(walkM) * 1000;
-  return Date.parse(place.closesAt) - arrivalMs >= CLOSING_MARGIN_MS;
-}
-
-/** If every place was visited within `excludeDays`, excludes only the last visit. */
-function excludeRecentPlaces(
-  places: Place[],
-  visits: Visit[],
-  excludeDays: number,
-  nowMs: number,
-): Place[] {
-  const recentVisits = visits.filter(
-    visit => getElapsedMs(visit.arrivedAt, nowMs) < excludeDays * DAY_MS,
-  );
-  const unvisited = excludePlaces(places, recentVisits);
-  return unvisited.length > 0
-    ? unvisited
-    : excludePlaces(places, visits.slice(0, 1));
-}
-
 function excludePlaces(
   places: Place[],
-  exclusions: { placeId: string }[],
+  exclusions: (Place | PlaceVerdict)[],
 ): Place[] {
-  const excludedIds = new Set(exclusions.map(({ placeId }) => placeId));
-  return places.filter(({ placeId }) => !excludedIds.has(placeId));
+  return places.filter(
+    place => !exclusions.some(excluded => isSamePlace(place, excluded)),
+  );
 }

@@ -16,21 +16,19 @@ const drawRequestSchema = z.object({
   rerouteCount: z.int(),
 });
 
-const endpointsSchema = z.object({
+const pendingDrawSchema = drawRequestSchema.extend({
+  state: z.literal('drawing'),
+  /** 'nearby' picks among the nearest candidates, and 'repeat' allows visited ones. */
+  mode: z.enum(['random', 'nearby', 'repeat']).default('random'),
+});
+
+const activeDrawSchema = drawRequestSchema.extend({
+  state: z.literal('active'),
   originLat: z.number(),
   originLng: z.number(),
   placeId: z.string(),
   destLat: z.number(),
   destLng: z.number(),
-});
-
-const pendingDrawSchema = drawRequestSchema.extend({
-  state: z.literal('drawing'),
-});
-
-const activeDrawSchema = drawRequestSchema.extend({
-  ...endpointsSchema.shape,
-  state: z.literal('active'),
   place: placeSnapshotSchema,
   /** Redacted: its text does not identify `place`. */
   route: walkingRouteSchema.extend({ computedAt: z.iso.datetime() }),
@@ -39,7 +37,6 @@ const activeDrawSchema = drawRequestSchema.extend({
 });
 
 const endedDrawSchema = drawRequestSchema.extend({
-  ...endpointsSchema.partial().shape,
   state: z.enum(['arrived', 'abandoned', 'failed']),
   endedAt: z.iso.datetime(),
 });
@@ -55,14 +52,22 @@ export type PendingDraw = z.infer<typeof pendingDrawSchema>;
 export type ActiveDraw = z.infer<typeof activeDrawSchema>;
 type EndedDraw = z.infer<typeof endedDrawSchema>;
 
+export interface DrawResult {
+  origin: Coordinates;
+  place: Place;
+  route: WalkingRoute;
+}
+
 export function isDrawInProgress(
   draw: Draw | null,
 ): draw is PendingDraw | ActiveDraw {
   return draw?.state === 'drawing' || draw?.state === 'active';
 }
 
+/** An expired walk is abandoned, and an expired ended draw is removed, which closes Reveal. */
 export function isDrawExpired(draw: Draw, nowMs: number): boolean {
-  return getElapsedMs(draw.createdAt, nowMs) > MAX_DRAW_AGE_MS;
+  const startTime = isDrawInProgress(draw) ? draw.createdAt : draw.endedAt;
+  return getElapsedMs(startTime, nowMs) > MAX_DRAW_AGE_MS;
 }
 
 /**
@@ -100,12 +105,11 @@ export function prepareRoute(
 
 export function activateDraw(
   draw: PendingDraw,
-  origin: Coordinates,
-  { place, route }: { place: Place; route: WalkingRoute },
+  { origin, place, route }: DrawResult,
   nowMs: number,
 ): ActiveDraw {
   return {
-    ...draw,
+    ...drawRequestSchema.parse(draw),
     state: 'active',
     originLat: origin.lat,
     originLng: origin.lng,
@@ -118,7 +122,7 @@ export function activateDraw(
   };
 }
 
-/** The result has no route and no place details: parsing strips them. */
+/** The result has no place, route or coordinates: parsing strips them. */
 export function endDraw(
   draw: PendingDraw | ActiveDraw,
   state: EndedDraw['state'],

@@ -1,19 +1,21 @@
 import { z } from 'zod';
-import { CUISINES } from '../places/cuisine';
-import type { Place } from '../places/place';
+import { CUISINES, DIETS } from '../places/cuisine';
 
 export const MIN_RADIUS_M = 300;
 export const MAX_RADIUS_M = 1500;
 export const RADIUS_STEP_M = 100;
 const WIDEN_STEP_M = 400;
 
+export const CUISINE_MODES = ['only', 'except'] as const;
 export const MAX_PRICE_OPTIONS = [1, 2, 3, 4] as const;
 export const MIN_RATING_OPTIONS = [3.5, 4, 4.5] as const;
 export const EXCLUDE_DAYS_OPTIONS = [3, 7, 14] as const;
 
 export const filterSettingsSchema = z.object({
   radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M).default(800),
-  /** Empty means every cuisine. */
+  diet: z.enum(DIETS).optional(),
+  cuisineMode: z.enum(CUISINE_MODES).default('only'),
+  /** The cuisines that `cuisineMode` applies to. Empty means every cuisine. */
   categories: z.array(z.enum(CUISINES)).default([]),
   maxPrice: z.literal(MAX_PRICE_OPTIONS).optional(),
   minRating: z.literal(MIN_RATING_OPTIONS).optional(),
@@ -24,21 +26,11 @@ export type FilterSettings = z.infer<typeof filterSettingsSchema>;
 
 export const DEFAULT_FILTERS = filterSettingsSchema.parse({});
 
-/** A missing price level passes `maxPrice`; a missing rating fails `minRating`. */
-export function matchesFilters(
-  place: Place,
-  { categories, maxPrice, minRating }: FilterSettings,
-): boolean {
-  const { cuisines = [place.category], priceLevel = 0, rating = 0 } = place;
-  const matchesCuisine =
-    categories.length === 0 ||
-    categories.some(category => cuisines.includes(category));
-
-  return (
-    matchesCuisine &&
-    priceLevel <= (maxPrice ?? Infinity) &&
-    rating >= (minRating ?? 0)
-  );
+export function restrictsPlaceTypes({
+  diet,
+  categories,
+}: FilterSettings): boolean {
+  return diet !== undefined || categories.length > 0;
 }
 
 export function widenRadiusM(radiusM: number): number {

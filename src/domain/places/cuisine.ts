@@ -1,26 +1,17 @@
-export const CUISINES = [
-  'ramen',
-  'sushi',
-  'japanese',
-  'curry',
-  'chinese',
-  'korean',
-  'italian',
-  'burgers',
-  'mexican',
-  'grill',
-  'sandwiches',
-  'cafe',
-  'southeast_asian',
-  'mediterranean',
-  'vegetarian',
-  'halal',
-] as const;
+import { cuisineValues, dietValues } from '../../generated/apiSchema';
 
-export type Cuisine = (typeof CUISINES)[number];
-export type Category = Cuisine | 'restaurant';
+export type Category = (typeof cuisineValues)[number] | 'restaurant';
+export type Diet = (typeof dietValues)[number];
+export type Cuisine = Exclude<Category, Diet | 'restaurant'>;
+
+export const DIETS = dietValues;
+
+/** The categories that the cuisine filter offers. A diet is its own filter. */
+export const CUISINES = cuisineValues.filter(
+  (category): category is Cuisine => !DIETS.some(diet => diet === category),
+);
 
 /** Maps a `category` that this app version does not know to 'restaurant'. */
 export function parseCategory(category: string): Category {
-  return CUISINES.find(cuisine => cuisine === category) ?? 'restaurant';
+  return cuisineValues.find(value => value === category) ?? 'restaurant';
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
+import { getDistanceM } from '../geo/geo';
+
+const MAX_DUPLICATE_DISTANCE_M = 10;
 
 export const PHOTO_WIDTH_PX = { thumbnail: 200, full: 1200 };
 
@@ -54,4 +57,13 @@ export type Credit = z.infer<typeof creditSchema>;
 export type Place = z.infer<typeof placeSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type PriceRange = z.infer<typeof priceRangeSchema>;
-export type PlaceSnapshot = z.infer<typeof placeSnapshotSchema>;
+
+type Listing = Pick<Place, 'placeId' | 'name' | 'lat' | 'lng'>;
+
+/** Google can list one place twice, with one name and pin, and return either listing. */
+export function isSamePlace(a: Listing, b: Listing): boolean {
+  return (
+    a.placeId === b.placeId ||
+    (a.name === b.name && getDistanceM(a, b) <= MAX_DUPLICATE_DISTANCE_M)
+  );
+}

@@ -1,6 +1,8 @@
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subWeeks } from 'date-fns/subWeeks';
+import type { Place } from '../places/place';
+import { normalizeText } from '../textNormalization';
 import type { Visit } from './visit';
 
 export interface VisitGroup {
@@ -11,7 +13,7 @@ export interface VisitGroup {
 
 interface VisitTotals {
   visitCount: number;
-  placeCount: number;
+  cuisineCount: number;
   walkedM: number;
 }
 
@@ -31,11 +33,56 @@ export function groupVisits(visits: Visit[], nowMs: number): VisitGroup[] {
 }
 
 export function getVisitTotals(visits: Visit[]): VisitTotals {
+  const cuisines = new Set(visits.map(visit => visit.place.category));
+  cuisines.delete('restaurant');
+
   return {
     visitCount: visits.length,
-    placeCount: new Set(visits.map(visit => visit.placeId)).size,
+    cuisineCount: cuisines.size,
     walkedM: visits.reduce((sum, visit) => sum + visit.walkedM, 0),
   };
+}
+
+interface SearchFormatter {
+  formatCategory: (place: Place) => string;
+  formatMonth: (timeMs: number) => string;
+}
+
+/** Returns a search for the visits whose name, category, address or month contain every word of a query. */
+export function createVisitSearch(
+  visits: Visit[],
+  { formatCategory, formatMonth }: SearchFormatter,
+): (query: string) => Visit[] {
+  // Formatting a date is slow on a phone.
+  const monthNames = new Map<number, string>();
+  const entries = visits.map(visit => {
+    const monthMs = startOfMonth(visit.arrivedAt).getTime();
+    const monthName = monthNames.get(monthMs) ?? formatMonth(monthMs);
+    monthNames.set(monthMs, monthName);
+    const { name, address } = visit.place;
+    const fields = [name, formatCategory(visit.place), address, monthName];
+    return { visit, text: toSearchText(fields.join(' ')) };
+  });
+
+  return query => {
+    const words = toSearchText(query).split(' ');
+    return entries
+      .filter(({ text }) => words.every(word => text.includes(word)))
+      .map(({ visit }) => visit);
+  };
+}
+
+/** Marks the start of each number, so that "1月" does not match "11月". */
+function toSearchText(text: string): string {
+  return normalizeText(text).replace(/\d+/g, '#$&');
+}
+
+/** Keeps only the first character of each word. */
+export function maskName(name: string): string {
+  return name.replace(
+    /(\S)(\S*)/gu,
+    (_word, initial: string, rest: string) => initial + '•'.repeat(rest.length),
+  );
 }
 
 function getPeriod(timeMs: number, nowMs: number): Omit<VisitGroup, 'visits'> {

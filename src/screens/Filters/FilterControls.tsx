@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { CUISINES, type Cuisine } from '../../domain/places/cuisine';
 import {
   EXCLUDE_DAYS_OPTIONS,
   MAX_PRICE_OPTIONS,
@@ -12,8 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectEffectiveFilters } from '../../store/draw/drawSelectors';
 import { filtersChanged } from '../../store/filtersSlice';
-import { spacing } from '../../theme/tokens';
-import { CuisineChip } from './CuisineChip';
+import { CuisineFilter, DietFilter } from './FoodFilters';
 import { RadiusSlider } from './RadiusSlider';
 
 export function FilterControls() {
@@ -23,31 +19,14 @@ export function FilterControls() {
   const filters = useAppSelector(selectEffectiveFilters);
   const noLimitOption = { value: undefined, label: t('filters.any') };
 
-  function toggleCuisine(cuisine: Cuisine) {
-    const categories = filters.categories.includes(cuisine)
-      ? filters.categories.filter(selected => selected !== cuisine)
-      : [...filters.categories, cuisine];
-    dispatch(filtersChanged({ categories }));
-  }
-
   return (
     <>
       <RadiusSlider
         radiusM={filters.radiusM}
         onChange={radiusM => dispatch(filtersChanged({ radiusM }))}
       />
-      <Section title={t('filters.cuisine')} note={t('filters.cuisineNote')}>
-        <View style={styles.chips}>
-          {CUISINES.map(cuisine => (
-            <CuisineChip
-              key={cuisine}
-              cuisine={cuisine}
-              isSelected={filters.categories.includes(cuisine)}
-              onPress={() => toggleCuisine(cuisine)}
-            />
-          ))}
-        </View>
-      </Section>
+      <DietFilter filters={filters} />
+      <CuisineFilter filters={filters} />
       <SegmentedControl
         title={t('filters.maxPrice')}
         note={t('filters.maxPriceNote')}
@@ -87,7 +66,3 @@ export function FilterControls() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

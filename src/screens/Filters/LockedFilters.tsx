@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LockedView } from '../../components/LockedView';
 import { CUISINES } from '../../domain/places/cuisine';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { spacing } from '../../theme/tokens';
-import { CuisineChip } from './CuisineChip';
+import { categoryArtwork } from '../../theme/illustrations';
+import { Chip, ChipGroup } from './Chip';
 
 const COMPACT_CUISINE_COUNT = 4;
 
@@ -22,26 +21,18 @@ export function LockedFilters() {
       title={t('filters.lockedTitle')}
       message={t('filters.lockedMessage')}
     >
-      <View style={styles.chips}>
+      <ChipGroup>
         {cuisines.map(cuisine => (
-          <CuisineChip
+          <Chip
             key={cuisine}
-            cuisine={cuisine}
+            label={t(`categories.${cuisine}`)}
+            illustration={categoryArtwork[cuisine].illustration}
             onPress={() =>
               navigation.navigate('Premium', { feature: 'filters' })
             }
           />
         ))}
-      </View>
+      </ChipGroup>
     </LockedView>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-});

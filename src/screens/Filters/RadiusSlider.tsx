@@ -9,7 +9,7 @@ import {
   MIN_RADIUS_M,
   RADIUS_STEP_M,
 } from '../../domain/draw/filters';
-import { estimateWalkDurationS } from '../../domain/draw/walkingTime';
+import { estimateUpperWalkDurationS } from '../../domain/draw/walkingTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
@@ -23,14 +23,14 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance, formatDuration } = useFormatter();
-  const walkDuration = formatDuration(estimateWalkDurationS(radiusM));
+  const duration = formatDuration(estimateUpperWalkDurationS(radiusM));
 
   return (
     <Card style={styles.card}>
       <View accessible style={styles.header}>
         <AppText variant="bodyStrong">{t('filters.distance')}</AppText>
         <AppText variant="bodyStrong" color="linkText" isTabular>
-          {formatDistance(radiusM)} · {walkDuration}
+          {t('filters.radius', { distance: formatDistance(radiusM), duration })}
         </AppText>
       </View>
       <View style={styles.controls}>

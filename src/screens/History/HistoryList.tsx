@@ -12,6 +12,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/tokens';
 import { HistoryRow } from './HistoryRow';
 import { HistoryTotals } from './HistoryTotals';
+import { LovedToggle } from './LovedToggle';
 import { SearchField } from './SearchField';
 import { useHistoryItems, type HistoryItem } from './useHistoryItems';
 
@@ -19,10 +20,17 @@ export function HistoryList({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const items = useHistoryItems(visits, useDeferredValue(query));
+  const [isLovedOnly, setIsLovedOnly] = useState(false);
+  const items = useHistoryItems(visits, useDeferredValue(query), isLovedOnly);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title">
+          {t('screens.History')}
+        </AppText>
+        <GoogleMapsAttribution />
+      </View>
       <FlashList
         data={items}
         keyExtractor={getItemKey}
@@ -33,14 +41,11 @@ export function HistoryList({ visits }: { visits: Visit[] }) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
-            <View style={styles.titleRow}>
-              <AppText role="heading" variant="title">
-                {t('screens.History')}
-              </AppText>
-              <GoogleMapsAttribution />
-            </View>
             <HistoryTotals visits={visits} />
-            <SearchField query={query} onChange={setQuery} />
+            <View style={styles.searchRow}>
+              <SearchField query={query} onChange={setQuery} />
+              <LovedToggle isOn={isLovedOnly} onChange={setIsLovedOnly} />
+            </View>
           </View>
         }
         ListEmptyComponent={
@@ -48,7 +53,11 @@ export function HistoryList({ visits }: { visits: Visit[] }) {
             <StateView
               illustration="magnifier"
               title={t('history.noResultsTitle')}
-              message={t('history.noResultsMessage')}
+              message={t(
+                isLovedOnly
+                  ? 'history.noLovedMessage'
+                  : 'history.noResultsMessage',
+              )}
             />
           </View>
         }
@@ -96,7 +105,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
+  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   empty: { padding: spacing.xl },
   groupHeading: { padding: spacing.lg, paddingBottom: spacing.xs },
 });

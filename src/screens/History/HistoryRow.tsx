@@ -10,16 +10,25 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectStartOfTodayMs } from '../../store/device/deviceSlice';
+import { selectVerdictsByPlaceId } from '../../store/visits/verdictsSlice';
 import { deleteVisit } from '../../store/visits/visitsThunks';
 import { spacing } from '../../theme/tokens';
 
 export function HistoryRow({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatCategory, formatRelativeDay } = useFormatter();
+  const { formatCategory, formatRating, formatRelativeDay } = useFormatter();
   const dispatch = useAppDispatch();
   const todayMs = useAppSelector(selectStartOfTodayMs);
-  const day = formatRelativeDay(visit.arrivedAt, todayMs);
+  const verdict = useAppSelector(state =>
+    selectVerdictsByPlaceId(state).get(visit.placeId),
+  );
+  const details = [
+    formatRelativeDay(visit.arrivedAt, todayMs),
+    formatCategory(visit.place),
+    visit.place.rating && formatRating(visit.place.rating),
+    verdict === 'blocked' && t('verdicts.blocked'),
+  ];
   const handleDelete = () => dispatch(deleteVisit(visit.id));
 
   return (
@@ -46,7 +55,8 @@ export function HistoryRow({ visit }: { visit: Visit }) {
       <View style={[styles.row, { backgroundColor: colors.background }]}>
         <VisitRow
           visit={visit}
-          detail={`${day} · ${formatCategory(visit.place)}`}
+          detail={details.filter(Boolean).join(' · ')}
+          isLoved={verdict === 'loved'}
           thumbnailSize={64}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useAppSelector } from '../../hooks/useStore';
@@ -20,7 +21,11 @@ export function HistoryScreen() {
   }
 
   return (
-    <Screen edges={['top']} title={t('screens.History')}>
+    <Screen
+      edges={['top']}
+      title={t('screens.History')}
+      footer={visits.length > 0 && <GoogleMapsAttribution />}
+    >
       {isPremium ? (
         <StateView
           illustration="notebook"

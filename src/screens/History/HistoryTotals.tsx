@@ -8,7 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 export function HistoryTotals({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
   const { formatInteger, formatDistance } = useFormatter();
-  const { visitCount, placeCount, walkedM } = useMemo(
+  const { visitCount, cuisineCount, walkedM } = useMemo(
     () => getVisitTotals(visits),
     [visits],
   );
@@ -21,8 +21,8 @@ export function HistoryTotals({ visits }: { visits: Visit[] }) {
           label: t('history.visitCount', { count: visitCount }),
         },
         {
-          value: formatInteger(placeCount),
-          label: t('history.placeCount', { count: placeCount }),
+          value: formatInteger(cuisineCount),
+          label: t('history.cuisineCount', { count: cuisineCount }),
         },
         { value: formatDistance(walkedM), label: t('history.walked') },
       ]}

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { LockedView } from '../../components/LockedView';
-import { CategoryArtwork } from '../../components/place/CategoryArtwork';
+import { Thumbnail } from '../../components/place/Thumbnail';
+import { maskName } from '../../domain/visits/history';
 import type { Visit } from '../../domain/visits/visit';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useTheme } from '../../hooks/useTheme';
-import { listRowStyle, radii, spacing } from '../../theme/tokens';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectStartOfTodayMs } from '../../store/device/deviceSlice';
+import { listRowStyle } from '../../theme/tokens';
 import { HistoryTotals } from './HistoryTotals';
-
-const PREVIEW_CATEGORIES = ['ramen', 'vegetarian', 'italian'];
 
 export function LockedHistory({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
@@ -22,29 +24,34 @@ export function LockedHistory({ visits }: { visits: Visit[] }) {
       title={t('history.lockedTitle')}
       message={t('history.lockedMessage')}
     >
-      {visits.length > 0 && <HistoryTotals visits={visits} />}
-      {!isCompact && (
-        <Card aria-hidden>
-          {PREVIEW_CATEGORIES.map(category => (
-            <PreviewRow key={category} category={category} />
-          ))}
-        </Card>
+      {visits.length > 0 && (
+        <>
+          {!isCompact && <HistoryTotals visits={visits} />}
+          <Card>
+            {visits.slice(0, isCompact ? 1 : 3).map(visit => (
+              <MaskedRow key={visit.id} visit={visit} />
+            ))}
+          </Card>
+        </>
       )}
     </LockedView>
   );
 }
 
-function PreviewRow({ category }: { category: string }) {
-  const backgroundColor = useTheme().colors.border;
+function MaskedRow({ visit: { arrivedAt, place } }: { visit: Visit }) {
+  const { formatCategory, formatRelativeDay } = useFormatter();
+  const todayMs = useAppSelector(selectStartOfTodayMs);
 
   return (
     <View style={styles.row}>
-      <View style={styles.thumbnail}>
-        <CategoryArtwork category={category} illustrationSize={30} />
-      </View>
-      <View style={styles.lines}>
-        <View style={[styles.nameLine, { backgroundColor }]} />
-        <View style={[styles.detailLine, { backgroundColor }]} />
+      <Thumbnail category={place.category} size={48} />
+      <View style={styles.text}>
+        <AppText aria-hidden variant="bodyStrong" numberOfLines={1}>
+          {maskName(place.name)}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {formatRelativeDay(arrivedAt, todayMs)} · {formatCategory(place)}
+        </AppText>
       </View>
       <Icon name="lock" color="textSecondary" size={14} />
     </View>
@@ -53,18 +60,5 @@ function PreviewRow({ category }: { category: string }) {
 
 const styles = StyleSheet.create({
   row: listRowStyle,
-  thumbnail: {
-    width: 48,
-    height: 48,
-    borderRadius: radii.sm,
-    overflow: 'hidden',
-  },
-  lines: { flex: 1, gap: spacing.sm },
-  nameLine: { width: '70%', height: 12, borderRadius: radii.pill },
-  detailLine: {
-    width: '45%',
-    height: 8,
-    borderRadius: radii.pill,
-    opacity: 0.6,
-  },
+  text: { flex: 1 },
 });

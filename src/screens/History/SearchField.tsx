@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing, typography } from '../../theme/tokens';
 
@@ -13,9 +14,12 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const flexBasis = useIsLargeText() ? '100%' : '50%';
 
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface }]}>
+    <View
+      style={[styles.field, { backgroundColor: colors.surface, flexBasis }]}
+    >
       <Icon name="search" color="textSecondary" size={15} />
       <TextInput
         aria-label={t('history.search')}
@@ -42,6 +46,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
 
 const styles = StyleSheet.create({
   field: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,62 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { InfoRow, RowDivider } from '../../components/InfoRow';
-import { estimateWalkDurationS } from '../../domain/draw/walkingTime';
-import { useFormatter } from '../../hooks/useFormatter';
+import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPremium } from '../../store/account/accountSelectors';
-import { selectEffectiveFilters } from '../../store/draw/drawSelectors';
-
-const MAX_NAMED_CUISINES = 2;
+import { spacing } from '../../theme/tokens';
+import { useFilterTexts } from './useFilterTexts';
 
 export function FilterSummary() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance, formatDuration, formatPriceLevel, formatRating } =
-    useFormatter();
   const isPremium = useAppSelector(selectIsPremium);
-  const { radiusM, categories, maxPrice, minRating, excludeDays } =
-    useAppSelector(selectEffectiveFilters);
-
-  const cuisineNames = categories
-    .slice(0, MAX_NAMED_CUISINES)
-    .map(cuisine => t(`categories.${cuisine}`))
-    .join(t('format.listSeparator'));
-  const unnamedCount = categories.length - MAX_NAMED_CUISINES;
-  const cuisines =
-    unnamedCount > 0
-      ? `${cuisineNames} +${unnamedCount}`
-      : cuisineNames || t('home.anyCuisine');
-  const limits = [
-    maxPrice && t('home.maxPrice', { price: formatPriceLevel(maxPrice) }),
-    minRating && `${formatRating(minRating)}+`,
-    t('home.skipDays', { days: excludeDays }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const texts = useFilterTexts();
 
   return (
     <Card>
-      <InfoRow
-        icon="walk"
-        title={t('home.radius', { distance: formatDistance(radiusM) })}
-        detail={t('home.radiusDetail', {
-          duration: formatDuration(estimateWalkDurationS(radiusM)),
-        })}
-      />
+      <InfoRow icon="walk" title={texts.radius} detail={texts.walk} />
       <RowDivider />
       <InfoRow
         icon="filters"
-        title={cuisines}
-        detail={limits}
+        title={texts.food}
+        detail={texts.limits}
         trailingIcon={isPremium ? 'forward' : 'lock'}
-        aria-label={t(
-          isPremium ? 'home.filtersLabel' : 'home.filtersLockedLabel',
-          { summary: `${cuisines} · ${limits}` },
-        )}
+        aria-label={texts.spokenLabel}
         onPress={() => navigation.navigate('Filters')}
       />
     </Card>
   );
 }
+
+/** The summary in one line. */
+export function FilterLink() {
+  const navigation = useNavigation();
+  const { radius, food, spokenLabel } = useFilterTexts();
+
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      onPress={() => navigation.navigate('Filters')}
+      style={styles.link}
+    >
+      <Icon name="filters" color="textSecondary" size={13} />
+      <AppText variant="detail" color="textSecondary">
+        {radius} · {food}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

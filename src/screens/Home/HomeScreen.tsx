@@ -4,40 +4,55 @@ import { AppText } from '../../components/AppText';
 import { DrawGate } from '../../components/draw/DrawGate';
 import { DrawOrbit } from '../../components/draw/DrawOrbit';
 import { OrbitButton } from '../../components/draw/OrbitButton';
+import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsWalking } from '../../store/draw/drawSelectors';
+import {
+  selectIsReadyToDraw,
+  selectIsWalking,
+  selectLunchWithoutVerdict,
+  selectTodaysLunch,
+} from '../../store/draw/drawSelectors';
+import { AfterLunchView } from './AfterLunchView';
 import { FilterSummary } from './FilterSummary';
 import { HomeHeader } from './HomeHeader';
-import { TodaysLunch } from './TodaysLunch';
+import { LunchQuestion } from './LunchQuestion';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWalking = useAppSelector(selectIsWalking);
+  const isReadyToDraw = useAppSelector(selectIsReadyToDraw);
+  const todaysLunch = useAppSelector(selectTodaysLunch);
+  const unratedLunch = useAppSelector(selectLunchWithoutVerdict);
 
+  if (isWalking) {
+    return (
+      <Screen edges={['top']}>
+        <HomeHeader title={t('home.titleWalking')} />
+        <OrbitButton
+          icon="arrow"
+          label={t('home.continueWalk')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Navigate' })}
+        />
+        <AppText variant="detail" color="textSecondary" isCentered>
+          {t('home.hintWalking')}
+        </AppText>
+        <FilterSummary />
+      </Screen>
+    );
+  }
+  if (todaysLunch && isReadyToDraw) {
+    return <AfterLunchView visit={todaysLunch} />;
+  }
   return (
-    <Screen edges={['top']}>
-      <HomeHeader title={t(isWalking ? 'home.titleWalking' : 'home.title')} />
-      <TodaysLunch />
-      {isWalking ? (
-        <>
-          <OrbitButton
-            icon="arrow"
-            label={t('home.continueWalk')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Navigate' })}
-          />
-          <AppText variant="detail" color="textSecondary" isCentered>
-            {t('home.hintWalking')}
-          </AppText>
-          <FilterSummary />
-        </>
-      ) : (
-        <DrawGate drawLabel={t('home.decide')}>
-          <DrawOrbit />
-          <FilterSummary />
-        </DrawGate>
-      )}
+    <Screen edges={['top']} footer={unratedLunch && <GoogleMapsAttribution />}>
+      <HomeHeader title={t('home.title')} />
+      {unratedLunch && <LunchQuestion visit={unratedLunch} />}
+      <DrawGate drawLabel={t('home.decide')}>
+        <DrawOrbit />
+        <FilterSummary />
+      </DrawGate>
     </Screen>
   );
 }

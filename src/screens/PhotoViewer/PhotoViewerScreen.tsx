@@ -1,21 +1,25 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View, type FlatList } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { IconButton } from '../../components/IconButton';
-import { PhotoCaption } from '../../components/place/PhotoCaption';
-import { PhotoPager } from '../../components/place/PhotoPager';
+import {
+  PhotoCaption,
+  PhotoPosition,
+} from '../../components/place/PhotoCaption';
 import { PlacePhoto } from '../../components/place/PlacePhoto';
-import type { Photo } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectVisitById } from '../../store/visits/visitsSelectors';
 import { spacing } from '../../theme/tokens';
+
+const MAX_ZOOM_SCALE = 4;
 
 const controlColors = { color: 'onAccent', fill: 'viewerControl' } as const;
 
@@ -26,40 +30,47 @@ export function PhotoViewerScreen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
-  const pager = useRef<FlatList<Photo>>(null);
-  const [index, setIndex] = useState(params.index);
+  const { width, height } = useSafeAreaFrame();
+  const gallery = useRef<GalleryRefType>(null);
+  const [requestedIndex, setRequestedIndex] = useState(params.index);
   const visit = useAppSelector(state => selectVisitById(state, params.visitId));
   if (!visit) {
     return null;
   }
   const { photos } = visit.place;
+  const index = Math.min(requestedIndex, photos.length - 1);
+  const visiblePhoto = photos[index];
 
   return (
-    <View
-      testID="photo-viewer"
-      style={[styles.viewer, { backgroundColor: colors.viewerBackground }]}
-    >
+    <View style={[styles.viewer, { backgroundColor: colors.viewerBackground }]}>
       <StatusBar barStyle="light-content" />
-      <PhotoPager
-        ref={pager}
-        photos={photos}
-        height={height}
-        initialIndex={params.index}
-        onIndexChange={setIndex}
-        renderPhoto={(photo, label) => (
+      <Gallery
+        // Fresh references can be fewer than the stored ones.
+        key={photos.length}
+        ref={gallery}
+        data={photos}
+        initialIndex={index}
+        maxScale={MAX_ZOOM_SCALE}
+        tapOnEdgeToItem={false}
+        // Only the visible photo and its neighbours load, since each costs money.
+        windowSize={3}
+        onIndexChange={setRequestedIndex}
+        renderItem={(photo, photoIndex) => (
           <View
             accessible
-            tabIndex={0}
             role="img"
-            aria-label={label}
-            style={styles.viewer}
+            aria-label={t('photos.position', {
+              number: photoIndex + 1,
+              total: photos.length,
+            })}
+            style={{ width, height }}
           >
             <PlacePhoto
               placeId={visit.placeId}
               photoRef={photo.ref}
               size="full"
               contentFit="contain"
+              hasStatus
             />
           </View>
         )}
@@ -73,14 +84,18 @@ export function PhotoViewerScreen({
         />
       </View>
       <View style={[styles.footer, { bottom: insets.bottom + spacing.sm }]}>
-        <PhotoCaption photos={photos} index={index} />
+        {visiblePhoto && (
+          <PhotoCaption photo={visiblePhoto}>
+            <PhotoPosition index={index} count={photos.length} />
+          </PhotoCaption>
+        )}
         <View style={styles.paging}>
           <IconButton
             {...controlColors}
             icon="back"
             label={t('photos.previous')}
             isDisabled={index <= 0}
-            onPress={() => pager.current?.scrollToIndex({ index: index - 1 })}
+            onPress={() => gallery.current?.setIndex(index - 1)}
           />
           <GoogleMapsAttribution isOnDark />
           <IconButton
@@ -88,7 +103,7 @@ export function PhotoViewerScreen({
             icon="forward"
             label={t('photos.next')}
             isDisabled={index >= photos.length - 1}
-            onPress={() => pager.current?.scrollToIndex({ index: index + 1 })}
+            onPress={() => gallery.current?.setIndex(index + 1)}
           />
         </View>
       </View>

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { APPEARANCES, DISTANCE_UNITS } from '../../domain/settings';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useProblemReport } from '../../hooks/useProblemReport';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import {
@@ -14,6 +15,7 @@ import {
   selectUser,
 } from '../../store/account/accountSelectors';
 import { selectSettings, settingsChanged } from '../../store/settingsSlice';
+import { selectBlockedPlaces } from '../../store/visits/verdictsSlice';
 import { clearVisitData } from '../../store/visits/visitsThunks';
 
 export function SettingsScreen() {
@@ -24,6 +26,8 @@ export function SettingsScreen() {
   const settings = useAppSelector(selectSettings);
   const user = useAppSelector(selectUser);
   const planStatus = useAppSelector(selectPlanStatus);
+  const blockedCount = useAppSelector(selectBlockedPlaces).length;
+  const shareProblemReport = useProblemReport();
   const confirmClearData = useConfirmation(
     'clearData',
     () => void dispatch(clearVisitData()),
@@ -78,6 +82,27 @@ export function SettingsScreen() {
             thumbColor={colors.onAccent}
           />
         </InfoRow>
+        <RowDivider />
+        <InfoRow
+          icon="ban"
+          title={t('screens.BlockedPlaces')}
+          detail={
+            blockedCount > 0
+              ? t('settings.blockedCount', { count: blockedCount })
+              : t('settings.noneBlocked')
+          }
+          trailingIcon="forward"
+          onPress={() => navigation.navigate('BlockedPlaces')}
+        />
+      </Card>
+      <Card>
+        <InfoRow
+          icon="report"
+          title={t('settings.reportProblem')}
+          detail={t('settings.reportProblemDetail')}
+          trailingIcon="share"
+          onPress={shareProblemReport}
+        />
         <RowDivider />
         <InfoRow
           icon="info"

@@ -7,16 +7,36 @@ import type { Photo, Place } from '../../domain/places/place';
 import { hasErrorCode } from './apiError';
 import type { Query, Schemas } from './types';
 
+export interface PlaceSearch {
+  /** 'nearest' finds the places nearest to `point`; 'open' finds open, well-rated ones. */
+  method: NonNullable<Query<'searchPlaces'>['method']>;
+  point: Coordinates;
+}
+
 export interface PlaceSearchResult {
+  /** Open places in the circle that match the filters. */
   places: Place[];
-  /** Number of open places that the server found and removed by the filters. */
+  /** Number of places in the circle that were found but are not open. */
+  closedCount: number;
+  /** Number of open places that were found but fail the filters. */
   filteredCount: number;
+  /** True if the search saw every place in the circle. */
+  isComplete: boolean;
+  /** The distance from the search's point within which it saw every place, if it is incomplete. */
+  coveredRadiusM?: number;
+}
+
+/** `headers` identify a subscriber, whose photos have their own allowance. */
+export interface PhotoSource {
+  uri: string;
+  headers: Record<string, string>;
 }
 
 export interface PlacesApi {
   searchPlaces(
     center: Coordinates,
     filters: FilterSettings,
+    search: PlaceSearch,
     signal?: AbortSignal,
   ): Promise<PlaceSearchResult>;
   /** Resolves to null if no walking route exists. */
@@ -26,14 +46,10 @@ export interface PlacesApi {
     signal?: AbortSignal,
   ): Promise<WalkingRoute | null>;
   getPlacePhotos(placeId: string): Promise<Photo[]>;
-  getPhotoUrl(photoRef: string, maxWidthPx: number): string;
+  getPhotoSource(photoRef: string, maxWidthPx: number): PhotoSource;
 }
 
-function toPlace({
-  photoRefs,
-  photos,
-  ...place
-}: Schemas['Place'] & { photos?: Photo[] }): Place {
+function toPlace({ photoRefs, photos, ...place }: Schemas['Place']): Place {
   return {
     ...place,
     photos: photos ?? photoRefs.map(ref => ({ ref, credits: [] })),
@@ -45,13 +61,19 @@ export function createPlacesApi(
   language: Language,
 ): PlacesApi {
   return {
-    async searchPlaces({ lat, lng }, filters, signal) {
+    async searchPlaces({ lat, lng }, filters, { method, point }, signal) {
+      const { categories, cuisineMode } = filters;
       const params: Query<'searchPlaces'> = {
         lat,
         lng,
         radius: filters.radiusM,
         openNow: true,
-        categories: filters.categories,
+        method,
+        searchLat: point.lat,
+        searchLng: point.lng,
+        diet: filters.diet,
+        categories: cuisineMode === 'only' ? categories : [],
+        excludedCategories: cuisineMode === 'except' ? categories : [],
         maxPrice: filters.maxPrice,
         minRating: filters.minRating,
         language,
@@ -60,9 +82,15 @@ export function createPlacesApi(
         params,
         signal,
       });
+      const coveredRadiusM = Number(headers['x-covered-radius']);
       return {
         places: data.map(toPlace),
+        closedCount: Number(headers['x-closed-count'] ?? 0),
         filteredCount: Number(headers['x-filtered-count'] ?? 0),
+        isComplete: headers['x-complete'] === 'true',
+        coveredRadiusM: Number.isNaN(coveredRadiusM)
+          ? undefined
+          : coveredRadiusM,
       };
     },
 
@@ -94,9 +122,12 @@ export function createPlacesApi(
       return (await http.get<Schemas['Photo'][]>(path)).data;
     },
 
-    getPhotoUrl(ref, maxWidth) {
+    getPhotoSource(ref, maxWidth) {
       const params: Query<'getPhoto'> = { ref, maxWidth };
-      return http.getUri({ url: '/photo', params });
+      const { Authorization } = http.defaults.headers.common;
+      const headers: PhotoSource['headers'] =
+        typeof Authorization === 'string' ? { Authorization } : {};
+      return { uri: http.getUri({ url: '/photo', params }), headers };
     },
   };
 }

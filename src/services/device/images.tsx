@@ -4,12 +4,17 @@ import type { ImageService, RemoteImageProps } from '../types';
 
 const FADE_DURATION_MS = 200;
 
-function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
+function RemoteImage({
+  source,
+  contentFit,
+  onLoad,
+  onError,
+}: RemoteImageProps) {
   return (
     <Image
       accessible={false}
       accessibilityIgnoresInvertColors
-      source={{ uri: url }}
+      source={source}
       cachePolicy="memory-disk"
       contentFit={contentFit}
       transition={FADE_DURATION_MS}
@@ -23,7 +28,8 @@ function RemoteImage({ url, contentFit, onLoad, onError }: RemoteImageProps) {
 export const images: ImageService = {
   RemoteImage,
   // Image.prefetch resolves to false on failure and does not reject.
-  prefetchImage: url => void Image.prefetch(url, 'disk'),
+  prefetchImage: ({ uri, headers }) =>
+    void Image.prefetch(uri, { cachePolicy: 'disk', headers }),
   async clearCache() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

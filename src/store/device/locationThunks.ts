@@ -1,21 +1,23 @@
-import {
-  isFixAccurate,
-  isFixFresh,
-  type LocationFix,
-} from '../../domain/geo/locationFix';
 import type { LocationError } from '../../services/types';
 import type { AppThunk } from '../types';
 import { fixReceived, locationAccessChanged } from './deviceSlice';
 
-export function checkLocationAccess(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { permissions }) => {
-    dispatch(locationAccessChanged(await permissions.checkLocationAccess()));
-  };
-}
+export const checkLocationAccess = () =>
+  updateLocationAccess('checkLocationAccess');
 
-export function requestLocationAccess(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { permissions }) => {
-    dispatch(locationAccessChanged(await permissions.requestLocationAccess()));
+export const requestLocationAccess = () =>
+  updateLocationAccess('requestLocationAccess');
+
+/** Never rejects: after a failure the last known access stands. */
+function updateLocationAccess(
+  method: 'checkLocationAccess' | 'requestLocationAccess',
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { permissions, reportError }) => {
+    try {
+      dispatch(locationAccessChanged(await permissions[method]()));
+    } catch (error) {
+      reportError(error, method);
+    }
   };
 }
 
@@ -35,36 +37,4 @@ export function prefetchFix(): AppThunk {
       fix => dispatch(fixReceived(fix)),
       error => dispatch(handleLocationError(error)),
     );
-}
-
-/** Resolves to the first fix that is fresh and accurate enough for a draw. Rejects on abort. */
-export function waitForUsableFix(
-  signal: AbortSignal,
-): AppThunk<Promise<LocationFix>> {
-  return async (dispatch, getState, { location }) => {
-    const { latestFix } = getState().device;
-    if (latestFix && isFixUsable(latestFix)) {
-      return latestFix;
-    }
-
-    let stopWatcher = () => {};
-    return new Promise<LocationFix>((resolve, reject) => {
-      signal.addEventListener('abort', () =>
-        reject(new Error('Aborted before a usable location fix')),
-      );
-      stopWatcher = location.watchFixes(
-        fix => {
-          if (isFixUsable(fix)) {
-            dispatch(fixReceived(fix));
-            resolve(fix);
-          }
-        },
-        error => dispatch(handleLocationError(error)),
-      );
-    }).finally(() => stopWatcher());
-  };
-}
-
-function isFixUsable(fix: LocationFix): boolean {
-  return isFixAccurate(fix) && isFixFresh(fix, Date.now());
 }

@@ -1,48 +1,108 @@
-import { findCandidates, pickRandomItems } from '../../domain/draw/candidates';
-import type { Coordinates } from '../../domain/geo/coordinates';
-import { isRouteAcceptable } from '../../domain/draw/draw';
-import type { FilterSettings } from '../../domain/draw/filters';
+import {
+  findCandidates,
+  isOpenAfterWalk,
+  pickRandomItems,
+  type CandidateCriteria,
+} from '../../domain/draw/candidates';
+import {
+  isRouteAcceptable,
+  type DrawResult,
+  type PendingDraw,
+} from '../../domain/draw/draw';
+import { getDistanceM } from '../../domain/geo/geo';
+import type { LocationFix } from '../../domain/geo/locationFix';
 import type { Place } from '../../domain/places/place';
-import type { WalkingRoute } from '../../domain/guidance/route';
 import type { AppThunk } from '../types';
+import { selectBlockedPlaces } from '../visits/verdictsSlice';
 import { selectVisits } from '../visits/visitsSelectors';
-import type { DrawFailure } from './drawSlice';
+import { selectEffectiveFilters } from './drawSelectors';
+import { drawStageChanged, type DrawFailure } from './drawSlice';
+import { searchCandidates } from './searchCandidates';
 
 const MAX_ROUTE_ATTEMPTS = 3;
+const NEARBY_CANDIDATE_COUNT = 3;
 
-type PlaceChoice =
-  { place: Place; route: WalkingRoute } | { failure: DrawFailure };
+export type PlaceChoice = DrawResult | { failure: DrawFailure };
 
 /** Picks a random candidate with an acceptable route. Rejects if a request fails. */
 export function choosePlace(
-  origin: Coordinates,
-  filters: FilterSettings,
+  draw: PendingDraw,
+  origin: LocationFix,
   signal: AbortSignal,
 ): AppThunk<Promise<PlaceChoice>> {
-  return async (_dispatch, getState, { api, random }) => {
-    const { radiusM } = filters;
-    const search = await api.searchPlaces(origin, filters, signal);
-    const { candidates, removalCounts } = findCandidates(search.places, {
-      origin,
-      filters,
-      visits: selectVisits(getState()),
-      rejections: getState().visits.rejections,
-      nowMs: Date.now(),
-    });
-    if (candidates.length === 0) {
-      removalCounts.filtered += search.filteredCount;
-      return { failure: { reason: 'noMatch', radiusM, removalCounts } };
+  return async (dispatch, _getState, { api, random }) => {
+    const found = await dispatch(getCandidates(draw, origin, signal));
+    if ('failure' in found) {
+      return found;
     }
+    const candidates =
+      draw.mode === 'nearby'
+        ? findNearest(found.candidates, origin)
+        : found.candidates;
 
+    dispatch(drawStageChanged({ drawId: draw.id, stage: 'routing' }));
     const places = pickRandomItems(candidates, MAX_ROUTE_ATTEMPTS, () =>
       random.getFraction(),
     );
     for (const place of places) {
       const route = await api.getRoute(origin, place, signal);
-      if (route && isRouteAcceptable(route, radiusM)) {
-        return { place, route };
+      if (
+        route &&
+        isRouteAcceptable(route, draw.radiusM) &&
+        isOpenAfterWalk(place, route.durationS, Date.now())
+      ) {
+        return { origin, place, route };
       }
     }
     return { failure: { reason: 'noShortWalk' } };
   };
+}
+
+/** A draw that follows up on another one searches only if that draw's places offer no candidate. */
+function getCandidates(
+  { mode, radiusM }: PendingDraw,
+  origin: LocationFix,
+  signal: AbortSignal,
+): AppThunk<Promise<{ candidates: Place[] } | { failure: DrawFailure }>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const filters = { ...selectEffectiveFilters(state), radiusM };
+    const criteria: CandidateCriteria = {
+      origin,
+      blockedPlaces: selectBlockedPlaces(state),
+      rejections: state.visits.rejections,
+      visits: mode === 'repeat' ? [] : selectVisits(state),
+      excludeDays: filters.excludeDays,
+      nowMs: Date.now(),
+    };
+
+    if (mode !== 'random' && state.draw.lastSearch) {
+      const selection = findCandidates(state.draw.lastSearch.places, criteria);
+      if (!selection.isRelaxed) {
+        return selection;
+      }
+    }
+
+    const firstSearchPoint = mode === 'nearby' ? origin : undefined;
+    const { candidates, removalCounts, lastResult } = await dispatch(
+      searchCandidates({ criteria, filters, firstSearchPoint, signal }),
+    );
+    if (candidates.length > 0) {
+      return { candidates };
+    }
+    return {
+      failure: {
+        reason: 'noMatch',
+        radiusM,
+        isComplete: lastResult.isComplete,
+        removalCounts: { ...removalCounts, filtered: lastResult.filteredCount },
+      },
+    };
+  };
+}
+
+function findNearest(places: Place[], origin: LocationFix): Place[] {
+  return [...places]
+    .sort((a, b) => getDistanceM(origin, a) - getDistanceM(origin, b))
+    .slice(0, NEARBY_CANDIDATE_COUNT);
 }

@@ -1,26 +1,59 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { RemovalCounts } from '../../domain/draw/candidates';
+import type { CandidateSelection } from '../../domain/draw/candidates';
 import {
   endDraw,
+  isDrawExpired,
   isDrawInProgress,
   type ActiveDraw,
   type Draw,
   type PendingDraw,
 } from '../../domain/draw/draw';
+import type { Place } from '../../domain/places/place';
+import { HOUR_MS } from '../../domain/time';
 import type { Visit } from '../../domain/visits/visit';
-import { offlineChanged } from '../device/deviceSlice';
+import { clockUpdated, offlineChanged } from '../device/deviceSlice';
 import { filtersChanged, filtersReset } from '../filtersSlice';
 import { storageLoaded } from '../persistence/storedState';
 import { visitDataCleared, visitRecorded } from '../visits/visitsSlice';
 
+const MAX_SEARCH_AGE_MS = HOUR_MS;
+
+export interface NoMatchFailure {
+  reason: 'noMatch';
+  radiusM: number;
+  /** False if the searches saw only a sample of the circle, and `removalCounts` are no totals. */
+  isComplete: boolean;
+  removalCounts: CandidateSelection['removalCounts'] & { filtered: number };
+}
+
 export type DrawFailure =
-  | { reason: 'offline' | 'noFix' | 'service' | 'overloaded' | 'noShortWalk' }
-  | { reason: 'noMatch'; radiusM: number; removalCounts: RemovalCounts };
+  | NoMatchFailure
+  | {
+      reason:
+        | 'noFix'
+        | 'noShortWalk'
+        | 'offline'
+        | 'overloaded'
+        | 'service'
+        | 'slowFix'
+        | 'unexpected';
+    };
+
+export type DrawStage = 'locating' | 'indoors' | 'searching' | 'routing';
+
+interface LastSearch {
+  places: Place[];
+  foundAtMs: number;
+}
 
 interface DrawState {
   /** Only the latest draw is kept. The Visit is the lasting record of an arrival. */
   current: Draw | null;
+  /** Applies while `current` is in state 'drawing'. */
+  stage: DrawStage | null;
   failure: DrawFailure | null;
+  /** Lets a follow-up draw do without a search. It is not stored. */
+  lastSearch: LastSearch | null;
 }
 
 interface DrawStop {
@@ -35,7 +68,12 @@ interface Reroute {
   coveredM: number;
 }
 
-const initialState: DrawState = { current: null, failure: null };
+const initialState: DrawState = {
+  current: null,
+  stage: null,
+  failure: null,
+  lastSearch: null,
+};
 
 export const drawSlice = createSlice({
   name: 'draw',
@@ -44,10 +82,22 @@ export const drawSlice = createSlice({
     drawRefusedOffline(state) {
       state.failure = { reason: 'offline' };
     },
-    drawStarted: (_state, action: PayloadAction<PendingDraw>) => ({
-      current: action.payload,
-      failure: null,
-    }),
+    drawStarted(state, action: PayloadAction<PendingDraw>) {
+      state.current = action.payload;
+      state.stage = null;
+      state.failure = null;
+    },
+    drawStageChanged(
+      state,
+      { payload }: PayloadAction<{ drawId: string; stage: DrawStage }>,
+    ) {
+      if (state.current?.id === payload.drawId) {
+        state.stage = payload.stage;
+      }
+    },
+    placesFound(state, action: PayloadAction<LastSearch>) {
+      state.lastSearch = action.payload;
+    },
     drawActivated(state, action: PayloadAction<ActiveDraw>) {
       state.current = action.payload;
     },
@@ -86,14 +136,32 @@ export const drawSlice = createSlice({
         markArrived(state, action.payload),
       )
       .addCase(visitDataCleared, removeEndedDraw)
+      .addCase(clockUpdated, (state, { payload: nowMs }) => {
+        if (state.current && isDrawExpired(state.current, nowMs)) {
+          removeEndedDraw(state);
+        }
+        if (
+          state.lastSearch &&
+          nowMs - state.lastSearch.foundAtMs > MAX_SEARCH_AGE_MS
+        ) {
+          state.lastSearch = null;
+        }
+      })
       .addCase(offlineChanged, (state, { payload: isOffline }) => {
-        if (!isOffline && state.failure?.reason === 'offline') {
+        // A request can fail before the system reports the lost connection.
+        if (isOffline && state.failure?.reason === 'service') {
+          state.failure = { reason: 'offline' };
+        } else if (!isOffline && state.failure?.reason === 'offline') {
           state.failure = null;
         }
       })
-      .addMatcher(isAnyOf(filtersChanged, filtersReset), state => {
-        state.failure = null;
-      }),
+      .addMatcher(
+        isAnyOf(filtersChanged, filtersReset, visitDataCleared),
+        state => {
+          state.failure = null;
+          state.lastSearch = null;
+        },
+      ),
 });
 
 function markArrived(state: DrawState, visit: Visit): void {
@@ -102,8 +170,11 @@ function markArrived(state: DrawState, visit: Visit): void {
   }
 }
 
-function removeEndedDraw(state: DrawState): DrawState {
-  return isDrawInProgress(state.current) ? state : initialState;
+function removeEndedDraw(state: DrawState): void {
+  if (!isDrawInProgress(state.current)) {
+    state.current = null;
+    state.failure = null;
+  }
 }
 
 export const {
@@ -111,8 +182,10 @@ export const {
   drawDiscarded,
   drawRefusedOffline,
   drawRerouted,
+  drawStageChanged,
   drawStarted,
   drawStopped,
   failureDismissed,
+  placesFound,
   revealClosed,
 } = drawSlice.actions;

@@ -3,15 +3,16 @@ import {
   isDrawExpired,
   isDrawInProgress,
   isDrawSuperseded,
+  type ActiveDraw,
+  type PendingDraw,
 } from '../../domain/draw/draw';
-import { widenRadiusM } from '../../domain/draw/filters';
+import { createLastWalk } from '../../domain/draw/lastWalk';
 import { toIsoString } from '../../domain/time';
 import {
   clockUpdated,
   selectIsOffline,
   selectLocationAccess,
 } from '../device/deviceSlice';
-import { filtersChanged } from '../filtersSlice';
 import { noticeRaised } from '../noticeSlice';
 import { playHaptic } from '../playHaptic';
 import type { AppThunk } from '../types';
@@ -19,9 +20,11 @@ import { visitRecorded, visitRejected } from '../visits/visitsSlice';
 import {
   selectActiveDraw,
   selectEffectiveFilters,
+  selectLastLunch,
   selectRevealedVisit,
 } from './drawSelectors';
 import {
+  drawActivated,
   drawDiscarded,
   drawRefusedOffline,
   drawStarted,
@@ -29,9 +32,12 @@ import {
   revealClosed,
   type DrawFailure,
 } from './drawSlice';
+import { lastWalkChanged } from './lastWalkSlice';
 
-/** Starts a draw, which the draw listener then carries out. */
-export function startDraw(): AppThunk {
+/** Starts a draw, which `runDraw` then executes. `options` apply to this draw only. */
+export function startDraw(
+  options?: Partial<Pick<PendingDraw, 'mode' | 'radiusM'>>,
+): AppThunk {
   return (dispatch, getState, { random }) => {
     dispatch(clockUpdated(Date.now()));
     const state = getState();
@@ -52,16 +58,21 @@ export function startDraw(): AppThunk {
         createdAt: toIsoString(Date.now()),
         radiusM: selectEffectiveFilters(state).radiusM,
         rerouteCount: 0,
+        mode: 'random',
+        ...options,
       }),
     );
   };
 }
 
-export function startWiderDraw(): AppThunk {
+export function startWalk(draw: ActiveDraw): AppThunk {
   return (dispatch, getState) => {
-    const radiusM = widenRadiusM(getState().filters.radiusM);
-    dispatch(filtersChanged({ radiusM }));
-    dispatch(startDraw());
+    const { lastWalk } = getState();
+    const lastLunch = selectLastLunch(getState());
+    dispatch(
+      lastWalkChanged(createLastWalk(draw, lastWalk, lastLunch, Date.now())),
+    );
+    dispatch(drawActivated(draw));
   };
 }
 
@@ -97,6 +108,14 @@ export function discardSupersededDraw(): AppThunk {
   };
 }
 
+/** Takes the walk and its lunch off the screens. A visit stays in History. */
+export function discardWalk(): AppThunk {
+  return dispatch => {
+    dispatch(drawDiscarded());
+    dispatch(lastWalkChanged({ startedAt: toIsoString(Date.now()) }));
+  };
+}
+
 export function recordArrival(): AppThunk {
   return (dispatch, getState, { random }) => {
     const draw = selectActiveDraw(getState());
@@ -111,12 +130,10 @@ export function recordArrival(): AppThunk {
 export function rejectRevealedPlace(): AppThunk {
   return (dispatch, getState) => {
     const visit = selectRevealedVisit(getState());
-    if (selectIsOffline(getState())) {
-      dispatch(noticeRaised({ kind: 'offline' }));
-    } else if (visit) {
-      dispatch(visitRejected({ visit, nowMs: Date.now() }));
+    if (visit) {
+      dispatch(visitRejected({ visit, rejectedAt: toIsoString(Date.now()) }));
       dispatch(revealClosed());
-      dispatch(startDraw());
+      dispatch(startDraw({ mode: 'nearby' }));
     }
   };
 }

@@ -59,3 +59,20 @@ export function addPremiumUntil(data: unknown): unknown {
     },
   };
 }
+
+const filtersV1Schema = z.looseObject({
+  categories: z.array(z.string()).default([]),
+});
+const DIET_CATEGORIES = ['vegetarian', 'halal'];
+
+/** Moves a diet out of the cuisines. Both diets meant either one, which vegetarian satisfies. */
+export function extractDiet(data: unknown): unknown {
+  const { categories, ...filters } = filtersV1Schema.parse(data);
+  return {
+    ...filters,
+    diet: DIET_CATEGORIES.find(diet => categories.includes(diet)),
+    categories: categories.filter(
+      category => !DIET_CATEGORIES.includes(category),
+    ),
+  };
+}

@@ -8,14 +8,17 @@ import {
   DEFAULT_FILTERS,
   filterSettingsSchema,
 } from '../../domain/draw/filters';
+import { lastWalkSchema } from '../../domain/draw/lastWalk';
+import { searchAreaSchema } from '../../domain/draw/searchAreas';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings';
+import { placeVerdictSchema } from '../../domain/visits/verdict';
 import {
   rejectionSchema,
   visitSchema,
   type Visit,
 } from '../../domain/visits/visit';
 import type { RootState } from '../types';
-import { addPremiumUntil, joinPhotoArrays } from './migrations';
+import { addPremiumUntil, extractDiet, joinPhotoArrays } from './migrations';
 import type { RecordFormat } from './recordFormat';
 
 export interface RecordDefinition<Data> extends RecordFormat<Data> {
@@ -48,6 +51,30 @@ export const RECORDS = {
     selectData: state => state.visits.rejections,
     isVisitData: true,
   }),
+  lastWalk: defineRecord({
+    key: 'lunchward/lastWalk',
+    schema: lastWalkSchema.nullable(),
+    defaultData: null,
+    migrations: [],
+    selectData: state => state.lastWalk,
+    isVisitData: true,
+  }),
+  searchAreas: defineRecord({
+    key: 'lunchward/searchAreas',
+    schema: z.array(searchAreaSchema),
+    defaultData: [],
+    migrations: [],
+    selectData: state => state.searchAreas,
+    isVisitData: true,
+  }),
+  verdicts: defineRecord({
+    key: 'lunchward/verdicts',
+    schema: z.array(placeVerdictSchema),
+    defaultData: [],
+    migrations: [],
+    selectData: state => state.verdicts,
+    isVisitData: true,
+  }),
   account: defineRecord({
     key: 'lunchward/account',
     schema: accountSchema,
@@ -60,7 +87,7 @@ export const RECORDS = {
     key: 'lunchward/filters',
     schema: filterSettingsSchema,
     defaultData: DEFAULT_FILTERS,
-    migrations: [],
+    migrations: [extractDiet],
     selectData: state => state.filters,
     isVisitData: false,
   }),

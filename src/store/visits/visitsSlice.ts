@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Photo } from '../../domain/places/place';
-import { toIsoString } from '../../domain/time';
 import {
   isRejectionCurrent,
   type Rejection,
   type Visit,
 } from '../../domain/visits/visit';
+import { clockUpdated } from '../device/deviceSlice';
+import { keepItems } from '../keepItems';
 import { storageLoaded } from '../persistence/storedState';
 
 interface VisitsState {
@@ -38,14 +39,11 @@ export const visitsSlice = createSlice({
     },
     visitRejected(
       state,
-      { payload }: PayloadAction<{ visit: Visit; nowMs: number }>,
+      { payload }: PayloadAction<{ visit: Visit; rejectedAt: string }>,
     ) {
-      const { visit, nowMs } = payload;
+      const { visit, rejectedAt } = payload;
       state.records = state.records.filter(({ id }) => id !== visit.id);
-      state.rejections = [
-        ...state.rejections.filter(each => isRejectionCurrent(each, nowMs)),
-        { placeId: visit.placeId, rejectedAt: toIsoString(nowMs) },
-      ];
+      state.rejections.push({ placeId: visit.placeId, rejectedAt });
     },
     deletedVisitsPurged(state) {
       state.records = state.records.filter(visit => !visit.deleted);
@@ -69,10 +67,16 @@ export const visitsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(storageLoaded, (state, { payload }) => {
-      state.records = payload.visits;
-      state.rejections = payload.rejections;
-    }),
+    builder
+      .addCase(storageLoaded, (state, { payload }) => {
+        state.records = payload.visits;
+        state.rejections = payload.rejections;
+      })
+      .addCase(clockUpdated, (state, { payload: nowMs }) => {
+        state.rejections = keepItems(state.rejections, rejection =>
+          isRejectionCurrent(rejection, nowMs),
+        );
+      }),
 });
 
 function setDeleted(state: VisitsState, visitId: string, deleted: boolean) {

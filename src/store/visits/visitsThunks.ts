@@ -1,18 +1,50 @@
+import type { PlaceVerdict } from '../../domain/visits/verdict';
 import { noticeRaised } from '../noticeSlice';
 import { removeUnreadableVisitData } from '../persistence/backups';
 import type { AppThunk } from '../types';
+import { verdictRemoved, verdictSet } from './verdictsSlice';
 import {
+  deletedVisitsPurged,
   photoRefreshFailed,
   photoRefreshStarted,
   photosRefreshed,
   visitDataCleared,
   visitDeleted,
+  visitRestored,
 } from './visitsSlice';
 
 export function deleteVisit(visitId: string): AppThunk {
   return dispatch => {
     dispatch(visitDeleted(visitId));
-    dispatch(noticeRaised({ kind: 'visitDeleted', visitId }));
+    dispatch(
+      noticeRaised({
+        kind: 'visitDeleted',
+        undoAction: visitRestored(visitId),
+      }),
+    );
+  };
+}
+
+/** Ends the chance to undo. A blocked place stays blocked without its visits. */
+export function purgeDeletedVisits(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(deletedVisitsPurged());
+    const { verdicts, visits } = getState();
+    const visitedIds = new Set(visits.records.map(visit => visit.placeId));
+    for (const { placeId, verdict } of verdicts) {
+      if (verdict === 'loved' && !visitedIds.has(placeId)) {
+        dispatch(verdictRemoved(placeId));
+      }
+    }
+  };
+}
+
+export function unblockPlace(place: PlaceVerdict): AppThunk {
+  return dispatch => {
+    dispatch(verdictRemoved(place.placeId));
+    dispatch(
+      noticeRaised({ kind: 'placeUnblocked', undoAction: verdictSet(place) }),
+    );
   };
 }
 
@@ -32,17 +64,20 @@ export function clearVisitData(): AppThunk<Promise<void>> {
   };
 }
 
-/** Replaces a place's expired photo references, at most once a launch. */
+/** Replaces a place's expired photo references, at most once a launch. An empty result replaces nothing. */
 export function refreshPhotos(placeId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, reportError }) => {
     if (getState().visits.refreshedPlaceIds[placeId]) {
       return;
     }
     dispatch(photoRefreshStarted(placeId));
     try {
       const photos = await api.getPlacePhotos(placeId);
-      dispatch(photosRefreshed({ placeId, photos }));
-    } catch {
+      if (photos.length > 0) {
+        dispatch(photosRefreshed({ placeId, photos }));
+      }
+    } catch (error) {
+      reportError(error, 'refreshPhotos');
       dispatch(photoRefreshFailed(placeId));
     }
   };

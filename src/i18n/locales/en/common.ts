@@ -24,6 +24,7 @@ export const common = {
     Premium: 'Premium',
     Settings: 'Settings',
     SignIn: 'Sign in',
+    BlockedPlaces: 'Blocked places',
   },
   settings: {
     premiumTitle: 'Lunchward Premium',
@@ -36,7 +37,12 @@ export const common = {
     hapticsDetail: 'Left and right feel different.',
     aboutDetail: 'Data sources, terms and privacy',
     clearData: 'Clear visit data',
-    clearDataDetail: 'Visits are stored only on this phone.',
+    clearDataDetail: 'Visits are on this phone and in its backup.',
+    blockedCount_one: '{{count}} place is never drawn',
+    blockedCount_other: '{{count}} places are never drawn',
+    noneBlocked: 'None so far',
+    reportProblem: 'Report a problem',
+    reportProblemDetail: 'Share an error log with no places or locations',
   },
   about: {
     version: 'Version {{version}}',
@@ -46,7 +52,7 @@ export const common = {
     walkingTitle: 'Eyes on the street',
     privacyTitle: 'Your lunches stay with you',
     privacyDetail:
-      'Visits are stored on this phone. Your location goes through our server to Google only to find places and routes, and we keep none of it.',
+      'Visits are stored on this phone, and in its iCloud or Google backup if you use one. They never reach us. Your location goes through our server to Google only to find places and routes, and we keep none of it.',
     terms: 'Terms of use',
     privacy: 'Privacy policy',
     licenses: 'Open-source credits',
@@ -63,7 +69,7 @@ export const common = {
     clearData: {
       title: 'Clear visit data?',
       message:
-        "All visits are deleted from this phone, and those places can be drawn again. This can't be undone.",
+        "Your visits, loved and blocked places, start point, search areas and saved photos are deleted from this phone. A walk in progress continues. This can't be undone.",
       confirmLabel: 'Clear',
       cancelLabel: 'Cancel',
     },
@@ -74,26 +80,36 @@ export const common = {
       confirmLabel: 'Delete account',
       cancelLabel: 'Cancel',
     },
+    rejectPlace: {
+      title: "Can't eat here?",
+      message:
+        "We'll remove this visit, skip the place for today and draw another nearby.",
+      confirmLabel: 'Draw again',
+      cancelLabel: 'Stay here',
+    },
   },
   notices: {
     undo: 'Undo',
     accountDeleted: 'Your account was deleted.',
     accountDeletionFailed: "Couldn't delete your account. Please try again.",
     loadFailed: "Some saved data couldn't be read. Nothing was erased.",
-    offline: 'Internet connection required',
     openFailed: "Couldn't open that on this phone.",
     saveFailed:
       "Couldn't save on this phone. Free up space or restart the app.",
     sessionExpired: 'You were signed out. Sign in again to use Premium.',
     visitDataCleared: 'Visit data cleared.',
-    visitDeleted: 'Visit deleted.',
     walkExpired: 'Your last walk was over 3 hours old, so we ended it.',
     accountDeletionUnconfirmed:
       "We couldn't confirm the deletion. Check your connection and try again.",
     signInRequired: 'Sign in again to use your account on this phone.',
+    visitDeleted_one: 'Visit deleted.',
+    visitDeleted_other: '{{count}} visits deleted.',
+    placeUnblocked_one: 'Place unblocked.',
+    placeUnblocked_other: '{{count}} places unblocked.',
   },
   recovery: {
     title: 'Something went wrong',
-    message: 'Your walk and your visits are safe.',
+    message: 'Your visits are safe. If this keeps happening, please tell us.',
+    endWalk: 'End the walk',
   },
 };

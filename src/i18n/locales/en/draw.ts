@@ -45,13 +45,20 @@ export const draw = {
     hint: 'One tap. You find out when you get there.',
     hintWalking: 'Your mystery lunch is waiting.',
     radius: 'Within {{distance}}',
-    radiusDetail: 'About {{duration}} on foot',
+    radiusDetail: 'Up to about {{duration}} on foot',
     anyCuisine: 'Any cuisine',
     maxPrice: 'Up to {{price}}',
     skipDays: 'Skip last {{days}} days',
     filtersLabel: 'Filters: {{summary}}',
     filtersLockedLabel: 'Filters, locked: {{summary}}',
-    todaysLunch: "Today's lunch",
+    indoorsTitle: "We'll draw once you're outside",
+    indoorsMessage:
+      "The location signal is too weak here. Head out with the app open: we'll keep trying for 5 minutes.",
+    titleLunch: 'How was lunch?',
+    earlierLunch: 'How was it?',
+    exceptCuisines: 'Anything but {{cuisines}}',
+    walkBack: 'Walk back',
+    walkBackDetail: 'About {{duration}} to where you started',
   },
   drawFailure: {
     dismiss: 'Not now',
@@ -77,12 +84,13 @@ export const draw = {
     noShortWalk: {
       title: 'No short walk found',
       message:
-        'The places we tried are a long way round on foot. Another draw may do better.',
+        'The places we tried are a long way round on foot, or close too soon after it. Another draw may do better.',
     },
     noMatch: {
       title: 'No open places match within {{distance}}',
       closed: 'Everything nearby seems to be closed right now.',
-      closedCuisines: 'Nothing nearby with your cuisines is open right now.',
+      closedCuisines:
+        'Nothing nearby that fits your filters is open right now.',
       causes_one: '{{count}} is open: {{causes}}.',
       causes_other: '{{count}} are open: {{causes}}.',
       filtered_one: "{{count}} doesn't fit your filters",
@@ -91,6 +99,25 @@ export const draw = {
       closingSoon_other: '{{count}} close too soon',
       rejected: 'you passed on {{count}} today',
       visited: '{{count}} was your last lunch',
+      sampled:
+        'None of the places we checked will do. There may be others, so another try could help.',
+      blocked: 'you blocked {{count}}',
+      causesOfTypes_one: 'We found {{count}} open: {{causes}}.',
+      causesOfTypes_other: 'We found {{count}} open: {{causes}}.',
+      sampledVisited:
+        'Of the places we checked, only your last lunch fits. There may be others.',
+    },
+    changeFilters: 'Change filters',
+    goAgain: 'Go there again',
+    slowFix: {
+      title: 'Finding you took too long',
+      message:
+        'The location signal was slow, so the draw ran out of time. Another try should be quicker.',
+    },
+    unexpected: {
+      title: "The draw didn't work",
+      message:
+        'Something went wrong in the app. If it happens again, use “Report a problem” in Settings.',
     },
   },
   categories: {
@@ -128,6 +155,21 @@ export const draw = {
     days: '{{days}} days',
     lockedTitle: 'Filters are part of Premium',
     lockedMessage:
-      'Pick cuisines, price, rating and how far to walk. Where you end up stays a surprise.',
+      'Pick a diet, cuisines, price, rating and how far to walk. Where you end up stays a surprise.',
+    radius: '{{distance}} · up to {{duration}}',
+    diet: 'Diet',
+    dietNote: 'As listed on Google Maps. Ask about allergies.',
+    cuisineModes: { only: 'Only these', except: 'Anything but these' },
+  },
+  drawStages: {
+    locating: 'Finding where you are…',
+    indoors: 'Waiting for a location signal…',
+    searching: "Checking what's open…",
+    routing: 'Finding the way…',
+  },
+  diets: {
+    vegetarian: 'Vegetarian',
+    vegan: 'Vegan',
+    halal: 'Halal',
   },
 };

@@ -26,6 +26,7 @@ export const common: typeof english = {
     Premium: 'プレミアム',
     Settings: '設定',
     SignIn: 'ログイン',
+    BlockedPlaces: 'ブロックしたお店',
   },
   settings: {
     premiumTitle: 'Lunchward プレミアム',
@@ -38,7 +39,12 @@ export const common: typeof english = {
     hapticsDetail: '左と右で振動が異なります。',
     aboutDetail: 'データの提供元、規約、プライバシー',
     clearData: '訪問データを消去',
-    clearDataDetail: '履歴はこの端末にのみ保存されます。',
+    clearDataDetail: '履歴はこの端末とそのバックアップに保存されます。',
+    blockedCount_one: '{{count}}軒を抽選から除外中',
+    blockedCount_other: '{{count}}軒を抽選から除外中',
+    noneBlocked: 'まだありません',
+    reportProblem: '問題を報告',
+    reportProblemDetail: 'お店や位置を含まないエラー記録を共有',
   },
   about: {
     version: 'バージョン {{version}}',
@@ -48,7 +54,7 @@ export const common: typeof english = {
     walkingTitle: '周りを見て歩きましょう',
     privacyTitle: '履歴はあなたの端末に',
     privacyDetail:
-      '履歴はこの端末に保存されます。位置情報は、お店とルートを探すためだけに当サービスのサーバー経由でGoogleに送られ、当サービスでは保存しません。',
+      '履歴はこの端末と、ご利用の場合はiCloudやGoogleのバックアップに保存され、当サービスには送られません。位置情報は、お店とルートを探すためだけに当サービスのサーバー経由でGoogleに送られ、当サービスでは保存しません。',
     terms: '利用規約',
     privacy: 'プライバシーポリシー',
     licenses: 'オープンソースのクレジット',
@@ -65,7 +71,7 @@ export const common: typeof english = {
     clearData: {
       title: '訪問データを消去しますか？',
       message:
-        'すべての履歴がこの端末から削除され、それらのお店も抽選の対象に戻ります。この操作は取り消せません。',
+        '履歴、お気に入り、ブロックしたお店、出発地点、検索したエリア、保存済みの写真をこの端末から削除します。案内中の場合、案内は続きます。この操作は取り消せません。',
       confirmLabel: '消去',
       cancelLabel: 'キャンセル',
     },
@@ -76,6 +82,13 @@ export const common: typeof english = {
       confirmLabel: 'アカウントを削除',
       cancelLabel: 'キャンセル',
     },
+    rejectPlace: {
+      title: 'このお店には入れませんでしたか？',
+      message:
+        'この履歴を削除し、今日はこのお店を除いて、近くでもう一度抽選します。',
+      confirmLabel: 'もう一度抽選',
+      cancelLabel: 'ここにする',
+    },
   },
   notices: {
     undo: '元に戻す',
@@ -83,22 +96,25 @@ export const common: typeof english = {
     accountDeletionFailed:
       'アカウントを削除できませんでした。もう一度お試しください。',
     loadFailed: '一部のデータを読み込めませんでした。消去はされていません。',
-    offline: 'インターネット接続が必要です',
     openFailed: 'この端末では開けませんでした。',
     saveFailed:
       '端末に保存できませんでした。空き容量を増やすか、アプリを再起動してください。',
     sessionExpired:
       'ログアウトしました。プレミアムを使うには再度ログインしてください。',
     visitDataCleared: '訪問データを消去しました。',
-    visitDeleted: '履歴を削除しました。',
     walkExpired: '抽選から3時間を過ぎたため、案内を終了しました。',
     accountDeletionUnconfirmed:
       'アカウントの削除を確認できませんでした。接続を確認して、もう一度お試しください。',
     signInRequired:
       'この端末でアカウントを使うには、もう一度ログインしてください。',
+    visitDeleted_one: '履歴を削除しました。',
+    visitDeleted_other: '履歴を{{count}}件削除しました。',
+    placeUnblocked_one: 'ブロックを解除しました。',
+    placeUnblocked_other: '{{count}}軒のブロックを解除しました。',
   },
   recovery: {
     title: '問題が発生しました',
-    message: '案内中の行き先と履歴は残っています。',
+    message: '履歴は残っています。続く場合はお知らせください。',
+    endWalk: '案内を終了',
   },
 };

@@ -45,13 +45,20 @@ export const draw: typeof english = {
     hint: 'ワンタップ。お店は着いてからのお楽しみ。',
     hintWalking: 'ひみつのランチが待っています。',
     radius: '{{distance}}以内',
-    radiusDetail: '徒歩約{{duration}}',
+    radiusDetail: '徒歩{{duration}}程度まで',
     anyCuisine: 'すべてのジャンル',
     maxPrice: '{{price}}まで',
     skipDays: '過去{{days}}日のお店を除く',
     filtersLabel: '絞り込み：{{summary}}',
     filtersLockedLabel: '絞り込み、ロック中：{{summary}}',
-    todaysLunch: '今日のランチ',
+    indoorsTitle: '外に出たら抽選します',
+    indoorsMessage:
+      'ここでは位置情報の電波が弱いようです。アプリを開いたまま外へどうぞ。5分間お待ちします。',
+    titleLunch: 'ランチはどう？',
+    earlierLunch: 'いかがでしたか？',
+    exceptCuisines: '{{cuisines}}以外',
+    walkBack: '歩いて戻る',
+    walkBackDetail: '出発地点まで約{{duration}}',
   },
   drawFailure: {
     dismiss: 'あとで',
@@ -77,12 +84,12 @@ export const draw: typeof english = {
     noShortWalk: {
       title: '近い道が見つかりません',
       message:
-        '選んだお店はどれも徒歩では遠回りでした。もう一度抽選してみてください。',
+        '選んだお店はどれも遠回りか、着くころには閉店間際でした。もう一度抽選してみてください。',
     },
     noMatch: {
       title: '{{distance}}以内に条件に合う営業中のお店がありません',
       closed: '近くのお店は、今はどこも閉まっているようです。',
-      closedCuisines: '選んだジャンルで営業中のお店が近くにありません。',
+      closedCuisines: '条件に合う営業中のお店が近くにありません。',
       causes_one: '営業中は{{count}}軒：{{causes}}。',
       causes_other: '営業中は{{count}}軒：{{causes}}。',
       filtered_one: '{{count}}軒は条件外',
@@ -91,6 +98,25 @@ export const draw: typeof english = {
       closingSoon_other: '{{count}}軒はまもなく閉店',
       rejected: '{{count}}軒は今日見送ったお店',
       visited: '{{count}}軒は前回のお店',
+      sampled:
+        '調べた範囲では見つかりませんでした。もう一度試すと見つかるかもしれません。',
+      blocked: '{{count}}軒はブロック中',
+      causesOfTypes_one: '見つかった営業中のお店は{{count}}軒：{{causes}}。',
+      causesOfTypes_other: '見つかった営業中のお店は{{count}}軒：{{causes}}。',
+      sampledVisited:
+        '調べた範囲で条件に合うのは、前回のお店だけでした。ほかにもあるかもしれません。',
+    },
+    changeFilters: '絞り込みを変更',
+    goAgain: '前回のお店に行く',
+    slowFix: {
+      title: '現在地の確認に時間がかかりました',
+      message:
+        '位置情報の取得が遅く、抽選が時間切れになりました。もう一度お試しください。',
+    },
+    unexpected: {
+      title: '抽選できませんでした',
+      message:
+        'アプリで問題が発生しました。続く場合は、設定の「問題を報告」からお知らせください。',
     },
   },
   categories: {
@@ -128,6 +154,22 @@ export const draw: typeof english = {
     days: '{{days}}日間',
     lockedTitle: '絞り込みはプレミアム限定',
     lockedMessage:
-      'ジャンル、価格帯、評価、歩く距離を選べます。どのお店になるかは、やっぱりお楽しみ。',
+      '食事の制限、ジャンル、価格帯、評価、歩く距離を選べます。どのお店になるかは、やっぱりお楽しみ。',
+    radius: '{{distance}}・{{duration}}程度まで',
+    diet: '食事の制限',
+    dietNote:
+      'Google Maps の掲載情報に基づきます。アレルギーはお店にご確認ください。',
+    cuisineModes: { only: 'これだけ', except: 'これ以外' },
+  },
+  drawStages: {
+    locating: '現在地を確認中…',
+    indoors: '位置情報を待っています…',
+    searching: '営業中のお店を検索中…',
+    routing: '道順を検索中…',
+  },
+  diets: {
+    vegetarian: 'ベジタリアン',
+    vegan: 'ヴィーガン',
+    halal: 'ハラール',
   },
 };
