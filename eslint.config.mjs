@@ -31,6 +31,13 @@ const stateAndServices = {
   message: 'Domain modules are pure: no Redux and no I/O.',
 };
 
+const hiddenPlace = {
+  group: ['**/store/draw/drawSelectors'],
+  importNames: ['selectActiveDraw'],
+  message:
+    'It holds the hidden place, so only the store may use it. Use selectWalk.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -72,7 +79,7 @@ export default defineConfig(
     },
   },
   { files: testFiles, extends: [tseslint.configs.disableTypeChecked] },
-  restrictImports(['src/**'], [developmentCode, deviceAdapters]),
+  restrictImports(['src/**'], [developmentCode, deviceAdapters, hiddenPlace]),
   restrictImports(['index.js', 'src/services/device/**'], [developmentCode]),
   restrictImports(
     ['src/store/**'],

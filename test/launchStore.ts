@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '../src/services/types';
 import { createAppStore } from '../src/store/createAppStore';
 import { startDraw } from '../src/store/draw/drawThunks';
 import { launchApp } from '../src/store/launchApp';
+import { selectLatestNotice } from '../src/store/noticeSlice';
 import type { TestServices } from './testServices';
 import { advanceTime } from './timers';
 
@@ -15,7 +16,7 @@ export async function launchStore(services: TestServices) {
 
   return {
     ...store,
-    getNoticeKind: () => store.getState().notice.latest?.kind,
+    getNoticeKind: () => selectLatestNotice(store.getState())?.kind,
     async runDraw() {
       store.dispatch(startDraw());
       await advanceTime();

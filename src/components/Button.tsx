@@ -13,7 +13,12 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type Variant =
-  'primary' | 'secondary' | 'destructive' | 'link' | 'destructiveLink';
+  | 'primary'
+  | 'secondary'
+  | 'destructive'
+  | 'link'
+  | 'destructiveLink'
+  | 'onAccent';
 
 const variantColors: Record<Variant, { text: ColorName; fill?: ColorName }> = {
   primary: { text: 'onAccent', fill: 'buttonBackground' },
@@ -21,6 +26,7 @@ const variantColors: Record<Variant, { text: ColorName; fill?: ColorName }> = {
   destructive: { text: 'error', fill: 'surface' },
   link: { text: 'linkText' },
   destructiveLink: { text: 'error' },
+  onAccent: { text: 'onAccent', fill: 'onAccentControl' },
 };
 
 interface ButtonProps {

@@ -1,6 +1,6 @@
 import { getDistanceM } from '../geo/geo';
-import type { LocationFix } from '../geo/locationFix';
-import { hasArrived } from '../guidance/arrival';
+import type { Coordinates } from '../geo/coordinates';
+import { ARRIVAL_RADIUS_M } from '../guidance/arrival';
 import { isSamePlace, type Place } from '../places/place';
 import { DAY_MS, getElapsedMs, MINUTE_MS } from '../time';
 import type { PlaceVerdict } from '../visits/verdict';
@@ -10,7 +10,7 @@ import { estimateWalkDurationS } from './walkingTime';
 const CLOSING_MARGIN_MS = 15 * MINUTE_MS;
 
 export interface CandidateCriteria {
-  origin: LocationFix;
+  origin: Coordinates;
   blockedPlaces: PlaceVerdict[];
   rejections: Rejection[];
   /** Newest first, without deleted visits. */
@@ -68,9 +68,8 @@ export function findCandidates(
     unvisited.length > 0
       ? unvisited
       : excludePlaces(eligible, recentPlaces.slice(0, 1));
-  // The next fix may be more accurate than `origin`, and would then count as an arrival.
   const elsewhere = allowed.filter(
-    place => !hasArrived({ ...origin, accuracyM: 0 }, place),
+    place => getDistanceM(origin, place) > ARRIVAL_RADIUS_M,
   );
 
   return {

@@ -2,6 +2,11 @@ import { z } from 'zod';
 import type { Coordinates } from '../geo/coordinates';
 import { placeSnapshotSchema, type Place } from '../places/place';
 import { redactRoute } from '../redaction/redaction';
+import {
+  createOdometer,
+  odometerSchema,
+  type Odometer,
+} from '../guidance/odometer';
 import { walkingRouteSchema, type WalkingRoute } from '../guidance/route';
 import { getElapsedMs, HOUR_MS, toIsoString } from '../time';
 import type { Visit } from '../visits/visit';
@@ -32,8 +37,8 @@ const activeDrawSchema = drawRequestSchema.extend({
   place: placeSnapshotSchema,
   /** Redacted: its text does not identify `place`. */
   route: walkingRouteSchema.extend({ computedAt: z.iso.datetime() }),
-  /** Distance covered on the routes that `route` replaced. */
-  previousRoutesM: z.number(),
+  /** As of the latest reroute or pause. Guidance holds the current value. */
+  odometer: odometerSchema,
 });
 
 const endedDrawSchema = drawRequestSchema.extend({
@@ -118,7 +123,7 @@ export function activateDraw(
     destLng: place.lng,
     place: { ...place, fetchedAt: toIsoString(nowMs) },
     route: prepareRoute(route, place, nowMs),
-    previousRoutesM: 0,
+    odometer: createOdometer(origin, nowMs),
   };
 }
 
@@ -133,6 +138,7 @@ export function endDraw(
 
 export function createVisit(
   draw: ActiveDraw,
+  odometer: Odometer,
   id: string,
   nowMs: number,
 ): Visit {
@@ -142,8 +148,8 @@ export function createVisit(
     placeId: draw.placeId,
     arrivedAt: toIsoString(nowMs),
     deleted: false,
-    walkedM: Math.round(draw.previousRoutesM + draw.route.totalM),
-    walkDurationS: Math.round(getElapsedMs(draw.createdAt, nowMs) / 1000),
+    walkedM: Math.round(odometer.distanceM),
+    walkDurationS: Math.round(odometer.durationS),
     place: draw.place,
   };
 }

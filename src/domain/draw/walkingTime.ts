@@ -1,4 +1,4 @@
-const WALKING_SPEED_MPS = 80 / 60;
+export const WALKING_SPEED_MPS = 80 / 60;
 
 /** Ratios of a walking route's length to the straight-line distance. */
 const TYPICAL_DETOUR_FACTOR = 1.3;

@@ -10,7 +10,7 @@ import {
   type PendingDraw,
 } from '../../domain/draw/draw';
 import { getDistanceM } from '../../domain/geo/geo';
-import type { LocationFix } from '../../domain/geo/locationFix';
+import type { Coordinates } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/places/place';
 import type { AppThunk } from '../types';
 import { selectBlockedPlaces } from '../visits/verdictsSlice';
@@ -27,7 +27,7 @@ export type PlaceChoice = DrawResult | { failure: DrawFailure };
 /** Picks a random candidate with an acceptable route. Rejects if a request fails. */
 export function choosePlace(
   draw: PendingDraw,
-  origin: LocationFix,
+  origin: Coordinates,
   signal: AbortSignal,
 ): AppThunk<Promise<PlaceChoice>> {
   return async (dispatch, _getState, { api, random }) => {
@@ -61,7 +61,7 @@ export function choosePlace(
 /** A draw that follows up on another one searches only if that draw's places offer no candidate. */
 function getCandidates(
   { mode, radiusM }: PendingDraw,
-  origin: LocationFix,
+  origin: Coordinates,
   signal: AbortSignal,
 ): AppThunk<Promise<{ candidates: Place[] } | { failure: DrawFailure }>> {
   return async (dispatch, getState) => {
@@ -101,7 +101,7 @@ function getCandidates(
   };
 }
 
-function findNearest(places: Place[], origin: LocationFix): Place[] {
+function findNearest(places: Place[], origin: Coordinates): Place[] {
   return [...places]
     .sort((a, b) => getDistanceM(origin, a) - getDistanceM(origin, b))
     .slice(0, NEARBY_CANDIDATE_COUNT);

@@ -62,12 +62,6 @@ interface DrawStop {
   failure?: DrawFailure;
 }
 
-interface Reroute {
-  route: ActiveDraw['route'];
-  /** Distance covered on the route that is replaced. */
-  coveredM: number;
-}
-
 const initialState: DrawState = {
   current: null,
   stage: null,
@@ -101,11 +95,15 @@ export const drawSlice = createSlice({
     drawActivated(state, action: PayloadAction<ActiveDraw>) {
       state.current = action.payload;
     },
-    drawRerouted({ current }, action: PayloadAction<Reroute>) {
+    drawRerouted({ current }, action: PayloadAction<ActiveDraw['route']>) {
       if (current?.state === 'active') {
-        current.route = action.payload.route;
-        current.previousRoutesM += action.payload.coveredM;
+        current.route = action.payload;
         current.rerouteCount += 1;
+      }
+    },
+    odometerSaved({ current }, action: PayloadAction<ActiveDraw['odometer']>) {
+      if (current?.state === 'active') {
+        current.odometer = action.payload;
       }
     },
     drawStopped(state, { payload }: PayloadAction<DrawStop>) {
@@ -187,5 +185,6 @@ export const {
   drawStopped,
   failureDismissed,
   placesFound,
+  odometerSaved,
   revealClosed,
 } = drawSlice.actions;

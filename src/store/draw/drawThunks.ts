@@ -13,6 +13,7 @@ import {
   selectIsOffline,
   selectLocationAccess,
 } from '../device/deviceSlice';
+import { selectOdometer } from '../guidance/guidanceSelectors';
 import { noticeRaised } from '../noticeSlice';
 import { playHaptic } from '../playHaptic';
 import type { AppThunk } from '../types';
@@ -119,8 +120,10 @@ export function discardWalk(): AppThunk {
 export function recordArrival(): AppThunk {
   return (dispatch, getState, { random }) => {
     const draw = selectActiveDraw(getState());
-    if (draw) {
-      dispatch(visitRecorded(createVisit(draw, random.createId(), Date.now())));
+    const odometer = selectOdometer(getState());
+    if (draw && odometer) {
+      const visit = createVisit(draw, odometer, random.createId(), Date.now());
+      dispatch(visitRecorded(visit));
       dispatch(playHaptic('success'));
     }
   };

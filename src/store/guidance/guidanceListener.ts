@@ -8,6 +8,7 @@ import {
   getTurnSide,
   isTurnImminent,
 } from '../../domain/guidance/instructions';
+import { advanceOdometer } from '../../domain/guidance/odometer';
 import { isFixFresh, type LocationFix } from '../../domain/geo/locationFix';
 import type { Unsubscribe } from '../../services/types';
 import { fixReceived, selectCanReadLocation } from '../device/deviceSlice';
@@ -20,11 +21,13 @@ import type { AppThunk, RootState, StartListening } from '../types';
 import {
   selectDestination,
   selectMeasuredRoute,
+  selectOdometer,
   selectWalk,
 } from './guidanceSelectors';
 import {
   instructionCued,
   selectTracking,
+  odometerAdvanced,
   signalChecked,
   trackingUpdated,
 } from './guidanceSlice';
@@ -70,11 +73,13 @@ function handleFix(fix: LocationFix): AppThunk {
     const nowMs = Date.now();
     const route = selectMeasuredRoute(getState());
     const destination = selectDestination(getState());
-    if (!route || !destination || !isFixFresh(fix, nowMs)) {
+    const odometer = selectOdometer(getState());
+    if (!route || !destination || !odometer || !isFixFresh(fix, nowMs)) {
       return;
     }
 
     dispatch(fixReceived(fix));
+    dispatch(odometerAdvanced(advanceOdometer(odometer, route, fix, nowMs)));
     if (hasArrived(fix, destination)) {
       dispatch(recordArrival());
       return;

@@ -19,6 +19,11 @@ export const selectDestination = createSelector(
   draw => draw && { lat: draw.destLat, lng: draw.destLng },
 );
 
+export function selectOdometer(state: RootState) {
+  const draw = selectActiveDraw(state);
+  return draw && (state.guidance.odometer ?? draw.odometer);
+}
+
 /** What the user may know about the active draw; null without one. */
 export const selectWalk = createSelector(
   [
@@ -42,7 +47,7 @@ export const selectWalk = createSelector(
     const position = fix ?? { lat: draw.originLat, lng: draw.originLng };
     const remaining = getRemainingWalk(route, progressM);
     const nowMs = Math.max(clockMs, fix?.timestampMs ?? 0);
-    const totalM = draw.previousRoutesM + route.totalM;
+    const totalM = draw.odometer.distanceM + route.totalM;
 
     return {
       destination,

@@ -4,10 +4,12 @@ import {
   type GuidanceState,
 } from '../../domain/guidance/guidance';
 import type { Instruction } from '../../domain/guidance/instructions';
+import type { Odometer } from '../../domain/guidance/odometer';
 import { drawActivated, drawRerouted } from '../draw/drawSlice';
 
 interface GuidanceSliceState {
   tracking: GuidanceState;
+  odometer: Odometer | null;
   isSignalWeak: boolean;
   /** True for a walk that was loaded from storage, on which the user may be anywhere. */
   isRestored: boolean;
@@ -17,6 +19,7 @@ interface GuidanceSliceState {
 
 const initialState: GuidanceSliceState = {
   tracking: createGuidanceState(0),
+  odometer: null,
   isSignalWeak: false,
   isRestored: true,
   cuedInstruction: null,
@@ -28,6 +31,9 @@ export const guidanceSlice = createSlice({
   reducers: {
     trackingUpdated(state, action: PayloadAction<GuidanceState>) {
       state.tracking = action.payload;
+    },
+    odometerAdvanced(state, action: PayloadAction<Odometer>) {
+      state.odometer = action.payload;
     },
     signalChecked(state, action: PayloadAction<{ isWeak: boolean }>) {
       state.isSignalWeak = action.payload.isWeak;
@@ -45,6 +51,10 @@ export const guidanceSlice = createSlice({
   selectors: { selectTracking: state => state.tracking },
 });
 
-export const { instructionCued, signalChecked, trackingUpdated } =
-  guidanceSlice.actions;
+export const {
+  instructionCued,
+  odometerAdvanced,
+  signalChecked,
+  trackingUpdated,
+} = guidanceSlice.actions;
 export const { selectTracking } = guidanceSlice.selectors;

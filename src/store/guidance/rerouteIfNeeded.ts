@@ -36,7 +36,7 @@ export function rerouteIfNeeded(): AppThunk<Promise<void>> {
     const nowMs = Date.now();
     const route = prepareRoute(response, draw.place, nowMs);
     const latest = selectTracking(getState());
-    dispatch(drawRerouted({ route, coveredM: latest.progressM ?? 0 }));
+    dispatch(drawRerouted(route));
     dispatch(
       trackingUpdated(
         applyNewRoute(latest, measureRoute(route), draw.place, nowMs),

@@ -1,5 +1,6 @@
 // Each migration declares the old fields that it reads, so that it is independent of today's schemas.
 import { z } from 'zod';
+import { WALKING_SPEED_MPS } from '../../domain/draw/walkingTime';
 import { DAY_MS, toIsoString } from '../../domain/time';
 
 const placeV1Schema = z.looseObject({
@@ -75,4 +76,26 @@ export function extractDiet(data: unknown): unknown {
       category => !DIET_CATEGORIES.includes(category),
     ),
   };
+}
+
+const drawV2Schema = z.looseObject({
+  previousRoutesM: z.number().default(0),
+  route: z
+    .looseObject({ polyline: z.array(z.unknown()), computedAt: z.string() })
+    .optional(),
+});
+
+/** Converts the distance on an active draw's earlier routes to an odometer at the start of its route. */
+export function addOdometer(data: unknown): unknown {
+  const { previousRoutesM, ...draw } = drawV2Schema.parse(data);
+  if (!draw.route) {
+    return draw;
+  }
+  const odometer = {
+    distanceM: previousRoutesM,
+    durationS: previousRoutesM / WALKING_SPEED_MPS,
+    position: draw.route.polyline[0],
+    timestampMs: Date.parse(draw.route.computedAt),
+  };
+  return { ...draw, odometer };
 }

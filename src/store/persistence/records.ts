@@ -18,7 +18,12 @@ import {
   type Visit,
 } from '../../domain/visits/visit';
 import type { RootState } from '../types';
-import { addPremiumUntil, extractDiet, joinPhotoArrays } from './migrations';
+import {
+  addOdometer,
+  addPremiumUntil,
+  extractDiet,
+  joinPhotoArrays,
+} from './migrations';
 import type { RecordFormat } from './recordFormat';
 
 export interface RecordDefinition<Data> extends RecordFormat<Data> {
@@ -39,7 +44,7 @@ export const RECORDS = {
     key: 'lunchward/draw',
     schema: drawSchema.nullable(),
     defaultData: null,
-    migrations: [joinPhotoArrays],
+    migrations: [joinPhotoArrays, addOdometer],
     selectData: state => state.draw.current,
     isVisitData: true,
   }),
