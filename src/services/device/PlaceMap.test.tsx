@@ -1,31 +1,88 @@
-import { render, screen } from '@testing-library/react-native';
-import MapView, { Marker } from 'react-native-maps';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import type { MapMarkerProps, MapViewProps } from 'react-native-maps';
 import { PlaceMap } from './PlaceMap';
+
+const TOKYO = { lat: 35.68, lng: 139.76 };
+const MUNICH = { lat: 48.14, lng: 11.58 };
+
+const onMapTouch = jest.fn();
+
+/** Like the native view, reads its camera and color scheme only when it is created. */
+function MockMapView({
+  initialCamera,
+  userInterfaceStyle,
+  children,
+}: MapViewProps) {
+  const [{ center }] = useState(initialCamera);
+  const [colorScheme] = useState(userInterfaceStyle);
+
+  return (
+    <View>
+      <Text onPress={onMapTouch}>
+        {colorScheme} map of {center.latitude},{center.longitude}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function MockMarker({ coordinate }: MapMarkerProps) {
+  return (
+    <Text>
+      Pin at {coordinate.latitude},{coordinate.longitude}
+    </Text>
+  );
+}
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  PROVIDER_GOOGLE: 'google',
+  default: MockMapView,
+  Marker: MockMarker,
 }));
 
-const position = { lat: 35.68, lng: 139.76 };
+function getRenderedText(text: RegExp) {
+  return screen.getByText(text, { includeHiddenElements: true });
+}
 
-it('centers a Google map on the pin', () => {
-  render(<PlaceMap position={position} colorScheme="light" />);
+it('shows a pin at the place', () => {
+  render(<PlaceMap position={TOKYO} colorScheme="light" />);
 
-  const center = { latitude: 35.68, longitude: 139.76 };
-  expect(screen.UNSAFE_getByType(Marker).props.coordinate).toEqual(center);
-  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
-    provider: 'google',
-    initialCamera: { center },
-  });
+  expect(getRenderedText(/Pin at 35.68,139.76/)).toBeOnTheScreen();
 });
 
-it('applies the dark style only in the dark color scheme', () => {
-  render(<PlaceMap position={position} colorScheme="dark" />);
-  expect(screen.UNSAFE_getByType(MapView).props.customMapStyle).toBeDefined();
+it('centers on another place when the position changes', () => {
+  render(<PlaceMap position={TOKYO} colorScheme="light" />);
 
-  screen.rerender(<PlaceMap position={position} colorScheme="light" />);
-  expect(screen.UNSAFE_getByType(MapView).props.customMapStyle).toBeUndefined();
+  screen.rerender(<PlaceMap position={MUNICH} colorScheme="light" />);
+
+  expect(getRenderedText(/map of 48.14,11.58/)).toBeOnTheScreen();
+});
+
+it('follows a change of the color scheme', () => {
+  render(<PlaceMap position={TOKYO} colorScheme="light" />);
+
+  screen.rerender(<PlaceMap position={TOKYO} colorScheme="dark" />);
+
+  expect(getRenderedText(/dark map/)).toBeOnTheScreen();
+});
+
+it('receives no touches, so that the page scrolls over it', () => {
+  render(<PlaceMap position={TOKYO} colorScheme="light" />);
+
+  fireEvent.press(getRenderedText(/map of/));
+
+  expect(onMapTouch).not.toHaveBeenCalled();
+});
+
+it('is hidden from screen readers', () => {
+  render(<PlaceMap position={TOKYO} colorScheme="light" />);
+
+  expect(isHiddenFromAccessibility(getRenderedText(/map of/))).toBe(true);
 });

@@ -3,31 +3,31 @@ import { dialogs } from './dialogs';
 
 function openDialog() {
   const alertSpy = jest.spyOn(Alert, 'alert');
-  const answer = dialogs.confirmAction({
+  const result = dialogs.confirmAction({
     title: 'Give up?',
     message: 'The place stays hidden.',
     confirmLabel: 'Give up',
     cancelLabel: 'Keep walking',
   });
   const [, , buttons, options] = alertSpy.mock.lastCall ?? [];
-  return { answer, buttons, options };
+  return { result, buttons, options };
 }
 
 it.each([
   ['Give up', true],
   ['Keep walking', false],
 ])('resolves "%s" to %p', async (label, isConfirmed) => {
-  const { answer, buttons } = openDialog();
+  const { result, buttons } = openDialog();
 
   buttons?.find(({ text }) => text === label)?.onPress?.();
 
-  expect(await answer).toBe(isConfirmed);
+  expect(await result).toBe(isConfirmed);
 });
 
 it('resolves to false when the dialog is dismissed', async () => {
-  const { answer, options } = openDialog();
+  const { result, options } = openDialog();
 
   options?.onDismiss?.();
 
-  expect(await answer).toBe(false);
+  expect(await result).toBe(false);
 });

@@ -3,7 +3,7 @@ import type { HeadingService } from '../types';
 const SAN_FRANCISCO = { lat: 37.7749, lng: -122.4194 };
 const DECLINATION_DEG = 12.8;
 
-/** Loads the modules afresh, because the library caches the sensor's availability. */
+/** Reloads the modules, because the library caches the sensor's availability. */
 async function startWatcher(os: 'android' | 'ios', hasCompass = true) {
   jest.resetModules();
   const { DeviceEventEmitter, NativeModules, Platform } =
@@ -122,7 +122,7 @@ it('restarts the sensor for the next walk', async () => {
   expect(sensor.startUpdates).toHaveBeenCalledTimes(2);
 });
 
-it('does not start the sensor for a watcher that unsubscribed at once', async () => {
+it('does not start the sensor for a watcher that unsubscribed immediately', async () => {
   const { sensor, unsubscribe, watchHeading } = await startWatcher('ios');
   unsubscribe();
   sensor.startUpdates.mockClear();
