@@ -1,6 +1,8 @@
 #!/bin/sh
-# Xcode build phase. Fails a Release build whose build settings are incomplete.
-[ "$CONFIGURATION" = Debug ] && exit 0
+# Xcode build phase. Fails a build for the App Store whose build settings are incomplete.
+if [ "$CONFIGURATION" = Debug ] || [ "$LUNCHWARD_FIELD_TEST" = YES ]; then
+  exit 0
+fi
 
 exit_code=0
 
@@ -9,12 +11,14 @@ report_error() {
   exit_code=1
 }
 
+for key in LUNCHWARD_API_BASE_URL LUNCHWARD_MAPS_API_KEY; do
+  [ -n "$(printenv "$key")" ] || report_error "$key is not set"
+done
 for key in LUNCHWARD_API_BASE_URL LUNCHWARD_TERMS_URL LUNCHWARD_PRIVACY_URL; do
   case "$(printenv "$key")" in
-    https://?*) ;;
+    '' | https://?*) ;;
     *) report_error "$key must be an https URL" ;;
   esac
 done
-[ -n "$LUNCHWARD_MAPS_API_KEY" ] || report_error "LUNCHWARD_MAPS_API_KEY is not set"
 
 exit "$exit_code"

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApiClient } from '../api/apiClient';
-import { createErrorLog } from '../errorLog';
 import type { AppServices } from '../types';
 import { createAndroidPermissions } from './androidPermissions';
 import { appearance } from './appearance';
@@ -10,38 +9,40 @@ import { appState } from './appState';
 import { backButton } from './backButton';
 import { billing } from './billing';
 import { buildSettings } from './buildSettings';
+import { createConfig } from './config';
 import { dialogs } from './dialogs';
+import { errorLog } from './errorLog';
 import { haptics } from './haptics';
 import { heading } from './heading';
 import { images } from './images';
 import { iosPermissions } from './iosPermissions';
-import { keepAwake } from './keepAwake';
+import { createKeepAwake } from './keepAwake';
 import { links } from './links';
 import { getLocale } from './locale';
 import { location } from './location';
 import { createNetwork } from './network';
+import { PlaceMap } from './PlaceMap';
 import { random } from './random';
 import { screenReader } from './screenReader';
 import { tokenStorage } from './tokenStorage';
-import { PlaceMap } from './PlaceMap';
 
 export function createDeviceServices(): AppServices {
-  const { apiBaseUrl, ...config } = buildSettings;
+  const { apiBaseUrl, hasMapsApiKey } = buildSettings;
   const locale = getLocale();
 
   return {
-    ...createErrorLog(AsyncStorage),
+    ...errorLog,
     api: createApiClient({ baseUrl: apiBaseUrl, language: locale.language }),
     appearance,
     appState,
     backButton,
     billing,
-    config,
+    config: createConfig(buildSettings, locale.language),
     dialogs,
     haptics,
     heading,
     images,
-    keepAwake,
+    keepAwake: createKeepAwake(errorLog.reportError),
     links,
     locale,
     location,
@@ -54,6 +55,6 @@ export function createDeviceServices(): AppServices {
     tokenStorage,
     useFontScale: () => useWindowDimensions().fontScale,
     SafeAreaProvider,
-    PlaceMap,
+    PlaceMap: hasMapsApiKey ? PlaceMap : null,
   };
 }

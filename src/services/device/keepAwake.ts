@@ -1,19 +1,25 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import type { KeepAwakeService } from '../types';
+import type { ErrorLog, KeepAwakeService } from '../types';
 
 let lockCount = 0;
 
-/** On Android, both calls reject once the activity, and with it the lock, is destroyed. */
-function ignoreMissingActivity(): void {}
+export function createKeepAwake(
+  reportError: ErrorLog['reportError'],
+): KeepAwakeService {
+  return {
+    acquireWakeLock() {
+      lockCount += 1;
+      const tag = `wake-lock-${lockCount}`;
 
-export const keepAwake: KeepAwakeService = {
-  acquireWakeLock() {
-    lockCount += 1;
-    const tag = `wake-lock-${lockCount}`;
-
-    activateKeepAwakeAsync(tag).catch(ignoreMissingActivity);
-    return () => {
-      deactivateKeepAwake(tag).catch(ignoreMissingActivity);
-    };
-  },
-};
+      // On Android, both calls reject after the activity, and with it the lock, is destroyed.
+      activateKeepAwakeAsync(tag).catch(error =>
+        reportError(error, 'acquireWakeLock'),
+      );
+      return () => {
+        deactivateKeepAwake(tag).catch(error =>
+          reportError(error, 'releaseWakeLock'),
+        );
+      };
+    },
+  };
+}

@@ -12,7 +12,7 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- React Native's Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- usesCleartextTraffic is true only in debug and field-test builds. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
