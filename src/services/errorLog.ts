@@ -15,7 +15,8 @@ function describeError(error: unknown): string {
     return typeof error;
   }
   const code = 'code' in error ? String(error.code) : '';
-  const functionNames = [...(error.stack ?? '').matchAll(FRAME_PATTERN)]
+  const frames = error.stack?.replace(error.message, '') ?? '';
+  const functionNames = [...frames.matchAll(FRAME_PATTERN)]
     .slice(0, MAX_FRAME_COUNT)
     .map(([, functionName]) => `at ${functionName}`);
   return [

@@ -1,4 +1,4 @@
-import { getTodaysHours, parseHoursLine } from './openingHours';
+import { findHoursLine, parseHoursLine } from './openingHours';
 import { DAY_MS } from '../time';
 
 const MONDAY_NOON_UTC_MS = Date.parse('2024-01-01T12:00:00Z');
@@ -20,7 +20,7 @@ describe('parseHoursLine', () => {
   });
 });
 
-describe('getTodaysHours', () => {
+describe('findHoursLine', () => {
   const hoursText = ['Tue: 12:00–20:00', 'Sun: Closed', 'Mon: 11:00–21:00'];
 
   it.each([
@@ -34,8 +34,9 @@ describe('getTodaysHours', () => {
       .map((label, index) => `${label}: ${expectedHours[index]}`)
       .reverse();
 
-    const hours = expectedHours.map((_, index) =>
-      getTodaysHours(lines, MONDAY_NOON_UTC_MS + index * DAY_MS, 0),
+    const hours = expectedHours.map(
+      (_, index) =>
+        findHoursLine(lines, MONDAY_NOON_UTC_MS + index * DAY_MS, 0)?.hours,
     );
 
     expect(hours).toEqual(expectedHours);
@@ -50,7 +51,7 @@ describe('getTodaysHours', () => {
     "uses the place's weekday at %s with an offset of %d minutes",
     (isoTime, utcOffsetMinutes, expectedHours) => {
       expect(
-        getTodaysHours(hoursText, Date.parse(isoTime), utcOffsetMinutes),
+        findHoursLine(hoursText, Date.parse(isoTime), utcOffsetMinutes)?.hours,
       ).toBe(expectedHours);
     },
   );
@@ -58,7 +59,7 @@ describe('getTodaysHours', () => {
   it.each(['2024-01-01T00:00:00', '2024-01-01T23:59:59'])(
     "uses the device's weekday at %s without an offset",
     localTime => {
-      expect(getTodaysHours(hoursText, Date.parse(localTime))).toBe(
+      expect(findHoursLine(hoursText, Date.parse(localTime))?.hours).toBe(
         '11:00–21:00',
       );
     },
@@ -68,7 +69,7 @@ describe('getTodaysHours', () => {
     ['there are no lines', []],
     ['no line names today', ['Tuesday: 11:00–21:00']],
     ["today's line has no hours", ['Monday: ']],
-  ])('is null when %s', (_, lines) => {
-    expect(getTodaysHours(lines, MONDAY_NOON_UTC_MS, 0)).toBeNull();
+  ])('is undefined when %s', (_, lines) => {
+    expect(findHoursLine(lines, MONDAY_NOON_UTC_MS, 0)?.hours).toBeUndefined();
   });
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
 import { getDistanceM } from '../geo/geo';
+import { normalizeText } from '../textNormalization';
 
-const MAX_DUPLICATE_DISTANCE_M = 10;
+const MAX_DUPLICATE_DISTANCE_M = 15;
 
 export const PHOTO_WIDTH_PX = { thumbnail: 200, full: 1200 };
 
@@ -64,6 +65,7 @@ type Listing = Pick<Place, 'placeId' | 'name' | 'lat' | 'lng'>;
 export function isSamePlace(a: Listing, b: Listing): boolean {
   return (
     a.placeId === b.placeId ||
-    (a.name === b.name && getDistanceM(a, b) <= MAX_DUPLICATE_DISTANCE_M)
+    (getDistanceM(a, b) <= MAX_DUPLICATE_DISTANCE_M &&
+      normalizeText(a.name) === normalizeText(b.name))
   );
 }

@@ -1,5 +1,5 @@
 import { buildPlace, buildVisit, NOW_MS } from '../../../test/builders';
-import { getVisitTotals, groupVisits } from './history';
+import { createVisitSearch, getVisitTotals, groupVisits } from './history';
 import { DAY_MS } from '../time';
 
 const placeA = buildPlace('A');
@@ -26,16 +26,30 @@ it('groups visits into this week, last week and months', () => {
   ]);
 });
 
-it('totals the visits, distinct places and distance', () => {
+it('totals the visits, distinct cuisines and distance', () => {
   const visits = [
     buildVisit(placeA),
     buildVisit(placeA),
-    buildVisit(buildPlace('B')),
+    buildVisit(buildPlace('B', { category: 'sushi' })),
+    buildVisit(buildPlace('C', { category: 'restaurant' })),
   ];
 
   expect(getVisitTotals(visits)).toEqual({
-    visitCount: 3,
-    placeCount: 2,
-    walkedM: 2100,
+    visitCount: 4,
+    cuisineCount: 2,
+    walkedM: 2800,
   });
+});
+
+it('does not find November by the Japanese name of January', () => {
+  const visits = [buildVisit(placeA), buildVisit(placeA, 60 * DAY_MS)];
+  const searchVisits = createVisitSearch(visits, {
+    formatCategory: () => 'ラーメン',
+    formatMonth: new Intl.DateTimeFormat('ja', {
+      month: 'long',
+      year: 'numeric',
+    }).format,
+  });
+
+  expect(searchVisits('１月')).toEqual([visits[0]]);
 });

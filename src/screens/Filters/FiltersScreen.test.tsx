@@ -38,7 +38,9 @@ it("saves the slider's radius as a whole number", async () => {
 
 it.each([
   ['button', 'Longer distance', { radiusM: 900 }],
-  ['checkbox', 'Halal', { categories: ['halal'] }],
+  ['checkbox', 'Halal', { diet: 'halal' }],
+  ['checkbox', 'Sushi', { categories: ['sushi'] }],
+  ['radio', 'Anything but these', { cuisineMode: 'except' }],
   ['radio', 'Price level 2 of 4', { maxPrice: 2 }],
   ['radio', '4.5+', { minRating: 4.5 }],
   ['radio', '14 days', { excludeDays: 14 }],

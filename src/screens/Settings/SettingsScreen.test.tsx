@@ -59,3 +59,13 @@ it.each([
 
   expect(readStoredVisits(services)).toHaveLength(expectedCount);
 });
+
+it('shares the error log with the version', async () => {
+  services.reportError(new TypeError(), 'runDraw');
+
+  await pressButton(/Report a problem/);
+
+  expect(services.links.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Lunchward 1\.2\.3 .*\n.*runDraw: TypeError/),
+  );
+});

@@ -1,5 +1,9 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
-import { activateDraw, type PendingDraw } from '../../domain/draw/draw';
+import {
+  activateDraw,
+  type ActiveDraw,
+  type PendingDraw,
+} from '../../domain/draw/draw';
 import {
   isFixAccurate,
   isFixFresh,
@@ -53,14 +57,24 @@ export async function runDraw(
     const reason = elapsedMs > DRAW_TIMEOUT_MS / 2 ? 'slowFix' : 'service';
     const deadline = condition(hasEnded, DRAW_TIMEOUT_MS - elapsedMs);
     dispatch(drawStageChanged({ drawId: draw.id, stage: 'searching' }));
+    return Promise.race([
+      dispatch(choosePlace(draw, origin, signal)),
+      deadline.then(() => ({ failure: { reason } }) as const),
+    ]);
+  }
+
+  async function findOutcome(
+    origin: LocationFix,
+    elapsedMs: number,
+  ): Promise<ActiveDraw | DrawFailure> {
     try {
-      return await Promise.race([
-        dispatch(choosePlace(draw, origin, signal)),
-        deadline.then(() => ({ failure: { reason } }) as const),
-      ]);
+      const choice = await chooseBeforeDeadline(origin, elapsedMs);
+      return 'failure' in choice
+        ? choice.failure
+        : activateDraw(draw, choice, Date.now());
     } catch (error) {
-      extra.reportError(error, 'choosePlace');
-      return { failure: getFailure(error) };
+      extra.reportError(error, 'runDraw');
+      return getFailure(error);
     }
   }
 
@@ -68,9 +82,9 @@ export async function runDraw(
   const promptFix = await waitForFix('locating', DRAW_TIMEOUT_MS);
   const origin =
     promptFix ?? (await waitForFix('indoors', OUTDOOR_FIX_TIMEOUT_MS));
-  const choice: PlaceChoice = origin
-    ? await chooseBeforeDeadline(origin, promptFix ? Date.now() - startMs : 0)
-    : { failure: { reason: 'noFix' } };
+  const outcome = origin
+    ? await findOutcome(origin, promptFix ? Date.now() - startMs : 0)
+    : ({ reason: 'noFix' } as const);
   if (hasEnded()) {
     return;
   }
@@ -78,11 +92,7 @@ export async function runDraw(
   if (!promptFix) {
     dispatch(playHaptic('attention'));
   }
-  if ('failure' in choice) {
-    dispatch(failDraw(choice.failure));
-  } else {
-    dispatch(startWalk(activateDraw(draw, choice, Date.now())));
-  }
+  dispatch('reason' in outcome ? failDraw(outcome) : startWalk(outcome));
 }
 
 function getUsableFix({

@@ -1,5 +1,6 @@
 import {
   findCandidates,
+  pickRandomItems,
   type CandidateCriteria,
   type CandidateSelection,
 } from '../../domain/draw/candidates';
@@ -90,14 +91,18 @@ function searchOnce(
   fixedPoint?: Coordinates,
 ): AppThunk<Promise<PlaceSearchResult>> {
   return async (dispatch, getState, { api, random }) => {
+    const getFraction = () => random.getFraction();
     const { lat, lng } =
       fixedPoint ??
-      pickSearchPoint(origin, filters, getState().searchAreas, () =>
-        random.getFraction(),
-      );
+      pickSearchPoint(origin, filters, getState().searchAreas, getFraction);
+    // An 'open' search takes one cuisine.
+    const categories =
+      method === 'open' && filters.cuisineMode === 'only'
+        ? pickRandomItems(filters.categories, 1, getFraction)
+        : filters.categories;
     const result = await api.searchPlaces(
       origin,
-      filters,
+      { ...filters, categories },
       { method, point: { lat, lng } },
       signal,
     );

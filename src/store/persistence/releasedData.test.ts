@@ -21,7 +21,7 @@ async function loadState() {
 
 describe('device storage version 1', () => {
   it('loads without a notice', async () => {
-    expect((await loadState()).notice.latest).toBeNull();
+    expect((await loadState()).notices).toEqual([]);
   });
 
   it('keeps every field of its visits', async () => {
@@ -70,6 +70,14 @@ describe('device storage version 1', () => {
       radiusM: 800,
       excludeDays: 14,
       maxPrice: 4,
+    });
+  });
+
+  it('turns its Vegetarian chip into the diet', async () => {
+    expect((await loadState()).filters).toMatchObject({
+      diet: 'vegetarian',
+      cuisineMode: 'only',
+      categories: ['ramen'],
     });
   });
 
