@@ -4,13 +4,12 @@ import { ActivityIndicator } from 'react-native';
 import { Card } from '../../components/Card';
 import { InfoRow, RowDivider } from '../../components/InfoRow';
 import type { User } from '../../domain/account/account';
-import type { PlanStatus } from '../../domain/account/entitlement';
+import type { PlanStatus } from '../../domain/account/planStatus';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useExternalAction } from '../../hooks/useExternalAction';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectEntitlement } from '../../store/account/accountSelectors';
-import { deleteAccount, signOut } from '../../store/account/sessionThunks';
+import { useAppDispatch } from '../../hooks/useStore';
+import { deleteAccount } from '../../store/account/deleteAccount';
+import { signOut } from '../../store/account/sessionThunks';
 
 interface AccountCardProps {
   user: User;
@@ -19,10 +18,8 @@ interface AccountCardProps {
 
 export function AccountCard({ user, status }: AccountCardProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const dispatch = useAppDispatch();
   const runExternalAction = useExternalAction();
-  const periodEnd = useAppSelector(selectEntitlement)?.currentPeriodEnd;
   const [isDeleting, startDeletion] = useTransition();
   const confirmDeletion = useConfirmation('deleteAccount', () =>
     startDeletion(() => dispatch(deleteAccount())),
@@ -33,11 +30,7 @@ export function AccountCard({ user, status }: AccountCardProps) {
       <InfoRow
         icon="user"
         title={user.email}
-        detail={
-          status === 'active' && periodEnd
-            ? t('premium.paidUntil', { date: formatDate(periodEnd) })
-            : t(`premium.status.${status}`)
-        }
+        detail={t(`premium.status.${status}`)}
       />
       <RowDivider />
       <InfoRow

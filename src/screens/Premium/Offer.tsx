@@ -1,22 +1,22 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
+import { selectUser } from '../../store/account/accountSelectors';
 import { spacing } from '../../theme/tokens';
-
-interface OfferProps {
-  renderButton: (hasPrice: boolean) => ReactNode;
-}
+import { BillingButton } from './BillingButton';
 
 /** The plan at the store's price, with its renewal terms. */
-export function Offer({ renderButton }: OfferProps) {
+export function Offer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { billing } = useServices();
+  const { billing, reportError } = useServices();
+  const user = useAppSelector(selectUser);
   const [price, setPrice] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -24,13 +24,16 @@ export function Offer({ renderButton }: OfferProps) {
     if (!hasFailed) {
       billing.getProduct().then(
         product => setPrice(product.displayPrice),
-        () => setHasFailed(true),
+        error => {
+          reportError(error, 'getProduct');
+          setHasFailed(true);
+        },
       );
     }
-  }, [billing, hasFailed]);
+  }, [billing, hasFailed, reportError]);
 
   return (
-    <>
+    <View style={styles.offer}>
       <Card style={[styles.plan, { borderColor: colors.accentStart }]}>
         <View style={styles.planText}>
           <AppText variant="bodyStrong">{t('premium.plan')}</AppText>
@@ -56,17 +59,27 @@ export function Offer({ renderButton }: OfferProps) {
           />
         )}
       </Card>
-      {renderButton(price !== null)}
+      <BillingButton
+        operation="purchase"
+        label={t(user ? 'premium.subscribe' : 'premium.signIn')}
+        isDisabled={user !== null && price === null}
+      />
+      {!user && (
+        <AppText variant="detail" isCentered>
+          {t('premium.signInNote')}
+        </AppText>
+      )}
       {price !== null && (
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('premium.renewalTerms', { price })}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { gap: spacing.md },
   plan: {
     flexDirection: 'row',
     flexWrap: 'wrap',

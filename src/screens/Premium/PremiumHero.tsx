@@ -1,27 +1,30 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
 import { Illustration } from '../../components/Illustration';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
-import { selectIsPremium } from '../../store/account/accountSelectors';
 import { radii, spacing } from '../../theme/tokens';
 
-export function PremiumHero() {
-  const { t } = useTranslation();
+interface PremiumHeroProps {
+  title: string;
+  detail: string;
+}
+
+export function PremiumHero({ title, detail }: PremiumHeroProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const isPremium = useAppSelector(selectIsPremium);
-  const title = t(isPremium ? 'premium.activeTitle' : 'premium.offerTitle');
-  useAnnouncement(isPremium ? title : null);
+  const crownSize = isCompact ? 44 : 72;
+  const foodSize = 0.6 * crownSize;
 
   return (
     <View style={styles.hero}>
       <GradientFill colors={[colors.buttonBackground, colors.accentEnd]} />
-      <Illustration name="crown" size={isCompact ? 44 : 72} />
+      <View style={styles.artwork}>
+        <Illustration name="noodles" size={foodSize} />
+        <Illustration name="crown" size={crownSize} />
+        <Illustration name="sushi" size={foodSize} />
+      </View>
       <AppText
         role="heading"
         variant={isCompact ? 'heading' : 'title'}
@@ -35,7 +38,7 @@ export function PremiumHero() {
         color="onAccent"
         isCentered
       >
-        {t(isPremium ? 'premium.activeDetail' : 'premium.offerDetail')}
+        {detail}
       </AppText>
     </View>
   );
@@ -50,4 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     overflow: 'hidden',
   },
+  artwork: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
 });

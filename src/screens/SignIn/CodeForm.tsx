@@ -5,45 +5,49 @@ import { Button } from '../../components/Button';
 import {
   normalizeSignInCode,
   SIGN_IN_CODE_LENGTH,
-} from '../../domain/account/credentials';
-import { useServices } from '../../hooks/useServices';
+  type CodeRequest,
+} from '../../domain/account/signInCode';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppDispatch } from '../../hooks/useStore';
-import { signIn } from '../../store/account/sessionThunks';
-import { syncAccount } from '../../store/account/subscriptionThunks';
+import { hasErrorCode } from '../../services/api/apiError';
+import { requestSignInCode, signIn } from '../../store/account/signInThunks';
 import { spacing, typography } from '../../theme/tokens';
-import type { SentCode } from './EmailForm';
 import { FormIntro } from './FormIntro';
+import { ResendButton } from './ResendButton';
 import { TextField } from './TextField';
-import { useCountdown } from './useCountdown';
 import { useSubmission } from './useSubmission';
 
 interface CodeFormProps {
-  sentCode: SentCode;
+  request: CodeRequest;
   onChangeEmail: () => void;
   onSignedIn: () => void;
 }
 
 export function CodeForm({
-  sentCode: { email, resendAfterS },
+  request,
   onChangeEmail,
   onSignedIn,
 }: CodeFormProps) {
   const { t } = useTranslation();
-  const { api } = useServices();
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const [code, setCode] = useState('');
-  const { remainingS, restartCountdown } = useCountdown(resendAfterS);
-  const { isBusy, errorMessage, setErrorMessage, submitRequest } =
-    useSubmission();
+  const { isBusy, errorMessage, setFormError, submitRequest } = useSubmission();
 
   function verifyCode(digits: string) {
     if (digits.length < SIGN_IN_CODE_LENGTH) {
-      setErrorMessage(t('signIn.errors.incompleteCode'));
+      setFormError({ key: 'incompleteCode' });
       return;
     }
     void submitRequest(async () => {
-      await dispatch(signIn(email, digits));
-      await dispatch(syncAccount());
+      try {
+        await dispatch(signIn(request.email, digits));
+      } catch (error) {
+        if (hasErrorCode(error, 'code_incorrect')) {
+          setCode('');
+        }
+        throw error;
+      }
       onSignedIn();
     });
   }
@@ -54,7 +58,7 @@ export function CodeForm({
       return;
     }
     setCode(digits);
-    setErrorMessage(null);
+    setFormError(null);
     if (digits.length === SIGN_IN_CODE_LENGTH) {
       verifyCode(digits);
     }
@@ -62,7 +66,7 @@ export function CodeForm({
 
   function resendCode() {
     void submitRequest(async () => {
-      restartCountdown((await api.requestSignInCode(email)).resendAfterS);
+      await dispatch(requestSignInCode(request.email));
       setCode('');
     });
   }
@@ -72,7 +76,7 @@ export function CodeForm({
       <FormIntro
         illustration="mailbox"
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', { email })}
+        message={t('signIn.codeMessage', { email: request.email })}
       />
       <TextField
         label={t('signIn.codeLabel')}
@@ -82,7 +86,7 @@ export function CodeForm({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        style={styles.code}
+        style={[styles.code, !isLargeText && styles.spacedDigits]}
       />
       <Button
         label={t('signIn.verify')}
@@ -90,16 +94,7 @@ export function CodeForm({
         onPress={() => verifyCode(code)}
       />
       <View>
-        <Button
-          variant="link"
-          label={
-            remainingS > 0
-              ? t('signIn.resendIn', { seconds: remainingS })
-              : t('signIn.resend')
-          }
-          isDisabled={remainingS > 0}
-          onPress={resendCode}
-        />
+        <ResendButton request={request} onPress={resendCode} />
         <Button
           variant="link"
           label={t('signIn.changeEmail')}
@@ -112,9 +107,10 @@ export function CodeForm({
 
 const styles = StyleSheet.create({
   code: {
+    paddingHorizontal: 0,
     fontSize: typography.heading.fontSize,
     fontWeight: typography.heading.fontWeight,
-    letterSpacing: spacing.sm,
     textAlign: 'center',
   },
+  spacedDigits: { letterSpacing: spacing.sm },
 });

@@ -1,42 +1,42 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { parseEmail } from '../../domain/account/credentials';
-import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../hooks/useStore';
+import {
+  recordCodeRequest,
+  requestSignInCode,
+} from '../../store/account/signInThunks';
 import { FormIntro } from './FormIntro';
 import { TextField } from './TextField';
 import { useSubmission } from './useSubmission';
 
-export interface SentCode {
-  email: string;
-  resendAfterS: number;
-}
-
 interface EmailFormProps {
-  input: string;
-  onChangeInput: (input: string) => void;
-  onCodeSent: (sentCode: SentCode) => void;
+  initialEmail: string;
+  onCodeRequested: () => void;
 }
 
-export function EmailForm({
-  input,
-  onChangeInput,
-  onCodeSent,
-}: EmailFormProps) {
+export function EmailForm({ initialEmail, onCodeRequested }: EmailFormProps) {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const { isBusy, errorMessage, setErrorMessage, submitRequest } =
+  const dispatch = useAppDispatch();
+  const [input, setInput] = useState(initialEmail);
+  const { isBusy, formError, errorMessage, setFormError, submitRequest } =
     useSubmission();
+  const email = input.trim();
 
   function sendCode() {
-    const email = parseEmail(input);
-    if (!email) {
-      setErrorMessage(t('signIn.errors.invalidEmail'));
+    if (email === '') {
+      setFormError({ key: 'invalidEmail' });
       return;
     }
     void submitRequest(async () => {
-      const { resendAfterS } = await api.requestSignInCode(email);
-      onCodeSent({ email, resendAfterS });
+      await dispatch(requestSignInCode(email));
+      onCodeRequested();
     });
+  }
+
+  function enterEarlierCode() {
+    dispatch(recordCodeRequest(email, formError?.retryAfterS ?? 0));
+    onCodeRequested();
   }
 
   return (
@@ -51,8 +51,8 @@ export function EmailForm({
         errorMessage={errorMessage}
         value={input}
         onChangeText={text => {
-          setErrorMessage(null);
-          onChangeInput(text);
+          setFormError(null);
+          setInput(text);
         }}
         onSubmitEditing={sendCode}
         autoFocus
@@ -63,6 +63,13 @@ export function EmailForm({
         inputMode="email"
       />
       <Button label={t('signIn.sendCode')} isBusy={isBusy} onPress={sendCode} />
+      {formError?.key === 'rateLimited' && (
+        <Button
+          variant="link"
+          label={t('signIn.haveCode')}
+          onPress={enterEarlierCode}
+        />
+      )}
     </>
   );
 }

@@ -3,9 +3,11 @@ import {
   advanceAppTime,
   enterText,
   pressButton,
+  relaunchApp,
   renderApp,
 } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testServices';
+import { MINUTE_MS } from '../../domain/time';
 import { ApiError } from '../../services/api/apiError';
 
 let services;
@@ -13,9 +15,13 @@ let services;
 beforeEach(async () => {
   services = createTestServices();
   await renderApp(services);
+  await openSignIn();
+});
+
+async function openSignIn() {
   await pressButton('Get Premium');
   await pressButton('Sign in');
-});
+}
 
 async function requestCode(input = 'user@example.com') {
   await enterText('Email address', input);
@@ -23,30 +29,64 @@ async function requestCode(input = 'user@example.com') {
 }
 
 describe('the email form', () => {
-  it('requests a code for the normalized address', async () => {
-    await requestCode(' User@Example.com ');
+  it.each(['r&d@example.com', 'ab.@docomo.ne.jp'])(
+    'leaves the validation of %s to the server',
+    async email => {
+      await requestCode(` ${email} `);
 
-    expect(services.api.requestSignInCode).toHaveBeenCalledWith(
-      'user@example.com',
-    );
+      expect(services.api.requestSignInCode).toHaveBeenCalledWith(email);
+    },
+  );
+
+  it('requests no code for an empty field', async () => {
+    await requestCode(' ');
+
+    expect(services.api.requestSignInCode).not.toHaveBeenCalled();
   });
 
-  it('refuses an invalid address', async () => {
-    await requestCode('user@example');
-
-    expect(screen.getByText(/Enter an email address like/)).toBeVisible();
-  });
-
-  it('says how long a rate limit lasts', async () => {
-    services.api.requestSignInCode.mockRejectedValue(
-      new ApiError('rate_limited', 900),
-    );
+  it.each([
+    ['invalid_request', /Enter an email address like/],
+    ['email_rejected', /Check it for typos/],
+  ])('explains the error %s', async (code, expected) => {
+    services.api.requestSignInCode.mockRejectedValue(new ApiError(code));
 
     await requestCode();
 
-    expect(
-      screen.getByText('Too many tries. Please wait 15 min.'),
-    ).toBeVisible();
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('logs an unexpected error', async () => {
+    const error = new ApiError('upstream_failed');
+    services.api.requestSignInCode.mockRejectedValue(error);
+
+    await requestCode();
+
+    expect(services.reportError).toHaveBeenCalledWith(error, 'signIn');
+  });
+
+  describe('when rate limited', () => {
+    beforeEach(async () => {
+      services.api.requestSignInCode.mockRejectedValue(
+        new ApiError('rate_limited', 1435 * 60),
+      );
+      await requestCode();
+    });
+
+    it('says how long to wait', () => {
+      expect(
+        screen.getByText('Too many tries. Please wait 24 hours.'),
+      ).toBeVisible();
+    });
+
+    it('accepts a code that was sent earlier', async () => {
+      await pressButton('I already have a code');
+      await enterText('6-digit code', '123456');
+
+      expect(services.api.verifySignInCode).toHaveBeenCalledWith(
+        'user@example.com',
+        '123456',
+      );
+    });
   });
 });
 
@@ -83,28 +123,46 @@ describe('the code form', () => {
     expect(screen.getByText(expected)).toBeVisible();
   });
 
-  it('signs in with the right code after a wrong one', async () => {
-    services.api.verifySignInCode.mockRejectedValueOnce(
-      new ApiError('code_incorrect'),
-    );
-    await enterText('6-digit code', '000000');
+  describe('after a wrong code', () => {
+    beforeEach(() => enterText('6-digit code', '000000'));
 
-    await enterText('6-digit code', '123456');
+    it('is empty', () => {
+      expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    });
 
-    expect(
-      screen.getByRole('button', { name: 'Subscribe monthly' }),
-    ).toBeVisible();
+    it('signs in with the right one', async () => {
+      await enterText('6-digit code', '123456');
+
+      expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+    });
   });
 
-  it('offers no subscription while the plan is unknown', async () => {
-    services.api.getEntitlement.mockRejectedValue(
+  it('keeps a code that did not reach the server', async () => {
+    services.api.verifySignInCode.mockRejectedValue(
       new ApiError('network_error'),
     );
 
     await enterText('6-digit code', '123456');
 
-    expect(screen.getByText(/couldn't confirm your plan/)).toBeVisible();
-    expect(screen.queryByText('Subscribe monthly')).toBeNull();
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123456');
+  });
+
+  it('requests the entitlement once', async () => {
+    await enterText('6-digit code', '123456');
+
+    expect(services.api.getEntitlement).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['returns while the code is valid', 9, '6-digit code'],
+    ['does not return after the code has expired', 11, 'Email address'],
+  ])('%s', async (_title, elapsedMinutes, expectedLabel) => {
+    jest.setSystemTime(Date.now() + elapsedMinutes * MINUTE_MS);
+    await relaunchApp(services);
+
+    await openSignIn();
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
   });
 
   it('disables resending until its timer ends', async () => {

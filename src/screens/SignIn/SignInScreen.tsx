@@ -1,26 +1,40 @@
 import { useState } from 'react';
 import { Screen } from '../../components/Screen';
+import { hasCodeExpired } from '../../domain/account/signInCode';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
+import { selectCodeRequest } from '../../store/account/accountSelectors';
+import { resumeBillingOperation } from '../../store/account/billingOperations';
 import { CodeForm } from './CodeForm';
-import { EmailForm, type SentCode } from './EmailForm';
+import { EmailForm } from './EmailForm';
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
-  const [emailInput, setEmailInput] = useState('');
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
+  const dispatch = useAppDispatch();
+  const codeRequest = useAppSelector(selectCodeRequest);
+  const [step, setStep] = useState<'email' | 'code'>(() =>
+    codeRequest && !hasCodeExpired(codeRequest, Date.now()) ? 'code' : 'email',
+  );
+
+  function completeSignIn() {
+    // A user who left during the request does not expect a purchase sheet.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      void dispatch(resumeBillingOperation(route.params.nextOperation));
+    }
+  }
 
   return (
     <Screen edges={['bottom']}>
-      {sentCode ? (
+      {step === 'code' && codeRequest ? (
         <CodeForm
-          sentCode={sentCode}
-          onChangeEmail={() => setSentCode(null)}
-          onSignedIn={() => navigation.isFocused() && navigation.goBack()}
+          request={codeRequest}
+          onChangeEmail={() => setStep('email')}
+          onSignedIn={completeSignIn}
         />
       ) : (
         <EmailForm
-          input={emailInput}
-          onChangeInput={setEmailInput}
-          onCodeSent={setSentCode}
+          initialEmail={codeRequest?.email ?? ''}
+          onCodeRequested={() => setStep('code')}
         />
       )}
     </Screen>

@@ -1,33 +1,40 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
 import type { en } from '../../i18n/locales/en';
 import { ApiError, type ApiErrorCode } from '../../services/api/apiError';
+import { formatWait } from './formatWait';
 
-const errorKeys: Partial<Record<ApiErrorCode, keyof typeof en.signIn.errors>> =
-  {
-    code_attempts_exceeded: 'attemptsExceeded',
-    code_expired: 'codeExpired',
-    code_incorrect: 'codeIncorrect',
-    invalid_request: 'invalidEmail',
-    network_error: 'network',
-    rate_limited: 'rateLimited',
-  };
+interface FormError {
+  key: keyof typeof en.signIn.errors;
+  retryAfterS?: number;
+}
+
+const errorKeys: Partial<Record<ApiErrorCode, FormError['key']>> = {
+  code_attempts_exceeded: 'attemptsExceeded',
+  code_expired: 'codeExpired',
+  code_incorrect: 'codeIncorrect',
+  email_rejected: 'emailRejected',
+  invalid_request: 'invalidEmail',
+  network_error: 'network',
+  rate_limited: 'rateLimited',
+};
 
 /** Tracks a sign-in request, and turns its failure into a message. */
 export function useSubmission() {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const { reportError } = useServices();
   const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [formError, setFormError] = useState<FormError | null>(null);
 
-  function describeError(error: unknown): string {
-    if (!(error instanceof ApiError)) {
-      return t('signIn.errors.unknown');
+  function handleError(error: unknown) {
+    const key = error instanceof ApiError && errorKeys[error.code];
+    if (key) {
+      setFormError({ key, retryAfterS: error.retryAfterS });
+    } else {
+      reportError(error, 'signIn');
+      setFormError({ key: 'unknown' });
     }
-    return t(`signIn.errors.${errorKeys[error.code] ?? 'unknown'}`, {
-      duration: formatDuration(error.retryAfterS ?? 0),
-    });
   }
 
   async function submitRequest(request: () => Promise<void>) {
@@ -35,14 +42,16 @@ export function useSubmission() {
       return;
     }
     setIsBusy(true);
-    setErrorMessage(null);
-    try {
-      await request();
-    } catch (error) {
-      setErrorMessage(describeError(error));
-    }
+    setFormError(null);
+    await request().catch(handleError);
     setIsBusy(false);
   }
 
-  return { isBusy, errorMessage, setErrorMessage, submitRequest };
+  const errorMessage =
+    formError &&
+    t(`signIn.errors.${formError.key}`, {
+      duration: formatWait(t, formError.retryAfterS ?? 1),
+    });
+
+  return { isBusy, formError, errorMessage, setFormError, submitRequest };
 }

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { Entitlement } from '../../domain/account/entitlement';
 import type { Language } from '../../domain/language';
 import type { operations } from '../../generated/apiSchema';
+import { hasErrorCode } from './apiError';
 import type { Schemas } from './types';
 
 type Body<Name extends 'sendCode' | 'verifyCode' | 'verifyPurchase'> =
@@ -24,10 +25,19 @@ export interface AccountApi {
   setToken(token: string | null): void;
   requestSignInCode(email: string): Promise<{ resendAfterS: number }>;
   verifySignInCode(email: string, code: string): Promise<Session>;
-  signOut(): Promise<void>;
+  /** Revokes `token`. Also resolves if the token is already invalid. */
+  signOut(token: string): Promise<void>;
   deleteAccount(): Promise<void>;
   getEntitlement(): Promise<Entitlement>;
   verifyReceipt(receipt: StoreReceipt): Promise<Entitlement>;
+}
+
+function toEntitlement(body: Schemas['Entitlement']): Entitlement {
+  return {
+    ...body,
+    premiumUntil: body.premiumUntil ?? null,
+    willRenew: body.willRenew ?? null,
+  };
 }
 
 export function createAccountApi(
@@ -40,10 +50,10 @@ export function createAccountApi(
     },
 
     async requestSignInCode(email) {
-      type Reply =
+      type ResponseBody =
         operations['sendCode']['responses'][200]['content']['application/json'];
       const body: Body<'sendCode'> = { email, language };
-      return (await http.post<Reply>('/auth/email', body)).data;
+      return (await http.post<ResponseBody>('/auth/email', body)).data;
     },
 
     async verifySignInCode(email, code) {
@@ -51,8 +61,15 @@ export function createAccountApi(
       return (await http.post<Schemas['Session']>('/auth/verify', body)).data;
     },
 
-    async signOut() {
-      await http.post('/auth/sign-out');
+    async signOut(token) {
+      const headers = { Authorization: `Bearer ${token}` };
+      try {
+        await http.post('/auth/sign-out', undefined, { headers });
+      } catch (error) {
+        if (!hasErrorCode(error, 'unauthorized')) {
+          throw error;
+        }
+      }
     },
 
     async deleteAccount() {
@@ -60,13 +77,17 @@ export function createAccountApi(
     },
 
     async getEntitlement() {
-      return (await http.get<Schemas['Entitlement']>('/entitlement')).data;
+      const { data } = await http.get<Schemas['Entitlement']>('/entitlement');
+      return toEntitlement(data);
     },
 
     async verifyReceipt({ store, receipt }) {
       const body: Body<'verifyPurchase'> = { store, receipt };
-      return (await http.post<Schemas['Entitlement']>('/billing/verify', body))
-        .data;
+      const { data } = await http.post<Schemas['Entitlement']>(
+        '/billing/verify',
+        body,
+      );
+      return toEntitlement(data);
     },
   };
 }

@@ -10,11 +10,11 @@ import {
 } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime, resolveAfter } from '../../../test/timers';
+import { SIGNED_OUT_ACCOUNT } from '../../domain/account/account';
 import { ApiError } from '../../services/api/apiError';
 import { selectIsPremium, selectUser } from './accountSelectors';
-import { deleteAccount, signIn, signOut } from './sessionThunks';
-
-const SIGNED_OUT = { user: null, entitlement: null };
+import { signOut } from './sessionThunks';
+import { signIn } from './signInThunks';
 
 let services;
 
@@ -41,22 +41,47 @@ it('passes the stored token to the API client at launch', async () => {
   expect(services.api.setToken).toHaveBeenCalledWith('stored-token');
 });
 
-it('signs out at launch if the keychain has no token', async () => {
-  services.keychain.token = null;
+describe('an account restored from a backup, without its token', () => {
+  let store;
 
-  const store = await launchStore(services);
+  beforeEach(async () => {
+    services.keychain.token = null;
+    store = await launchStore(services);
+  });
 
-  expect(store.getState().account).toEqual(SIGNED_OUT);
+  it('is signed out', () => {
+    expect(store.getState().account).toEqual(SIGNED_OUT_ACCOUNT);
+  });
+
+  it('is asked to sign in', () => {
+    expect(store.getNoticeKind()).toBe('signInRequired');
+  });
 });
 
-it('keeps premium if the keychain cannot be read', async () => {
-  services.tokenStorage.readToken.mockRejectedValue(
-    new Error('Keychain is locked'),
-  );
+describe('a keychain that cannot be read', () => {
+  const error = new Error('Keychain is locked');
+  let store;
 
-  const store = await launchStore(services);
+  beforeEach(async () => {
+    services.tokenStorage.readToken.mockRejectedValue(error);
+    store = await launchStore(services);
+  });
 
-  expect(selectIsPremium(store.getState())).toBe(true);
+  it('does not lock premium', () => {
+    expect(selectIsPremium(store.getState())).toBe(true);
+  });
+
+  it('is logged', () => {
+    expect(services.reportError).toHaveBeenCalledWith(error, 'syncAccount');
+  });
+});
+
+it('does not log an unreachable server', async () => {
+  services.api.getEntitlement.mockRejectedValue(new ApiError('network_error'));
+
+  await launchStore(services);
+
+  expect(services.reportError).not.toHaveBeenCalled();
 });
 
 describe('a 401', () => {
@@ -71,7 +96,7 @@ describe('a 401', () => {
 
     await advanceTime(1000);
 
-    expect(store.getState().account).toEqual(SIGNED_OUT);
+    expect(store.getState().account).toEqual(SIGNED_OUT_ACCOUNT);
   });
 
   it('for a replaced token is ignored', async () => {
@@ -94,13 +119,24 @@ describe('a 401', () => {
 });
 
 describe('signing out', () => {
-  it('deletes the token although the server is unreachable', async () => {
-    services.api.signOut.mockRejectedValue(new ApiError('network_error'));
+  it('deletes the token', async () => {
     const store = await launchStore(services);
 
     store.dispatch(signOut());
+    await advanceTime();
 
     expect(services.keychain.token).toBeNull();
+  });
+
+  it('keeps the token of a sign-in that overtakes the revocation', async () => {
+    services.api.signOut.mockReturnValueOnce(resolveAfter(5000, undefined));
+    const store = await launchStore(services);
+    store.dispatch(signOut());
+    await store.dispatch(signIn(USER.email, '123456'));
+
+    await advanceTime(5000);
+
+    expect(services.keychain.token).toBe('new-token');
   });
 
   it('keeps visits and filters', async () => {
@@ -124,15 +160,41 @@ describe('signing out', () => {
     store.dispatch(signOut());
     await advanceTime(1000);
 
-    expect(store.getState().account).toEqual(SIGNED_OUT);
+    expect(store.getState().account).toEqual(SIGNED_OUT_ACCOUNT);
   });
 });
 
-it('stays signed in if deleting the account fails', async () => {
-  services.api.deleteAccount.mockRejectedValue(new ApiError('network_error'));
-  const store = await launchStore(services);
+describe('signing out offline', () => {
+  let store;
 
-  await store.dispatch(deleteAccount());
+  beforeEach(async () => {
+    store = await launchStore(services);
+    services.network.setOffline(true);
+    services.api.signOut.mockRejectedValueOnce(new ApiError('network_error'));
+    store.dispatch(signOut());
+    await advanceTime();
+    services.api.signOut.mockClear();
+  });
 
-  expect(selectUser(store.getState())).toEqual(USER);
+  it('ends the session on the device', () => {
+    expect(selectUser(store.getState())).toBeNull();
+    expect(services.api.setToken).toHaveBeenLastCalledWith(null);
+  });
+
+  it.each([
+    ['on reconnect', () => services.network.setOffline(false)],
+    [
+      'at the next launch',
+      () => {
+        store.killProcess();
+        return launchStore(services);
+      },
+    ],
+    ['at the next sign-in', () => store.dispatch(signIn(USER.email, '123456'))],
+  ])('revokes the token %s', async (_title, runAction) => {
+    await runAction();
+    await advanceTime();
+
+    expect(services.api.signOut.mock.calls).toEqual([['stored-token']]);
+  });
 });

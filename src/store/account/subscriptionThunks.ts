@@ -3,99 +3,103 @@ import { toIsoString } from '../../domain/time';
 import { hasErrorCode } from '../../services/api/apiError';
 import type { StorePurchase } from '../../services/types';
 import type { AppThunk } from '../types';
+import { selectEntitlement, selectUser } from './accountSelectors';
+import { entitlementReceived, pendingPurchaseChanged } from './accountSlice';
 import {
-  selectEntitlement,
-  selectIsPremium,
-  selectUser,
-} from './accountSelectors';
-import { entitlementReceived } from './accountSlice';
-import { loadToken, runInSession } from './sessionThunks';
+  outcomeChanged,
+  purchaseQueued,
+  purchaseSettled,
+  selectQueuedPurchases,
+  selectSettledTransactionIds,
+} from './billingSlice';
+import {
+  loadToken,
+  reportAccountError,
+  revokeSignedOutToken,
+  runInSession,
+} from './sessionThunks';
 
-export type BillingOutcome =
-  | 'entitled'
-  | 'canceled'
-  | 'pending'
-  | 'noSubscription'
-  | 'boundToOtherAccount'
-  | 'unverified'
-  | 'storeFailed';
-
-/**
- * Verifies unfinished purchases and refreshes the entitlement. After a failure
- * the cached entitlement stays until the next launch, resume or reconnect.
- */
+/** Synchronizes the account with the store and the server. Never rejects: a failure keeps the cached entitlement. */
 export function syncAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { billing }) => {
-    if (!selectUser(getState())) {
-      return;
-    }
-    try {
-      await dispatch(loadToken());
-    } catch {
-      return;
-    }
-    const purchases = await billing.getUnfinishedPurchases().catch(() => []);
-    await Promise.allSettled(
-      purchases.map(purchase => dispatch(verifyPurchase(purchase))),
-    );
-    await dispatch(refreshEntitlement()).catch(() => {});
-  };
-}
-
-export function purchaseSubscription(
-  userId: string,
-): AppThunk<Promise<BillingOutcome>> {
-  return (dispatch, _getState, { billing }) =>
-    billing.purchase(userId).then(
-      result =>
-        result.status === 'purchased'
-          ? dispatch(redeemPurchases([result.purchase]))
-          : result.status,
-      () => 'storeFailed',
-    );
-}
-
-export function restoreSubscription(): AppThunk<Promise<BillingOutcome>> {
-  return (dispatch, _getState, { billing }) =>
-    billing.restore().then(
-      purchases => dispatch(redeemPurchases(purchases)),
-      () => 'storeFailed',
-    );
-}
-
-function redeemPurchases(
-  purchases: StorePurchase[],
-): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, getState) => {
     try {
-      for (const purchase of purchases) {
-        await dispatch(verifyPurchase(purchase));
-      }
-      if (purchases.length === 0) {
-        // The account may have subscribed in the other platform's store.
-        await dispatch(refreshEntitlement());
+      if (selectUser(getState())) {
+        await dispatch(loadToken());
+        await dispatch(checkSubscription());
+      } else {
+        await dispatch(revokeSignedOutToken());
       }
     } catch (error) {
-      return hasErrorCode(error, 'subscription_bound_to_other_account')
-        ? 'boundToOtherAccount'
-        : 'unverified';
+      dispatch(reportAccountError(error, 'syncAccount'));
     }
-    return selectIsPremium(getState()) ? 'entitled' : 'noSubscription';
   };
 }
 
-/** A purchase stays unfinished, and is therefore retried, until the server has confirmed it. */
-function verifyPurchase(purchase: StorePurchase): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, billing }) => {
-    const entitlement = await dispatch(
-      runInSession(() => api.verifyReceipt(purchase)),
+/** Verifies unfinished purchases and refreshes the entitlement. Rejects only if the refresh fails. */
+export function checkSubscription(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(queueUnfinishedPurchases()).catch(error =>
+      dispatch(reportAccountError(error, 'getUnfinishedPurchases')),
     );
-    dispatch(cacheEntitlement(entitlement));
-    await billing.finishPurchase(purchase);
+    await dispatch(verifyQueuedPurchases());
+    await dispatch(refreshEntitlement());
   };
 }
 
-function refreshEntitlement(): AppThunk<Promise<void>> {
+function queueUnfinishedPurchases(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing }) => {
+    const purchases = await dispatch(
+      runInSession(() => billing.getUnfinishedPurchases()),
+    );
+    const settledIds = selectSettledTransactionIds(getState());
+    purchases
+      .filter(({ transactionId }) => !settledIds.includes(transactionId))
+      .forEach(purchase => dispatch(purchaseQueued(purchase)));
+  };
+}
+
+/** Never rejects: a purchase whose verification fails stays queued. */
+export function verifyQueuedPurchases(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const purchase of selectQueuedPurchases(getState())) {
+      await dispatch(verifyPurchase(purchase)).catch(error =>
+        dispatch(reportAccountError(error, 'verifyReceipt')),
+      );
+    }
+  };
+}
+
+/**
+ * Finishes `purchase` if the server accepts or refuses it, and rejects otherwise.
+ * Restore still finds a finished purchase, so a refusal loses nothing.
+ */
+export function verifyPurchase(
+  purchase: StorePurchase,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, billing, reportError }) => {
+    try {
+      const entitlement = await dispatch(
+        runInSession(() => api.verifyReceipt(purchase)),
+      );
+      dispatch(cacheEntitlement(entitlement));
+    } catch (error) {
+      if (hasErrorCode(error, 'invalid_receipt')) {
+        dispatch(outcomeChanged('invalidReceipt'));
+      } else if (hasErrorCode(error, 'subscription_bound_to_other_account')) {
+        dispatch(outcomeChanged('boundToOtherAccount'));
+      } else {
+        throw error;
+      }
+    }
+    dispatch(pendingPurchaseChanged({ pendingSince: null }));
+    dispatch(purchaseSettled(purchase));
+    await billing
+      .finishPurchase(purchase)
+      .catch(error => reportError(error, 'finishPurchase'));
+  };
+}
+
+export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     const cached = selectEntitlement(getState());
     const entitlement = await dispatch(

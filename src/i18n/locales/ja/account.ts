@@ -5,9 +5,8 @@ export const account: typeof english = {
     offerTitle: '好みに合うサプライズ',
     offerDetail: 'ひみつはそのまま。もっと自分好みに。',
     activeTitle: 'プレミアム利用中',
-    activeDetail: '絞り込みと履歴をお使いいただけます。',
     filtersTitle: '抽選を自分好みに',
-    filtersDetail: 'ジャンル、価格帯、評価で絞り込み。',
+    filtersDetail: '食事制限、ジャンル、価格帯、評価。',
     radiusTitle: '歩く距離を選べる',
     radiusDetail: '{{min}}から{{max}}まで。',
     historyTitle: '出会ったお店を残せる',
@@ -21,7 +20,7 @@ export const account: typeof english = {
     priceLoading: '価格を読み込み中',
     priceUnavailable: 'ストアから価格を取得できませんでした。',
     signIn: 'ログイン',
-    signInNote: '登録や購入の復元にはログインが必要です。',
+    signInNote: 'ログイン後、ストアで購入を確定します。',
     subscribe: '月額プランに登録',
     restore: '購入を復元',
     terms: '利用規約',
@@ -30,34 +29,47 @@ export const account: typeof english = {
     updatePayment: 'お支払い方法を更新',
     signOut: 'ログアウト',
     deleteAccount: 'アカウントを削除',
-    paidUntil: 'プレミアム · {{date}}までお支払い済み',
+    checkNow: '今すぐ確認',
+    retryPurchase: '購入をやり直す',
+    term: {
+      renews: '月額プラン\n{{date}}に更新',
+      ends: '月額プラン\n{{date}}に終了',
+      paid: '月額プラン\n{{date}}までお支払い済み',
+    },
     status: {
       free: '無料プラン',
       active: 'プレミアム利用中',
       grace: 'お支払いが未完了です',
-      onHold: 'お支払いが未完了です',
+      onHold: 'プレミアム停止中',
       ended: 'サブスクリプション終了',
       unconfirmed: 'プランを確認できません',
+      pending: '購入は保留中です',
+      verifying: '購入を確認しています',
     },
     statusMessage: {
       grace:
         '前回のお支払いが完了しませんでした。プレミアムを続けるには、ストアでお支払い方法を更新してください。',
       onHold:
-        'お支払いが完了しなかったため、プレミアムを停止しています。ストアでお支払い方法を更新してください。',
+        '前回のお支払いが完了しませんでした。再開するには、ストアでお支払い方法を更新してください。',
       ended:
         'サブスクリプションは終了しました。絞り込みの設定と履歴は、再開に備えて残してあります。',
-      unconfirmed:
-        'プランを確認できませんでした。接続を確認して「購入を復元」をタップしてください。',
+      unconfirmed: '接続を確認して、もう一度お試しください。',
+      pending:
+        '承認またはお支払いを待っています。ストアで確定しだい、プレミアムを使えます。',
+      verifying:
+        'ストアでのお支払いは完了しています。アプリを開いている間、自動で確認を続けます。二重に請求されることはありません。',
     },
     outcome: {
-      entitled: 'サブスクリプションは最新の状態です。',
-      pending: '購入は承認待ちです。ストアで確定しだい、プレミアムを使えます。',
-      noSubscription:
-        'このストアアカウントには、復元できるサブスクリプションがありません。',
+      subscriptionActive: 'サブスクリプションは有効です。',
+      paymentDue:
+        'サブスクリプションは見つかりましたが、お支払いが完了していません。',
+      noSubscription: '復元できる有効なサブスクリプションはありません。',
       boundToOtherAccount:
         'このサブスクリプションは別のLunchwardアカウントのものです。登録時のメールアドレスでログインしてください。',
-      unverified:
-        'サブスクリプションをまだ確認できません。自動で再確認します。二重に請求されることはありません。',
+      invalidReceipt:
+        'この購入を確認できませんでした。請求された場合は「購入を復元」をタップするか、ストアに返金を申請してください。',
+      checkFailed:
+        'サブスクリプションを確認できませんでした。しばらくしてからお試しください。',
       storeFailed:
         'ストアで処理を完了できませんでした。もう一度お試しください。',
     },
@@ -68,14 +80,22 @@ export const account: typeof english = {
     emailLabel: 'メールアドレス',
     sendCode: 'コードを送信',
     codeTitle: 'メールをご確認ください',
-    codeMessage: '{{email}} にコードを送りました。10分間有効です。',
+    codeMessage: 'コードの送信先\n{{email}}',
     codeLabel: '6桁のコード',
     verify: '続ける',
     resend: 'コードを再送信',
-    resendIn: '{{seconds}}秒後に再送信できます',
+    resendIn: '{{duration}}後に再送信できます',
     changeEmail: '別のメールアドレスを使う',
+    haveCode: '届いているコードを入力',
+    wait: {
+      seconds: '{{seconds}}秒',
+      minutes: '{{minutes}}分',
+      hours: '{{hours}}時間',
+    },
     errors: {
       invalidEmail: 'name@example.com の形式で入力してください。',
+      emailRejected:
+        'このアドレスには送信できませんでした。入力内容をご確認ください。',
       incompleteCode: '6桁すべて入力してください。',
       codeIncorrect: 'コードが違います。確認してもう一度入力してください。',
       codeExpired: 'コードの有効期限が切れました。再送信してください。',
