@@ -14,7 +14,9 @@ interface PurchaseRequest {
   accountToken: string;
 }
 
-export type SubscriptionState = 'active' | 'past_due' | 'ended';
+/** 'canceled' turns renewal off; 'past_due' is in the grace period and 'on_hold' is after it. */
+export type SubscriptionState =
+  'active' | 'canceled' | 'past_due' | 'on_hold' | 'ended';
 export type FailureMode = 'none' | 'error' | 'timeout';
 export type DevApi = ReturnType<typeof createDevApi>;
 

@@ -41,11 +41,17 @@ const billing = createSimulatedStoreBilling({
     return outcome;
   },
   async openSubscriptions() {
-    const state = await requestChoice('Set the state of the subscription.', {
-      past_due: 'Past due',
-      ended: 'Ended',
-      active: 'Active',
+    // An Android alert has at most three buttons.
+    const group = await requestChoice('What happens to the subscription?', {
+      failed: 'A payment fails',
+      other: 'It renews or ends',
     });
+    const state = await requestChoice(
+      'Set the state of the subscription.',
+      group === 'failed'
+        ? { past_due: 'Past due', on_hold: 'On hold' }
+        : { canceled: 'Canceled', ended: 'Ended', active: 'Active' },
+    );
     await devApi.setSubscriptionState(storeAccountId, state);
   },
 });

@@ -7,7 +7,9 @@ import { SignInCode } from './SignInCode';
 
 const SUBSCRIPTION_OPTIONS = [
   { state: 'active', label: 'Active' },
+  { state: 'canceled', label: 'Canceled' },
   { state: 'past_due', label: 'Past due' },
+  { state: 'on_hold', label: 'On hold' },
   { state: 'ended', label: 'Ended' },
 ] as const;
 

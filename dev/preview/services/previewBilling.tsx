@@ -2,17 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createSimulatedStoreBilling,
   type PurchaseOutcome,
+  type SimulatedStoreBilling,
 } from '../../fakes/simulatedStoreBilling';
 import { PurchaseSheet } from '../phone/PurchaseSheet';
 import type { Simulator } from '../simulator/simulator';
 
+/** Creates a simulated store that is unreachable while the simulator is offline. */
 export function createPreviewBilling({
   devApi,
   logEvent,
   settings,
   systemUi,
-}: Simulator) {
-  return createSimulatedStoreBilling({
+}: Simulator): SimulatedStoreBilling {
+  const billing = createSimulatedStoreBilling({
     devApi,
     storage: AsyncStorage,
     store: 'app_store',
@@ -30,4 +32,18 @@ export function createPreviewBilling({
       return Promise.resolve();
     },
   });
+
+  function sendIfOnline<Result>(sendRequest: () => Promise<Result>) {
+    return settings.getState().isOffline
+      ? Promise.reject(new Error('The simulated store is unreachable'))
+      : sendRequest();
+  }
+
+  return {
+    ...billing,
+    getProduct: () => sendIfOnline(() => billing.getProduct()),
+    purchase: accountToken =>
+      sendIfOnline(() => billing.purchase(accountToken)),
+    restore: () => sendIfOnline(() => billing.restore()),
+  };
 }
