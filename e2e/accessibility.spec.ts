@@ -9,6 +9,9 @@ testEveryState(
       await page.emulateMedia({ colorScheme });
       const { violations } = await new AxeBuilder({ page })
         .include('[data-testid="phone"]')
+        // Without iframes, these only save a second page and the details of passed checks.
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
         .analyze();
 
       const seriousViolations = violations

@@ -3,14 +3,15 @@ import { findChromium } from './support/findChromium';
 
 const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 3010);
 const API_PORT = PREVIEW_PORT + 1000;
+const SERVICE_FAILURE_SPEC = 'serviceFailure.spec.ts';
 const viteOptions = '--config dev/preview/vite.config.mts';
 
 export default defineConfig({
   outputDir: '../test-results',
   reporter: 'list',
   forbidOnly: true,
-  // The simulated service failure is state of the one server.
-  workers: 1,
+  fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
@@ -22,7 +23,14 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'journeys', testMatch: '*.spec.ts' },
+    {
+      name: 'journeys',
+      testMatch: '*.spec.ts',
+      testIgnore: SERVICE_FAILURE_SPEC,
+      teardown: 'service failure',
+    },
+    // The simulated failure is state of the one server, so it runs after the other tests.
+    { name: 'service failure', testMatch: SERVICE_FAILURE_SPEC },
     { name: 'screenshots', testMatch: 'screenshots.ts', timeout: 600_000 },
   ],
   webServer: [
@@ -32,6 +40,7 @@ export default defineConfig({
       env: {
         PORT: String(API_PORT),
         DATABASE_PATH: ':memory:',
+        LIMITS: 'production',
         // Overrides a key in server/.env, so that the tests use the fake city.
         GOOGLE_MAPS_API_KEY: '',
       },

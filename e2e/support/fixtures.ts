@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { randomInt } from 'node:crypto';
 import type { Language } from '../../src/domain/language';
 import { Preview } from './preview';
 
@@ -13,6 +14,12 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   language: ['en', { option: true }],
   expectedError: [undefined, { option: true }],
+  // The server has production limits and trusts a proxy on loopback, so each test is its own client.
+  extraHTTPHeaders: ({ extraHTTPHeaders }, runTest) =>
+    runTest({
+      ...extraHTTPHeaders,
+      'X-Forwarded-For': `198.18.${randomInt(256)}.${randomInt(256)}`,
+    }),
   preview: async ({ expectedError, language, page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));

@@ -1,6 +1,6 @@
-import type { Place } from '../../src/domain/places/place';
 import type { WalkingRoute } from '../../src/domain/guidance/route';
-import { patchResponse } from './patchResponse';
+import { MINUTE_MS } from '../../src/domain/time';
+import { patchPlaces, patchResponse } from './patchResponse';
 import type { Tour } from './types';
 
 const tourLocationAccess: Tour = async (preview, inspectState) => {
@@ -22,16 +22,29 @@ const tourLocationAccess: Tour = async (preview, inspectState) => {
   }
 };
 
-const tourDrawFailures: Tour = async (preview, inspectState) => {
-  const { common, drawFailure, home } = preview.text;
+const tourWeakSignal: Tour = async (preview, inspectState) => {
+  const { common, drawFailure, drawStages, home } = preview.text;
+  const { page } = preview;
+  await page.clock.install();
   await preview.launchToHome({ hasPoorAccuracy: true });
   await preview.pressButton(home.decide);
-  await inspectState('draw-running', home.deciding);
+  await inspectState('draw-running', drawStages.locating);
+  await page.clock.fastForward(10_000);
+  await inspectState('draw-indoors', home.indoorsTitle);
+  await page.clock.fastForward(5 * MINUTE_MS);
   await inspectState('draw-no-fix', drawFailure.noFix.title);
 
-  await preview.setPanelSwitch('Poor accuracy', false);
-  await preview.setPanelSwitch('Offline', true);
+  await page.route('**/places?*', () => {});
   await preview.pressButton(common.tryAgain);
+  await page.clock.fastForward(5100);
+  await preview.setPanelSwitch('Poor accuracy', false);
+  await inspectState('draw-slow-fix', drawFailure.slowFix.title);
+};
+
+const tourDrawFailures: Tour = async (preview, inspectState) => {
+  const { common, drawFailure, home } = preview.text;
+  await preview.launchToHome({ isOffline: true });
+  await preview.pressButton(home.decide);
   await inspectState('draw-offline', drawFailure.offline.title);
 
   await preview.setPanelSwitch('Offline', false);
@@ -55,12 +68,17 @@ const tourDrawFailures: Tour = async (preview, inspectState) => {
   await preview.pressButton(common.tryAgain);
   await inspectState('draw-no-short-walk', drawFailure.noShortWalk.title);
 
-  await patchResponse<Place[]>(preview.page, '/places', () => []);
+  await patchResponse(preview.page, '/places', () => ({}));
+  await preview.pressButton(common.tryAgain);
+  await inspectState('draw-unexpected', drawFailure.unexpected.title);
+
+  await patchPlaces(preview.page, () => [], { 'x-complete': 'true' });
   await preview.pressButton(common.tryAgain);
   await inspectState('draw-no-match', drawFailure.noMatch.closed);
 };
 
 export const drawTours = {
   'location access': tourLocationAccess,
+  'a weak signal': tourWeakSignal,
   'draw failures': tourDrawFailures,
 };

@@ -1,8 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
-import { getDistanceM } from '../../src/domain/geo/geo';
-import type { Schemas } from '../../src/services/api/types';
-import type { WalkingRoute } from '../../src/domain/guidance/route';
-import { patchResponse } from './patchResponse';
+import { DAY_MS, HOUR_MS, toIsoString } from '../../src/domain/time';
+import { patchPlaces } from './patchResponse';
 import type { Tour } from './types';
 
 const START = DEFAULT_SETTINGS.position;
@@ -10,11 +8,13 @@ const LONG_NAME =
   'The Extraordinarily Long-Named Noodle House & Garden Terrace';
 
 const tourLunch: Tour = async (preview, inspectState) => {
-  const { common, home, reveal } = preview.text;
-  await patchResponse<Schemas['Place'][]>(preview.page, '/places', places =>
-    places.filter(
-      place => place.photoRefs.length > 1 && getDistanceM(START, place) > 250,
-    ),
+  const { blocked, common, history, home, notices, reveal, screens, verdicts } =
+    preview.text;
+  const { page, phone } = preview;
+  await patchPlaces(page, places =>
+    places
+      .filter(place => place.photoRefs.length > 1 && place.priceRange)
+      .map(place => ({ ...place, websiteUrl: 'https://lunch.example' })),
   );
   await preview.launchToHome();
   await inspectState('home', home.hint);
@@ -24,24 +24,38 @@ const tourLunch: Tour = async (preview, inspectState) => {
 
   await preview.jumpToArrival();
   await inspectState('reveal', reveal.summary);
-  await preview.phone.getByRole('button').first().click();
+  await phone.getByRole('button').first().click();
   await inspectState('photo-viewer', /^Google Maps$/);
   await preview.pressButton(common.close);
 
   await preview.pressButton(reveal.done);
-  await inspectState('home-todays-lunch', home.todaysLunch);
+  await inspectState('home-after-lunch', home.titleLunch);
   await preview.openTab('History');
-  await inspectState('history-locked', preview.text.history.lockedTitle);
+  await inspectState('history-locked', history.lockedTitle);
+
+  await page.clock.setSystemTime(Date.now() + DAY_MS + HOUR_MS);
+  await page.reload();
+  await inspectState('home-next-day', home.earlierLunch);
+  await preview.getText(home.earlierLunch).click();
+  await phone.getByRole('checkbox', { name: verdicts.blocked }).click();
+  await inspectState('visit-detail-blocked', verdicts.blockedNote);
+  await preview.pressButton(common.back);
+
+  await preview.openTab('Settings');
+  await preview.getText(screens.BlockedPlaces).click();
+  await inspectState('blocked-places', blocked.note);
+  await preview.getText(blocked.unblock).click();
+  await inspectState('blocked-places-empty', notices.placeUnblocked_one);
 };
 
 const tourUnusualPlaces: Tour = async (preview, inspectState) => {
-  const { home, navigate, photos, reveal, place } = preview.text;
+  const { drawFailure, home, photos, reveal, place } = preview.text;
   const { page } = preview;
-  await patchResponse<Schemas['Place'][]>(page, '/places', () => [
+  await patchPlaces(page, () => [
     {
-      placeId: 'indoors',
+      placeId: 'next-door',
       name: LONG_NAME,
-      lat: START.lat + 0.0004,
+      lat: START.lat + 0.0002,
       lng: START.lng,
       category: 'ramen',
       photoRefs: [],
@@ -49,33 +63,31 @@ const tourUnusualPlaces: Tour = async (preview, inspectState) => {
       openNowAtDraw: true,
     },
   ]);
-  await patchResponse<WalkingRoute>(page, '/route', () => ({
-    polyline: [START],
-    steps: [],
-    totalM: 0,
-    durationS: 0,
-  }));
   await preview.launchToHome();
   await preview.pressButton(home.decide);
-  await preview.pressButton(navigate.confirmArrival);
   await inspectState('reveal-missing-data', place.hoursUnavailable);
-
-  await page.unrouteAll();
-  await patchResponse<Schemas['Place'][]>(page, '/places', places =>
-    places.filter(place => place.photoRefs.length * place.hoursText.length > 0),
-  );
-  await page.route('**/photo?*', route => route.fulfill({ status: 502 }));
   await preview.pressButton(reveal.done);
   await inspectState('home-long-name', LONG_NAME);
-  await preview.startWalk();
-  await preview.jumpToArrival();
+  await preview.pressButton(home.decide);
+  await inspectState('draw-go-again', drawFailure.goAgain);
+  await preview.pressButton(drawFailure.dismiss);
+
+  await page.unrouteAll();
+  await patchPlaces(page, places =>
+    places
+      .filter(place => place.photoRefs.length > 1)
+      .map(place => ({ ...place, lat: START.lat, lng: START.lng + 0.0003 })),
+  );
+  await page.route('**/photo?*', route => route.fulfill({ status: 502 }));
+  await preview.pressButton(home.decide);
+  await inspectState('reveal-failed-photo', photos.unavailable);
   await preview.phone.getByRole('button', { expanded: false }).click();
-  await inspectState('reveal-failed-photo-week', photos.unavailable);
+  await inspectState('reveal-week', reveal.summary);
 };
 
 const tourRenderError: Tour = async (preview, inspectState) => {
-  await patchResponse<Schemas['Place'][]>(preview.page, '/places', places =>
-    places.map(place => ({ ...place, priceLevel: -1 })),
+  await patchPlaces(preview.page, places =>
+    places.map(place => ({ ...place, priceLevel: -1, priceRange: undefined })),
   );
   await preview.launchToHome();
   await preview.startWalk();

@@ -55,7 +55,7 @@ export function createFormatter(
     month: 'short',
   });
   const clockOptions = {
-    hour: 'numeric',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   } as const;

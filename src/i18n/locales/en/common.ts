@@ -58,6 +58,8 @@ export const common = {
     licenses: 'Open-source credits',
     artworkCredit:
       "Illustrations are Microsoft's Fluent Emoji (MIT). Icons are Font Awesome Free by Fonticons, Inc. (CC BY 4.0).",
+    licensesIntro:
+      'Lunchward is built with these open-source packages. Tap one to read its licence.',
   },
   dialogs: {
     giveUp: {

@@ -60,6 +60,8 @@ export const common: typeof english = {
     licenses: 'オープンソースのクレジット',
     artworkCredit:
       'イラストはMicrosoftのFluent Emoji（MIT）、アイコンはFonticons, Inc.のFont Awesome Free（CC BY 4.0）です。',
+    licensesIntro:
+      'Lunchwardは、次のオープンソースパッケージを使用しています。タップするとライセンスの全文（英語）を表示します。',
   },
   dialogs: {
     giveUp: {
