@@ -1,7 +1,8 @@
 // Builds the release bundle of each platform into build/ and checks its contents and size.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { getBundlePath, PLATFORMS, readModulePaths } from './releaseBundles';
 
 const MAX_BYTECODE_BYTES = 5_000_000;
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
@@ -33,10 +34,7 @@ function buildBundle(platform: string, bundlePath: string): void {
 }
 
 function assertNoDevelopmentCode(bundlePath: string): void {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  const developmentSources = sources.filter(source =>
+  const developmentSources = readModulePaths(bundlePath).filter(source =>
     DEVELOPMENT_DIRECTORIES.some(directory =>
       path.resolve(source).startsWith(path.resolve(directory) + path.sep),
     ),
@@ -71,8 +69,8 @@ function formatSize(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-for (const platform of ['android', 'ios']) {
-  const bundlePath = path.join('build', platform, 'index.bundle');
+for (const platform of PLATFORMS) {
+  const bundlePath = getBundlePath(platform);
   const bytecodePath = path.join('build', platform, 'index.hbc');
 
   buildBundle(platform, bundlePath);

@@ -32,3 +32,19 @@ it('credits every runtime dependency', async () => {
     Object.keys(dependencies).filter(name => !screen.queryByText(name)),
   ).toEqual([]);
 });
+
+it('credits a transitive dependency that is in the bundle', async () => {
+  await pressButton('Open-source credits');
+
+  expect(screen.getByRole('button', { name: 'rxjs Apache-2.0' })).toBeVisible();
+});
+
+it("shows a package's license text when its row is pressed", async () => {
+  await pressButton('Open-source credits');
+  expect(screen.queryByText(/Permission is hereby granted/)).toBeNull();
+
+  await pressButton('react-native MIT');
+
+  expect(screen.getByText(/Copyright \(c\) Meta Platforms/)).toBeVisible();
+  expect(screen.getByText(/Permission is hereby granted/)).toBeVisible();
+});

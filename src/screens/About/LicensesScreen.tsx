@@ -1,25 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { InfoRow } from '../../components/InfoRow';
+import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
-import { useExternalAction } from '../../hooks/useExternalAction';
-import libraries from './libraries.json';
+import licenses from '../../generated/licenses.json';
+import { LicenseRow } from './LicenseRow';
 
 export function LicensesScreen() {
-  const runExternalAction = useExternalAction();
+  const { t } = useTranslation();
 
   return (
     <Screen edges={['bottom']}>
+      <AppText color="textSecondary">{t('about.licensesIntro')}</AppText>
       <View>
-        {libraries.map(({ name, license, url }) => (
-          <InfoRow
-            key={name}
-            icon="code"
-            title={name}
-            detail={license}
-            role="link"
-            trailingIcon="external"
-            onPress={() => runExternalAction(({ links }) => links.openUrl(url))}
-          />
+        {licenses.map(license => (
+          <LicenseRow key={license.packageName} {...license} />
         ))}
       </View>
     </Screen>
