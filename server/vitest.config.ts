@@ -10,6 +10,7 @@ export default defineConfig({
     maxWorkers: 2,
     // Tests that start a server process need this long on a busy machine.
     testTimeout: 60_000,
+    expect: { poll: { interval: 10, timeout: 10_000 } },
     // Sockets and deadlines keep real timers; only the clock is faked.
     fakeTimers: { toFake: ['Date'] },
   },

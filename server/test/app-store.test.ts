@@ -82,7 +82,7 @@ describe('an App Store receipt', () => {
     ).toBeUndefined();
   });
 
-  it('is looked up in the sandbox when production answers 401', async () => {
+  it('is looked up in the sandbox when production returns 401', async () => {
     const productionUrl = await startStub(respondWithStatus(401));
     const { app, session } = await setUpAccount({
       appStore: { ...config, productionUrl },
@@ -97,7 +97,7 @@ describe('an App Store receipt', () => {
     expect(response.json()).toMatchObject({ status: 'active' });
   });
 
-  it('fails with 502 when production answers 401 and the sandbox lacks it', async () => {
+  it('fails with 502 when production returns 401 and the sandbox lacks it', async () => {
     const productionUrl = await startStub(respondWithStatus(401));
     const { app, session } = await setUpAccount({
       appStore: { ...config, productionUrl },
@@ -113,6 +113,29 @@ describe('an App Store receipt', () => {
     });
 
     expectError(response, 502, 'upstream_failed');
+  });
+
+  it('is accepted when the status response also lists incomplete subscriptions', async () => {
+    const purchase = await buySubscription('app_store');
+    const lastTransactions = [
+      { originalTransactionId: 'unrelated', status: 2 },
+      {
+        originalTransactionId: purchase.id,
+        status: 1,
+        signedTransactionInfo: purchase.receipt,
+        signedRenewalInfo: await signer.signPayload({ autoRenewStatus: 1 }),
+      },
+    ];
+    const productionUrl = await startStub(() => ({
+      data: [{}, { lastTransactions }],
+    }));
+    const { app, session } = await setUpAccount({
+      appStore: { ...config, productionUrl },
+    });
+
+    const response = await submitPurchase(app, session, purchase);
+
+    expect(response.json()).toMatchObject({ status: 'active' });
   });
 
   it('identifies its buyer by an upper-case account token', async () => {

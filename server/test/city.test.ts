@@ -5,7 +5,8 @@ import {
   isOpenNow,
   SCHEDULES,
 } from '../dev/city/opening-hours.js';
-import { PLACE_KINDS } from '../dev/city/place-kinds.js';
+import { NON_DINING_KINDS, PLACE_KINDS } from '../dev/city/place-kinds.js';
+import { getPlaceName } from '../dev/city/place-name.js';
 import { renderPlacePhoto } from '../dev/city/place-photo.js';
 import { createRouteRecord } from '../dev/google/route-record.js';
 import { HOUR_MS } from '../src/time.js';
@@ -16,6 +17,9 @@ describe.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -54.8, lng: -68.3 }])(
   'the generated city at $lat, $lng',
   center => {
     const places = generatedCity.listPlaces({ center, radiusM: 800 });
+    const routes = places.map(({ location }) =>
+      createRouteRecord(center, location, 'en'),
+    );
 
     it('has a few hundred places within 800 m', () => {
       expect(places.length).toBeGreaterThan(200);
@@ -27,18 +31,41 @@ describe.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -54.8, lng: -68.3 }])(
       );
     });
 
-    it('has a walk of at most 2,000 m with 3 to 6 turns to each place', () => {
-      const routes = places.map(({ location }) =>
-        createRouteRecord(center, location, 'en'),
-      );
+    it('has a walk of at most 2,000 m to each place', () => {
+      expect(
+        Math.max(...routes.map(route => route.distanceMeters)),
+      ).toBeLessThanOrEqual(2000);
+    });
+
+    it('has 3 to 6 turns in each walk', () => {
       const turnCounts = routes.flatMap(({ legs }) =>
         legs.map(({ steps }) => steps.length - 1),
       );
 
-      expect(
-        Math.max(...routes.map(route => route.distanceMeters)),
-      ).toBeLessThanOrEqual(2000);
       expect(new Set(turnCounts)).toEqual(new Set([3, 4, 5, 6]));
+    });
+
+    it('has stairs in some walks', () => {
+      const lines = routes
+        .flatMap(route => route.legs)
+        .flatMap(leg => leg.steps)
+        .flatMap(step => step.navigationInstruction.instructions.split('\n'));
+
+      expect(lines).toContain('Take the stairs');
+    });
+
+    it('has non-dining businesses', () => {
+      expect(places.some(({ kind }) => NON_DINING_KINDS.includes(kind))).toBe(
+        true,
+      );
+    });
+
+    it('has listings that share a name and a pin', () => {
+      const keys = places.map(place =>
+        JSON.stringify([getPlaceName(place, 'en'), place.location]),
+      );
+
+      expect(new Set(keys).size).toBeLessThan(places.length);
     });
   },
 );

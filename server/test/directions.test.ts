@@ -51,6 +51,18 @@ describe('GET /route', () => {
     expectError(await requestRoute(app), 404, 'no_route');
   });
 
+  it.each(['FERRY', 'FERRY_TRAIN'])(
+    'returns no_route for a route with the maneuver %s',
+    async maneuver => {
+      const steps = [STEP, { ...STEP, navigationInstruction: { maneuver } }];
+      const app = await buildAppWithGoogleStub(() => ({
+        routes: [{ legs: [{ steps }] }],
+      }));
+
+      expectError(await requestRoute(app), 404, 'no_route');
+    },
+  );
+
   it('returns no_route for a distant destination without calling Google', async () => {
     const response = await requestRoute(await buildTestApp(), { toLat: 36 });
 

@@ -1,24 +1,30 @@
 import { once } from 'node:events';
-import { get } from 'node:http';
+import { get, type ServerResponse } from 'node:http';
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../src/time.js';
 import { buildAppWithGoogleStub } from './support/stubs.js';
-import { logLines } from './support/test-app.js';
+import { getErrorLogLines } from './support/test-app.js';
 
-/** Disconnects once Google has the request, and waits until Google's connection closes. */
-async function disconnectDuringGoogleCall(path: string): Promise<void> {
-  let upstreamClosed: Promise<unknown> | undefined;
+/** Disconnects once Google has the request, and waits until the app has handled the error. */
+async function disconnectDuringGoogleCall(path: string) {
+  const googleResponses: ServerResponse[] = [];
   const app = await buildAppWithGoogleStub(
     (_request, reply) => {
-      upstreamClosed = once(reply.raw, 'close');
+      googleResponses.push(reply.raw);
       clientRequest.destroy();
     },
     { upstreamTimeoutMs: HOUR_MS },
   );
+  let isHandled = false;
+  app.addHook('onSend', (_request, _reply, _payload, done) => {
+    isHandled = true;
+    done();
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const clientRequest = get(url + path);
   await once(clientRequest, 'error');
-  await upstreamClosed;
+  await expect.poll(() => isHandled).toBe(true);
+  return { googleResponses };
 }
 
 describe.each([
@@ -27,13 +33,17 @@ describe.each([
   '/places/a/photos',
   '/photo?ref=places/a/photos/0&maxWidth=200',
 ])('a client that disconnects from %s', path => {
-  it('aborts the call to Google', async () => {
-    await expect(disconnectDuringGoogleCall(path)).resolves.toBeUndefined();
+  it('closes the connection to Google', async () => {
+    const { googleResponses } = await disconnectDuringGoogleCall(path);
+
+    await expect
+      .poll(() => googleResponses.map(response => response.destroyed))
+      .toEqual([true]);
   });
 
   it('is not logged as an error', async () => {
     await disconnectDuringGoogleCall(path);
 
-    expect(logLines.join()).not.toContain('"level":50');
+    expect(getErrorLogLines()).toEqual([]);
   });
 });

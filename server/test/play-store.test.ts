@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { toPurchaseRecord } from '../dev/stores/fake-play-store.js';
 import {
   buySubscription,
   setUpAccount,
@@ -35,6 +36,28 @@ describe('a Google Play purchase', () => {
 
     expect(isAcknowledged(purchase)).toBe(true);
   });
+
+  it.each([
+    [409, 200],
+    [403, 502],
+  ])(
+    'whose acknowledgement gets status %i is verified with status %i',
+    async (acknowledgementStatus, status) => {
+      const purchase = await buySubscription('play_store');
+      const apiUrl = await startStub(({ method }, reply) =>
+        method === 'GET'
+          ? toPurchaseRecord(purchase)
+          : reply.status(acknowledgementStatus).send(),
+      );
+      const { app, session } = await setUpAccount({
+        playStore: { ...fakes.config.playStore, apiUrl },
+      });
+
+      expect((await submitPurchase(app, session, purchase)).statusCode).toBe(
+        status,
+      );
+    },
+  );
 
   it('is neither granted nor acknowledged while payment is pending', async () => {
     const { app, session } = await setUpAccount();

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../src/time.js';
 import {
   buySubscription,
   setUpAccount,
@@ -15,7 +16,7 @@ import {
 import { buildTestApp, fakes } from './support/test-app.js';
 
 describe.each(STORES)('POST /billing/verify for %s', store => {
-  it('entitles the buyer until the end of the period', async () => {
+  it('entitles the buyer until 7 days after the paid period', async () => {
     const { app, session } = await setUpAccount();
     const purchase = await buySubscription(store, session.userId);
 
@@ -25,6 +26,8 @@ describe.each(STORES)('POST /billing/verify for %s', store => {
       userId: session.userId,
       status: 'active',
       currentPeriodEnd: new Date(purchase.periodEndMs).toISOString(),
+      premiumUntil: new Date(purchase.periodEndMs + 7 * DAY_MS).toISOString(),
+      willRenew: true,
     });
   });
 

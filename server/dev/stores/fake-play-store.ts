@@ -26,7 +26,7 @@ interface TokenRoute {
   Params: { token: string };
 }
 
-function toPurchaseRecord({
+export function toPurchaseRecord({
   state,
   periodEndMs,
   accountToken,

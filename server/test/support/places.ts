@@ -14,6 +14,7 @@ export function buildPlace(
 ): CityPlace {
   return {
     id,
+    name: { en: id, ja: id },
     location: pickPointInCircle(
       { center: ORIGIN, radiusM: 700 },
       createRandom(id),

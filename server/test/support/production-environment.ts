@@ -1,12 +1,5 @@
-import { writeFileSync } from 'node:fs';
-import { createTemporaryPath } from './temporary-path.js';
+import { createTemporaryPath, writeTemporaryFile } from './temporary-path.js';
 import { fakes } from './test-app.js';
-
-export function writeTemporaryFile(content: string | Buffer): string {
-  const path = createTemporaryPath();
-  writeFileSync(path, content);
-  return path;
-}
 
 /**
  * Returns the required production variables. Only SMTP points at a fake, so

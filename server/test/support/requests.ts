@@ -52,6 +52,11 @@ export function submitCode(app: App, code: string, email = EMAIL) {
   return app.inject().post('/auth/verify').body({ email, code });
 }
 
+/** Returns the headers that a trusted proxy adds for a client at `address`. */
+export function getProxyHeaders(address: string) {
+  return { 'x-forwarded-for': address };
+}
+
 export function getAuthHeaders({ token }: Pick<Session, 'token'>) {
   return { authorization: `Bearer ${token}` };
 }

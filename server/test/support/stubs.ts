@@ -4,7 +4,7 @@ import { startLoopbackServer } from '../../dev/loopback-server.js';
 import type { Config } from '../../src/config.js';
 import { buildTestApp, fakes } from './test-app.js';
 
-/** Starts a server that answers every request with `handler` and returns its URL. */
+/** Starts a server that handles every request with `handler` and returns its URL. */
 export async function startStub(handler: RouteHandlerMethod): Promise<string> {
   const { url, close } = await startLoopbackServer(app =>
     app.all('/*', handler),
@@ -13,7 +13,7 @@ export async function startStub(handler: RouteHandlerMethod): Promise<string> {
   return url;
 }
 
-/** For responses that the fake Google never gives. */
+/** For responses that the fake Google never sends. */
 export async function buildAppWithGoogleStub(
   handler: RouteHandlerMethod,
   overrides?: Partial<Config>,

@@ -24,3 +24,7 @@ export async function buildTestApp(overrides?: Partial<Config>): Promise<App> {
 export function advanceClock(durationMs: number): void {
   vi.setSystemTime(Date.now() + durationMs);
 }
+
+export function getErrorLogLines(): string[] {
+  return logLines.filter(line => line.includes('"level":50'));
+}
