@@ -1,13 +1,14 @@
-import Database from 'better-sqlite3';
+import { copyDatabase } from './db/backups.js';
 
-const [sourcePath, destinationPath] = process.argv.slice(2);
-if (sourcePath === undefined || destinationPath === undefined) {
+const [databasePath, backupPath] = process.argv.slice(2);
+if (databasePath === undefined || backupPath === undefined) {
   console.error('Usage: npm run backup -- <database path> <backup path>');
   process.exit(1);
 }
 
-// VACUUM INTO writes a consistent copy while the server runs and refuses to
-// overwrite an existing file.
-const database = new Database(sourcePath, { readonly: true });
-database.prepare('VACUUM INTO ?').run(destinationPath);
-database.close();
+try {
+  copyDatabase(databasePath, backupPath);
+} catch (error) {
+  console.error(`Cannot back up ${databasePath}. ${String(error)}`);
+  process.exit(1);
+}
