@@ -6,12 +6,12 @@ import {
 } from '../src/config.js';
 import type { App } from '../src/routes/types.js';
 import { registerDevRoutes } from './dev.routes.js';
-import type { SignInMail } from './fake-smtp.js';
+import type { CodeMail } from './fake-smtp.js';
 import { RAISED_LIMITS, startFakes } from './fakes.js';
 
 const LOCAL_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
-interface DevOptions {
+export interface DevOptions {
   databasePath: string;
   logLevel: string;
   /** `production` applies the default rate limits and budgets. */
@@ -20,7 +20,7 @@ interface DevOptions {
   googleMapsApiKey?: string;
   /** Delays each call to the fake Google. */
   fakeGoogleLatencyMs?: number;
-  onMail?: (mail: SignInMail) => void;
+  onMail?: (mail: CodeMail) => void;
 }
 
 /** Builds the real app on fake upstream services, which stop when the app closes. */

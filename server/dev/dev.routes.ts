@@ -10,6 +10,7 @@ import {
   type FakeSubscription,
 } from './stores/subscription-repository.js';
 
+const config = { session: 'none' } as const;
 const storeAccountId = Type.String({ minLength: 1 });
 
 const latestMailSchema = {
@@ -46,18 +47,24 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
     };
   }
 
-  app.get('/dev/mail/latest', { schema: latestMailSchema }, ({ query }) => {
-    const mail = fakes.findLatestMail(query.email?.toLowerCase() || undefined);
-    return mail ? { email: mail.email, code: mail.code } : null;
-  });
+  app.get(
+    '/dev/mail/latest',
+    { schema: latestMailSchema, config },
+    ({ query }) => {
+      const mail = fakes.findLatestMail(
+        query.email?.toLowerCase() || undefined,
+      );
+      return mail ? { email: mail.email, code: mail.code } : null;
+    },
+  );
 
-  app.post('/dev/store/purchases', { schema: buySchema }, ({ body }) =>
+  app.post('/dev/store/purchases', { schema: buySchema, config }, ({ body }) =>
     toPurchase(subscriptions.sellSubscription(body)),
   );
 
   app.get(
     '/dev/store/purchases',
-    { schema: listPurchasesSchema },
+    { schema: listPurchasesSchema, config },
     ({ query }) =>
       Promise.all(
         subscriptions
@@ -69,7 +76,7 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
 
   app.put(
     '/dev/store/subscription',
-    { schema: changeStateSchema },
+    { schema: changeStateSchema, config },
     async ({ body }, reply) => {
       const latest = subscriptions
         .listSubscriptions(body.storeAccountId)
@@ -93,11 +100,13 @@ export function registerDevRoutes(app: App, fakes: Fakes): void {
     },
   );
 
-  app.get('/dev/google/failure', () => ({ mode: google.failureMode }));
+  app.get('/dev/google/failure', { config }, () => ({
+    mode: google.failureMode,
+  }));
 
   app.put(
     '/dev/google/failure',
-    { schema: setFailureSchema },
+    { schema: setFailureSchema, config },
     ({ body }, reply) => {
       google.failureMode = body.mode;
       reply.status(204).send();

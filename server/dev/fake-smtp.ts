@@ -3,18 +3,34 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface SignInMail {
+export interface CodeMail {
   email: string;
   code: string | undefined;
   message: ParsedMail;
 }
 
-/** Starts a loopback SMTP server that collects mail in `inbox` and delivers none. */
-export async function startFakeSmtp(onMail?: (mail: SignInMail) => void) {
-  const inbox: SignInMail[] = [];
+interface FakeSmtpOptions {
+  onMail?: (mail: CodeMail) => void;
+  /** The reply to a refused recipient. */
+  rejection?: { responseCode: number; message: string };
+}
+
+/**
+ * Starts a loopback SMTP server that collects mail and delivers none. It refuses
+ * recipients in the top-level domain `.invalid`.
+ */
+export async function startFakeSmtp({
+  onMail,
+  rejection = { responseCode: 550, message: '5.1.1 User unknown' },
+}: FakeSmtpOptions = {}) {
+  const inbox: CodeMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, done) {
+      const error = Object.assign(new Error(), rejection);
+      done(address.endsWith('.invalid') ? error : undefined);
+    },
     onData(stream, session, done) {
       simpleParser(stream).then(message => {
         const code = message.text?.match(/\b\d{6}\b/)?.[0];

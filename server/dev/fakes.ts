@@ -1,5 +1,5 @@
 import { DEFAULT_CONFIG, type Config } from '../src/config.js';
-import { startFakeSmtp, type SignInMail } from './fake-smtp.js';
+import { startFakeSmtp, type CodeMail } from './fake-smtp.js';
 import { startFakeGoogle } from './google/fake-google.js';
 import { startFakeAppStore } from './stores/fake-app-store.js';
 import { startFakePlayStore } from './stores/fake-play-store.js';
@@ -8,18 +8,22 @@ import { openSubscriptionRepository } from './stores/subscription-repository.js'
 /** Limits that test suites and benchmarks running from one address do not reach. */
 export const RAISED_LIMITS = {
   ipLimitMultiplier: 1e6,
-  codeLimits: { perResendInterval: 1e6, perDay: 1e6 },
+  codeLimits: {
+    mailsPerResendInterval: 1e6,
+    mails: { perNetwork: 1e6, total: 1e6 },
+    guesses: { perNetwork: 1e6, total: 1e6 },
+  },
   dailyBudgets: { searches: 1e9, routes: 1e9, photos: 1e9 },
 } satisfies Partial<Config>;
 
 interface FakesOptions {
   subscriptionsPath?: string;
-  onMail?: (mail: SignInMail) => void;
+  onMail?: (mail: CodeMail) => void;
 }
 
 export type Fakes = Awaited<ReturnType<typeof startFakes>>;
 
-/** Starts a fake of every outside service. `config` points the real clients at them. */
+/** Starts a fake of every upstream service. `config` points the real clients at them. */
 export async function startFakes({
   subscriptionsPath,
   onMail,
@@ -27,7 +31,7 @@ export async function startFakes({
   const subscriptions = openSubscriptionRepository(subscriptionsPath);
   const servers = await Promise.all([
     startFakeGoogle(),
-    startFakeSmtp(onMail),
+    startFakeSmtp({ onMail }),
     startFakeAppStore(subscriptions),
     startFakePlayStore(subscriptions),
   ]);

@@ -22,8 +22,7 @@ const app = await buildDevApp({
   limits: environment.LIMITS,
   googleMapsApiKey: environment.GOOGLE_MAPS_API_KEY,
   fakeGoogleLatencyMs: environment.FAKE_GOOGLE_LATENCY_MS,
-  onMail: ({ email, code }) =>
-    console.log(`Sign-in code for ${email}: ${code}`),
+  onMail: ({ email, code }) => console.log(`Code for ${email}: ${code}`),
 });
 
 const url = await app.listen({

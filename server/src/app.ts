@@ -5,11 +5,13 @@ import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
 import Fastify from 'fastify';
 import type { Config } from './config.js';
 import { openDatabase } from './db/database.js';
-import { schedulePurge } from './db/purge.js';
+import { scheduleMaintenance } from './db/maintenance.js';
 import { ApiError } from './errors.js';
 import { removeEmptyBodyContentType } from './hooks/empty-body.js';
 import { handleError } from './hooks/error-handler.js';
 import { createRateLimitHook } from './hooks/rate-limit.js';
+import { registerSessionHook } from './hooks/session.js';
+import { createUntrustedProxyHook } from './hooks/untrusted-proxy.js';
 import { logSerializers, type LogOptions } from './logger.js';
 import { registerOpenApi } from './openapi.js';
 import { registerRoutes } from './routes/index.js';
@@ -37,14 +39,22 @@ export async function buildApp(
     frameworkErrors: handleError,
   }).withTypeProvider<TypeBoxTypeProvider>();
 
-  const database = await openDatabase(config.databasePath);
-  const stopPurge = schedulePurge(database, app.log);
+  const database = await openDatabase(config.databasePath).catch(
+    (cause: unknown) => {
+      throw new Error(
+        `DATABASE_PATH cannot be opened as a database: ${String(cause)}`,
+        { cause },
+      );
+    },
+  );
+  const stopMaintenance = scheduleMaintenance(database, app.log);
   app.addHook('onClose', () => {
-    stopPurge();
+    stopMaintenance();
     database.close();
   });
 
   app.addHook('onRequest', removeEmptyBodyContentType);
+  app.addHook('onRequest', createUntrustedProxyHook());
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path');
@@ -62,8 +72,12 @@ export async function buildApp(
   await app.register(rateLimit, { global: false });
   await registerOpenApi(app);
 
+  const services = createServices(config, database, app.log);
+  // Added after CORS, so that preflight requests need no session.
+  registerSessionHook(app, services);
+
   registerRoutes(app, {
-    ...createServices(config, database, app.log),
+    ...services,
     limitRate: group =>
       createRateLimitHook(app, group, config.ipLimitMultiplier),
     upstreamTimeoutMs: config.upstreamTimeoutMs,

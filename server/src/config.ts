@@ -2,11 +2,11 @@ import type { AppStoreConfig } from './clients/stores/app-store.client.js';
 import type { PlayStoreConfig } from './clients/stores/play-store.client.js';
 import type { MailConfig } from './clients/mail.client.js';
 import type { DailyBudgets } from './services/budget.service.js';
-import type { CodeLimits } from './services/sign-in.service.js';
+import type { CodeLimits } from './services/email-codes.service.js';
 
 export interface Config {
   databasePath: string;
-  /** HMAC key for sign-in codes and the email addresses that requested them. */
+  /** HMAC key for emailed codes and for the addresses in rate limit counters. */
   authSecret: string;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
@@ -29,7 +29,12 @@ export const DEFAULT_CONFIG = {
   // The app's own timeout is 10 s.
   upstreamTimeoutMs: 7000,
   ipLimitMultiplier: 1,
-  codeLimits: { perResendInterval: 1, perDay: 10 },
+  codeLimits: {
+    mailsPerResendInterval: 1,
+    mails: { perNetwork: 10, total: 30 },
+    // Any 24 hours overlap two windows: 180 guesses at a million codes, or 1 in 5,555.
+    guesses: { perNetwork: 25, total: 90 },
+  },
   dailyBudgets: { searches: 3000, routes: 3000, photos: 8000 },
 } satisfies Partial<Config>;
 

@@ -1,6 +1,8 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import proxyAddr from '@fastify/proxy-addr';
 import { envSchema } from 'env-schema';
+import addressparser from 'nodemailer/lib/addressparser';
 import Type, { type Static } from 'typebox';
 import Value from 'typebox/value';
 import {
@@ -53,7 +55,7 @@ const EnvironmentSchema = Type.Object({
     default: dailyBudgets.photos,
   }),
   GOOGLE_MAPS_API_KEY: RequiredString,
-  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
+  SMTP_URL: RequiredString,
   MAIL_FROM: RequiredString,
   APP_STORE_ISSUER_ID: RequiredString,
   APP_STORE_KEY_ID: RequiredString,
@@ -96,11 +98,45 @@ function loadFile<Content>(
   }
 }
 
+function parseSmtpUrl(value: string): string {
+  // An unescaped "/", "?" or "#" in the password would end the host early.
+  if (
+    !/^smtps?:\/\/[^/?#]+\/?(\?[^#@]*)?$/.test(value) ||
+    !URL.canParse(value)
+  ) {
+    // The value is omitted because it holds the password.
+    throw new Error(
+      'SMTP_URL must be an smtp:// or smtps:// URL with a percent-encoded user and password',
+    );
+  }
+  return value;
+}
+
+function parseSender(value: string): string {
+  const [sender, ...others] = addressparser(value);
+  if (!/^[^@\s]+@[^@\s]+$/.test(sender?.address ?? '') || others.length > 0) {
+    throw new Error(`MAIL_FROM must hold one email address: ${value}`);
+  }
+  return value;
+}
+
+function parseTrustedProxies(items: string[]): string[] {
+  const proxies = items.map(item => item.trim());
+  try {
+    proxyAddr.compile(proxies);
+  } catch {
+    throw new Error(
+      `TRUSTED_PROXIES must list IP addresses or CIDR ranges: ${items.join()}`,
+    );
+  }
+  return proxies;
+}
+
 export function loadConfig(environment: Environment): Config {
   return {
     databasePath: environment.DATABASE_PATH,
     authSecret: environment.AUTH_SECRET,
-    trustedProxies: environment.TRUSTED_PROXIES.map(proxy => proxy.trim()),
+    trustedProxies: parseTrustedProxies(environment.TRUSTED_PROXIES),
     corsOrigins: environment.CORS_ORIGINS.map(origin => origin.trim()),
     upstreamTimeoutMs: environment.UPSTREAM_TIMEOUT_MS,
     ipLimitMultiplier: environment.IP_LIMIT_MULTIPLIER,
@@ -114,7 +150,10 @@ export function loadConfig(environment: Environment): Config {
       apiKey: environment.GOOGLE_MAPS_API_KEY,
       ...GOOGLE_MAPS_URLS,
     },
-    mail: { smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM },
+    mail: {
+      smtpUrl: parseSmtpUrl(environment.SMTP_URL),
+      from: parseSender(environment.MAIL_FROM),
+    },
     appStore: {
       productionUrl: 'https://api.storekit.apple.com',
       sandboxUrl: 'https://api.storekit-sandbox.apple.com',

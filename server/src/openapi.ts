@@ -2,7 +2,10 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { SessionComponent } from './schemas/auth.schemas.js';
 import { EntitlementComponent } from './schemas/billing.schemas.js';
-import { ErrorResponseComponent } from './schemas/common.schemas.js';
+import {
+  ErrorResponseComponent,
+  SESSION_SECURITY,
+} from './schemas/common.schemas.js';
 import { CreditComponent, PhotoComponent } from './schemas/photos.schemas.js';
 import {
   CuisineComponent,
@@ -29,6 +32,12 @@ const COMPONENTS = [
   SessionComponent,
 ];
 
+const SECURITY_BY_SESSION_MODE = {
+  required: SESSION_SECURITY,
+  optional: [...SESSION_SECURITY, {}],
+  none: [],
+};
+
 /** Registers the named schemas and makes `app.swagger()` describe later routes. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -47,6 +56,13 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
         },
       },
     },
+    transform: ({ schema, url, route }) => ({
+      url,
+      schema: {
+        security: SECURITY_BY_SESSION_MODE[route.config?.session ?? 'required'],
+        ...schema,
+      },
+    }),
     refResolver: { buildLocalReference: schema => schema.$id as string },
   });
   for (const { definition } of COMPONENTS) {

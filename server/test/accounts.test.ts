@@ -1,18 +1,21 @@
 import { describe, expect, it } from 'vitest';
+import { createFixedCity } from '../dev/city/city.js';
 import type { App } from '../src/routes/types.js';
 import type { Session } from '../src/schemas/auth.schemas.js';
 import { DAY_MS, MINUTE_MS } from '../src/time.js';
 import { setUpAccount, signIn } from './support/accounts.js';
+import { buildPlace } from './support/places.js';
 import {
   deleteAccount,
   expectError,
   getAuthHeaders,
   getEntitlement,
   requestEntitlement,
+  requestPhoto,
   requestPlaces,
   requestRoute,
 } from './support/requests.js';
-import { advanceClock, buildTestApp } from './support/test-app.js';
+import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
 
 function signOut(app: App, session: Session) {
   return app.inject().post('/auth/sign-out').headers(getAuthHeaders(session));
@@ -31,6 +34,8 @@ describe('sessions', () => {
       userId: session.userId,
       status: 'none',
       currentPeriodEnd: null,
+      premiumUntil: null,
+      willRenew: false,
     });
   });
 
@@ -54,6 +59,13 @@ describe('sessions', () => {
     );
   });
 
+  it('requires a session for a route that does not declare itself public', async () => {
+    const app = await buildTestApp();
+    app.get('/new-route', () => 'content');
+
+    expectError(await app.inject('/new-route'), 401, 'unauthorized');
+  });
+
   it('refuses a session that is a year old', async () => {
     const { app, session } = await setUpAccount();
     advanceClock(365 * DAY_MS);
@@ -61,9 +73,11 @@ describe('sessions', () => {
     expectError(await requestEntitlement(app, session), 401, 'unauthorized');
   });
 
-  it.each([requestPlaces, requestRoute])(
+  it.each([requestPlaces, requestRoute, requestPhoto])(
     'ignores a stale token in %o',
     async sendRequest => {
+      fakes.google.city = createFixedCity([buildPlace('a')]);
+
       const response = await sendRequest(await buildTestApp()).headers(
         getAuthHeaders({ token: 'stale' }),
       );

@@ -17,12 +17,6 @@ import {
   logLines,
 } from './support/test-app.js';
 
-it('answers GET /health', async () => {
-  const app = await buildTestApp();
-
-  expect((await app.inject('/health')).json()).toEqual({ status: 'ok' });
-});
-
 describe('errors', () => {
   it('returns not_found for a development route', async () => {
     const app = await buildTestApp();
@@ -58,7 +52,7 @@ describe('errors', () => {
 
   it('hides the message of an unexpected error', async () => {
     const app = await buildTestApp();
-    app.get('/failure', () => {
+    app.get('/failure', { config: { session: 'none' } }, () => {
       throw new Error('Internal detail');
     });
 
@@ -90,8 +84,20 @@ describe('CORS', () => {
 
     expect(headers).toMatchObject({
       'access-control-allow-origin': origin,
-      'access-control-expose-headers': 'X-Filtered-Count, Retry-After',
+      'access-control-expose-headers':
+        'X-Filtered-Count, X-Closed-Count, X-Complete, X-Covered-Radius, Retry-After',
     });
+  });
+
+  it('needs no session for a preflight request', async () => {
+    const app = await buildTestApp({ corsOrigins: [origin] });
+
+    const response = await app
+      .inject()
+      .options('/account')
+      .headers({ origin, 'access-control-request-method': 'DELETE' });
+
+    expect(response.statusCode).toBe(204);
   });
 });
 
@@ -104,6 +110,14 @@ describe('logs', () => {
     expect(logLines.join()).toMatch(
       /"route":"\/places".*Places API returned status 500/s,
     );
+  });
+
+  it("name the vendor's error reason", async () => {
+    const googleMaps = { ...fakes.config.googleMaps, apiKey: 'revoked' };
+
+    await requestPlaces(await buildTestApp({ googleMaps }));
+
+    expect(logLines.join()).toContain('"reason":"API_KEY_INVALID"');
   });
 
   it('hold no email address, code, token, key or coordinate', async () => {

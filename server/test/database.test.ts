@@ -1,21 +1,30 @@
+import { readFileSync, statSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { escapeGlobPath, openDatabase } from '../src/db/database.js';
+import { DATABASE_FILE_SUFFIXES, openDatabase } from '../src/db/database.js';
 import {
   createSubscriptionsRepository,
   type Subscription,
 } from '../src/db/repositories/subscriptions.repository.js';
 import { createUsersRepository } from '../src/db/repositories/users.repository.js';
 import { DAY_MS } from '../src/time.js';
-import { receiveCode, setUpAccount } from './support/accounts.js';
-import { EMAIL, getEntitlement, OTHER_EMAIL } from './support/requests.js';
-import { createTemporaryPath } from './support/temporary-path.js';
+import {
+  buySubscription,
+  receiveCode,
+  setUpAccount,
+  setUpSubscriber,
+} from './support/accounts.js';
+import {
+  deleteAccount,
+  EMAIL,
+  OTHER_EMAIL,
+  requestRoute,
+  submitPurchase,
+} from './support/requests.js';
+import {
+  createTemporaryPath,
+  writeTemporaryFile,
+} from './support/temporary-path.js';
 import { advanceClock, buildTestApp } from './support/test-app.js';
-
-const DOWNGRADE_SQL = `
-  DROP TABLE subscriptions;
-  DROP TABLE replaced_subscriptions;
-  DELETE FROM schemaversion WHERE version > 2;
-`;
 
 async function openTestDatabase(path: string) {
   const database = await openDatabase(path);
@@ -23,76 +32,92 @@ async function openTestDatabase(path: string) {
   return database;
 }
 
-/** Creates a database file with one session and one unused code for OTHER_EMAIL. */
+/** Creates a database file with a session, an unused code for OTHER_EMAIL and budget counters. */
 async function setUpDatabase() {
   const databasePath = createTemporaryPath();
   const { app, session } = await setUpAccount({ databasePath });
   const code = await receiveCode(app, OTHER_EMAIL);
+  await requestRoute(app);
   const database = await openTestDatabase(databasePath);
-  const readSignInValues = () =>
-    ['sessions', 'sign_in_codes', 'counters'].flatMap(table =>
+  const readExpiringValues = () =>
+    ['sessions', 'email_codes', 'counters'].flatMap(table =>
       database.prepare(`SELECT * FROM ${table}`).raw().all().flat(),
     );
-  return { databasePath, database, session, code, readSignInValues };
+  return { databasePath, session, code, readExpiringValues };
 }
 
-describe('migrations', () => {
-  it('upgrade an older database and keep its accounts', async () => {
-    const { databasePath, database, session } = await setUpDatabase();
-    database.exec(DOWNGRADE_SQL);
+describe('the database', () => {
+  it('has files that only their owner can read', async () => {
+    const { databasePath } = await setUpDatabase();
 
-    const app = await buildTestApp({ databasePath });
+    const modes = DATABASE_FILE_SUFFIXES.map(
+      suffix => statSync(databasePath + suffix).mode & 0o777,
+    );
 
-    expect((await getEntitlement(app, session)).userId).toBe(session.userId);
+    expect(modes).toEqual([0o600, 0o600, 0o600]);
   });
 
-  it('run again after a failure to record the version', async () => {
-    const { databasePath, database, session } = await setUpDatabase();
-    database.exec(`
-      ${DOWNGRADE_SQL}
-      CREATE TRIGGER fail_insert BEFORE INSERT ON schemaversion
-      BEGIN SELECT RAISE(ABORT, 'Simulated failure'); END;
-    `);
-    await expect(openDatabase(databasePath)).rejects.toThrow('Simulated');
-    database.exec('DROP TRIGGER fail_insert');
+  it('syncs every commit to the disk', async () => {
+    const SYNCHRONOUS_FULL = 2;
+    const database = await openTestDatabase(createTemporaryPath());
 
-    const app = await buildTestApp({ databasePath });
-
-    expect((await getEntitlement(app, session)).userId).toBe(session.userId);
-  });
-
-  it('are located by a pattern that escapes the directory name', () => {
-    expect(escapeGlobPath('/apps/api [2]')).toBe('/apps/api \\[2\\]');
-  });
-
-  it('refuse a database whose applied migration differs from its file', async () => {
-    const { databasePath, database } = await setUpDatabase();
-    database.exec("UPDATE schemaversion SET md5 = 'edited' WHERE version = 1");
-
-    await expect(openDatabase(databasePath)).rejects.toThrow(
-      'MD5 checksum failed',
+    expect(database.pragma('synchronous', { simple: true })).toBe(
+      SYNCHRONOUS_FULL,
     );
   });
+
+  it.each([
+    ['is not a database', ''],
+    ['is under a file', '/database'],
+  ])(
+    'is named as DATABASE_PATH in the error when it %s',
+    async (_fault, suffix) => {
+      const databasePath = writeTemporaryFile('other content') + suffix;
+
+      await expect(buildTestApp({ databasePath })).rejects.toThrow(
+        'DATABASE_PATH',
+      );
+    },
+  );
 });
 
 describe('stored data', () => {
-  it('holds no token, code or unverified address in clear text', async () => {
-    const { session, code, readSignInValues } = await setUpDatabase();
+  it('of a deleted account is in no file', async () => {
+    const databasePath = createTemporaryPath();
+    const { app, session, purchase } = await setUpSubscriber('play_store', {
+      databasePath,
+    });
+    const replacement = await buySubscription('play_store', session.userId, {
+      recordOverrides: { linkedPurchaseToken: purchase.id },
+    });
+    await submitPurchase(app, session, replacement);
 
-    const words = readSignInValues().join(':').split(':');
+    await deleteAccount(app, session);
 
-    for (const secret of [session.token, code, OTHER_EMAIL]) {
+    const bytes = Buffer.concat(
+      DATABASE_FILE_SUFFIXES.map(suffix => readFileSync(databasePath + suffix)),
+    );
+    const values = [EMAIL, session.userId, purchase.id, replacement.id];
+    expect(values.filter(value => bytes.includes(value))).toEqual([]);
+  });
+
+  it('holds no token, code, unverified email address or IP address in clear text', async () => {
+    const { session, code, readExpiringValues } = await setUpDatabase();
+
+    const words = readExpiringValues().join(':').split(':');
+
+    for (const secret of [session.token, code, OTHER_EMAIL, '127.0.0.1']) {
       expect(words).not.toContain(secret);
     }
   });
 
   it('is purged of expired rows at start', async () => {
-    const { databasePath, readSignInValues } = await setUpDatabase();
+    const { databasePath, readExpiringValues } = await setUpDatabase();
     advanceClock(365 * DAY_MS);
 
     await buildTestApp({ databasePath });
 
-    expect(readSignInValues()).toEqual([]);
+    expect(readExpiringValues()).toEqual([]);
   });
 
   it("keeps a subscription's state when an earlier store request finishes later", async () => {
@@ -104,7 +129,9 @@ describe('stored data', () => {
       id: '1',
       userId: 'user',
       status: 'canceled',
-      currentPeriodEnd: 1,
+      periodEndMs: 1,
+      graceEndMs: null,
+      willRenew: false,
       checkedAtMs: 2,
     };
 

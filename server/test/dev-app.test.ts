@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { buildDevApp } from '../dev/app.js';
+import { buildDevApp, type DevOptions } from '../dev/app.js';
 import type { App } from '../src/routes/types.js';
 import type { Session } from '../src/schemas/auth.schemas.js';
 import {
@@ -16,8 +16,12 @@ import { createTemporaryPath } from './support/temporary-path.js';
 
 const storeAccountId = 'phone';
 
-async function startDevApp(databasePath = ':memory:'): Promise<App> {
-  const app = await buildDevApp({ databasePath, logLevel: 'silent' });
+async function startDevApp(options?: Partial<DevOptions>): Promise<App> {
+  const app = await buildDevApp({
+    databasePath: ':memory:',
+    logLevel: 'silent',
+    ...options,
+  });
   onTestFinished(() => app.close());
   return app;
 }
@@ -48,6 +52,10 @@ function changeState(app: App, state: string) {
     .inject()
     .put('/dev/store/subscription')
     .body({ storeAccountId, state });
+}
+
+function simulateGoogleError(app: App) {
+  return app.inject().put('/dev/google/failure').body({ mode: 'error' });
 }
 
 describe('the development app', () => {
@@ -88,11 +96,11 @@ describe('the development app', () => {
 
   it('restores a purchase after a restart', async () => {
     const databasePath = createTemporaryPath();
-    const firstApp = await startDevApp(databasePath);
+    const firstApp = await startDevApp({ databasePath });
     const session = await signInAndSubscribe(firstApp);
     await firstApp.close();
 
-    const app = await startDevApp(databasePath);
+    const app = await startDevApp({ databasePath });
     const purchases = await listPurchases(app);
     const responses = await Promise.all(
       purchases.map(purchase => submitPurchase(app, session, purchase)),
@@ -103,16 +111,36 @@ describe('the development app', () => {
     ]);
   });
 
-  it('simulates a Google failure', async () => {
+  it('reports the selected Google failure mode', async () => {
     const app = await startDevApp();
 
-    await app.inject().put('/dev/google/failure').body({ mode: 'error' });
+    await simulateGoogleError(app);
 
     expect((await app.inject('/dev/google/failure')).json()).toEqual({
       mode: 'error',
     });
+  });
+
+  it('fails a search while a Google error is simulated', async () => {
+    const app = await startDevApp();
+
+    await simulateGoogleError(app);
+
     expectError(await requestPlaces(app), 502, 'upstream_failed');
   });
+
+  it.each([
+    ['raised', 200],
+    ['production', 429],
+  ] as const)(
+    'with %s limits responds %i to an immediate resend',
+    async (limits, status) => {
+      const app = await startDevApp({ limits });
+      await requestCode(app);
+
+      expect((await requestCode(app)).statusCode).toBe(status);
+    },
+  );
 
   it.each([
     ['http://localhost:3000', true],

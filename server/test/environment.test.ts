@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_CONFIG } from '../src/config.js';
 import { loadConfig, parseEnvironment } from '../src/environment.js';
-import {
-  createProductionEnvironment,
-  writeTemporaryFile,
-} from './support/production-environment.js';
+import { createProductionEnvironment } from './support/production-environment.js';
+import { writeTemporaryFile } from './support/temporary-path.js';
 
 function loadWith(overrides?: NodeJS.ProcessEnv) {
   return loadConfig(
@@ -33,12 +31,25 @@ describe('production configuration', () => {
     ['TRUSTED_PROXIES', 'trustedProxies'],
     ['CORS_ORIGINS', 'corsOrigins'],
   ] as const)('ignores spaces around the items of %s', (name, key) => {
-    expect(loadWith({ [name]: 'a, b' })[key]).toEqual(['a', 'b']);
+    expect(loadWith({ [name]: '::1, ::2' })[key]).toEqual(['::1', '::2']);
+  });
+
+  it.each([
+    'smtps://user:p%23ss@mail.example.com',
+    'smtp://ann@example.com:password@mail.example.com:587?requireTLS=true',
+  ])('accepts the SMTP_URL %s', smtpUrl => {
+    expect(loadWith({ SMTP_URL: smtpUrl }).mail.smtpUrl).toBe(smtpUrl);
   });
 
   it.each([
     ['AUTH_SECRET', 'short'],
     ['SMTP_URL', 'mail.example.com'],
+    ['SMTP_URL', 'smtp://'],
+    ['SMTP_URL', 'smtp://mail.example.com:port'],
+    ['SMTP_URL', 'smtps://user:12#34@mail.example.com'],
+    ['MAIL_FROM', 'Lunchward'],
+    ['MAIL_FROM', 'a@example.com, b@example.com'],
+    ['TRUSTED_PROXIES', 'proxy.example.com'],
     ['UPSTREAM_TIMEOUT_MS', '10000'],
     ['PLAY_SERVICE_ACCOUNT_PATH', 'missing.json'],
   ])('names %s when it is %j', (name, value) => {

@@ -53,7 +53,9 @@ describe('the server process', () => {
   });
 
   it('finishes a request in progress on SIGTERM, then exits with status 0', async () => {
-    const smtp = await startFakeSmtp(() => server.child.kill('SIGTERM'));
+    const smtp = await startFakeSmtp({
+      onMail: () => server.child.kill('SIGTERM'),
+    });
     onTestFinished(smtp.close);
     const server = await startServer({ SMTP_URL: smtp.config.smtpUrl });
 
@@ -100,14 +102,14 @@ describe('the server process', () => {
 });
 
 it('restores sessions and subscriptions from a backup of a running server', async () => {
-  const [databasePath, backupPath] = [
-    createTemporaryPath(),
-    createTemporaryPath(),
-  ];
+  const databasePath = createTemporaryPath();
+  const backupPath = createTemporaryPath();
+  const restoredPath = createTemporaryPath();
   const { session } = await setUpSubscriber('app_store', { databasePath });
 
   await runScript('src/backup.ts', databasePath, backupPath);
+  await runScript('src/restore.ts', backupPath, restoredPath);
 
-  const restoredApp = await buildTestApp({ databasePath: backupPath });
+  const restoredApp = await buildTestApp({ databasePath: restoredPath });
   expect((await getEntitlement(restoredApp, session)).status).toBe('active');
 });

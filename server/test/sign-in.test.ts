@@ -1,36 +1,36 @@
 import { describe, expect, it } from 'vitest';
-import { startFakeSmtp } from '../dev/fake-smtp.js';
 import type { App } from '../src/routes/types.js';
 import type { ErrorResponse } from '../src/schemas/common.schemas.js';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
-import { receiveCode, setUpAccount } from './support/accounts.js';
+import { receiveCode, setUpAccount, signIn } from './support/accounts.js';
 import {
   EMAIL,
   expectError,
+  getProxyHeaders,
   OTHER_EMAIL,
   requestCode,
   submitCode,
 } from './support/requests.js';
-import { neverRespond, startStub } from './support/stubs.js';
-import { createTemporaryPath } from './support/temporary-path.js';
 import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
+
+const getWrongCode = (code?: string) =>
+  code === '000000' ? '111111' : '000000';
 
 async function setUpCode() {
   const app = await buildTestApp();
   const code = await receiveCode(app);
-  return { app, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { app, code, wrongCode: getWrongCode(code) };
 }
 
-function submitConcurrently(app: App, code: string, count: number) {
+function submitConcurrently(
+  app: App,
+  code: string,
+  count: number,
+  headers = {},
+) {
   return Promise.all(
-    Array.from({ length: count }, () => submitCode(app, code)),
+    Array.from({ length: count }, () => submitCode(app, code).headers(headers)),
   );
-}
-
-async function buildAppWithSmtpDown(databasePath = ':memory:') {
-  const smtp = await startFakeSmtp();
-  await smtp.close();
-  return buildTestApp({ databasePath, mail: smtp.config });
 }
 
 describe('POST /auth/email', () => {
@@ -83,7 +83,7 @@ describe('POST /auth/email', () => {
     expect(response.headers['retry-after']).toBe('1');
   });
 
-  it('sends one address at most 10 codes a day', async () => {
+  it('sends one address at most 10 codes a day for one network', async () => {
     const app = await buildTestApp();
     for (let count = 0; count < 10; count++) {
       await receiveCode(app);
@@ -91,33 +91,6 @@ describe('POST /auth/email', () => {
     }
 
     expectError(await requestCode(app), 429, 'rate_limited');
-  });
-
-  it('returns 502 when the SMTP server is down', async () => {
-    expectError(
-      await requestCode(await buildAppWithSmtpDown()),
-      502,
-      'upstream_failed',
-    );
-  });
-
-  it('returns 504 when the SMTP server sends no greeting', async () => {
-    const { host } = new URL(await startStub(neverRespond));
-    const app = await buildTestApp({
-      mail: { ...fakes.config.mail, smtpUrl: `smtp://${host}` },
-      upstreamTimeoutMs: 50,
-    });
-
-    expectError(await requestCode(app), 504, 'upstream_timeout');
-  });
-
-  it('allows an immediate retry after an SMTP failure', async () => {
-    const databasePath = createTemporaryPath();
-    await requestCode(await buildAppWithSmtpDown(databasePath));
-
-    const response = await requestCode(await buildTestApp({ databasePath }));
-
-    expect(response.statusCode).toBe(200);
   });
 });
 
@@ -220,5 +193,85 @@ describe('POST /auth/verify', () => {
     const response = await submitCode(app, await receiveCode(app));
 
     expect(response.statusCode).toBe(200);
+  });
+});
+
+describe('requests from another network', () => {
+  const headers = getProxyHeaders('192.0.2.1');
+
+  /** Requests codes and guesses until a limit applies. Returns how many guesses were compared. */
+  async function exhaustGuesses(app: App, address: string): Promise<number> {
+    const proxyHeaders = getProxyHeaders(address);
+    let guessCount = 0;
+    while ((await requestCode(app).headers(proxyHeaders)).statusCode === 200) {
+      const wrongCode = getWrongCode(fakes.findLatestMail()?.code);
+      const responses = await submitConcurrently(
+        app,
+        wrongCode,
+        5,
+        proxyHeaders,
+      );
+      const comparedCount = responses.filter(
+        ({ statusCode }) => statusCode === 400,
+      ).length;
+      if (comparedCount === 0) {
+        break;
+      }
+      guessCount += comparedCount;
+      advanceClock(30 * SECOND_MS);
+    }
+    return guessCount;
+  }
+
+  it('can submit the code, since a phone may change network', async () => {
+    const { app, code } = await setUpCode();
+
+    expect((await submitCode(app, code).headers(headers)).statusCode).toBe(200);
+  });
+
+  it('do not replace the code', async () => {
+    const { app, code } = await setUpCode();
+    advanceClock(MINUTE_MS);
+
+    await requestCode(app).headers(headers);
+
+    expect((await submitCode(app, code)).statusCode).toBe(200);
+  });
+
+  it("do not use the owner's attempts", async () => {
+    const { app, code, wrongCode } = await setUpCode();
+
+    await submitConcurrently(app, wrongCode, 10, headers);
+
+    expect((await submitCode(app, code)).statusCode).toBe(200);
+  });
+
+  it("do not exhaust the address's mails", async () => {
+    const app = await buildTestApp();
+    for (let count = 0; count < 40; count++) {
+      advanceClock(30 * SECOND_MS);
+      await requestCode(app).headers(headers);
+    }
+
+    expect(await signIn(app)).toMatchObject({ email: EMAIL });
+  });
+
+  it("do not exhaust the address's guesses", async () => {
+    const app = await buildTestApp();
+
+    await exhaustGuesses(app, '192.0.2.1');
+
+    expect(await signIn(app)).toMatchObject({ email: EMAIL });
+  });
+
+  it('get 90 guesses a day, however many networks they use', async () => {
+    const app = await buildTestApp();
+    const guessCounts: number[] = [];
+
+    for (const host of [1, 2, 3, 4, 5]) {
+      guessCounts.push(await exhaustGuesses(app, `192.0.2.${host}`));
+    }
+
+    expect(guessCounts).toEqual([25, 25, 25, 15, 0]);
   });
 });

@@ -1,5 +1,11 @@
 import { createTransport } from 'nodemailer';
+import { ApiError } from '../errors.js';
 import { callUpstream } from './upstream.js';
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+const BAD_MAILBOX_REPLY = /^(501|550|551|553)\b/;
+// Enhanced status codes for a refused relay or sender, which the operator must correct.
+const CONFIGURATION_FAULT_REPLY = /^\d+[ -]5\.(7\.\d+|1\.[78])\b/;
 
 export interface MailConfig {
   smtpUrl: string;
@@ -14,6 +20,30 @@ export interface MailContent {
 
 export type MailClient = ReturnType<typeof createMailClient>;
 
+/** Makes STARTTLS mandatory unless the connection stays on this machine. */
+export function enforceTls(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (!LOOPBACK_HOST.test(url.hostname)) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
+function rethrowSmtpError(
+  error: Error & { command?: string; response?: string },
+): never {
+  const { command, response = '' } = error;
+  const isRecipientRejected =
+    command === 'RCPT TO' &&
+    BAD_MAILBOX_REPLY.test(response) &&
+    !CONFIGURATION_FAULT_REPLY.test(response);
+  throw isRecipientRejected
+    ? new ApiError('email_rejected', 'The SMTP server refused the recipient', {
+        field: 'email',
+      })
+    : error;
+}
+
 export function createMailClient(
   { smtpUrl, from }: MailConfig,
   timeoutMs: number,
@@ -22,7 +52,7 @@ export function createMailClient(
   // that is still open after the deadline.
   const cleanupTimeoutMs = 2 * timeoutMs;
   const transport = createTransport({
-    url: smtpUrl,
+    url: enforceTls(smtpUrl),
     connectionTimeout: cleanupTimeoutMs,
     greetingTimeout: cleanupTimeoutMs,
     socketTimeout: cleanupTimeoutMs,
@@ -32,7 +62,9 @@ export function createMailClient(
     async sendMail(address: string, content: MailContent): Promise<void> {
       await callUpstream('SMTP', AbortSignal.timeout(timeoutMs), () =>
         // The object form keeps `address` from being parsed as an address list.
-        transport.sendMail({ from, to: { name: '', address }, ...content }),
+        transport
+          .sendMail({ from, to: { name: '', address }, ...content })
+          .catch(rethrowSmtpError),
       );
     },
   };

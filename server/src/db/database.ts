@@ -1,18 +1,41 @@
-import { mkdirSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname, sep } from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
 import Postgrator from 'postgrator';
 
+/** SQLite keeps a database in the files with these suffixes after its path. */
+export const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm'];
+
+/** SQLite gives the files that it creates later the mode of the main file. */
+function restrictToOwner(databasePath: string): void {
+  const paths = DATABASE_FILE_SUFFIXES.map(suffix => databasePath + suffix);
+  for (const path of paths.filter(existsSync)) {
+    chmodSync(path, 0o600);
+  }
+}
+
 /** Opens the database at `path`, creating it if necessary, and applies pending migrations. */
 export async function openDatabase(path: string): Promise<Database> {
-  mkdirSync(dirname(path), { recursive: true });
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   const database = new Sqlite(path);
+  if (!database.memory) {
+    restrictToOwner(path);
+  }
   database.pragma('journal_mode = WAL');
-  // In WAL mode, NORMAL keeps every commit when the process is killed.
-  database.pragma('synchronous = NORMAL');
+  // Syncs each commit to the disk, so that a power failure loses none.
+  database.pragma('synchronous = FULL');
+  // Overwrites deleted rows with zeros.
+  database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
+  database.function('sha256', (text: string) => hash('sha256', text));
   await migrateDatabase(database);
   return database;
+}
+
+/** Empties the write-ahead log, which holds earlier versions of deleted rows. */
+export function truncateLog(database: Database): void {
+  database.pragma('wal_checkpoint(TRUNCATE)');
 }
 
 /** Returns a glob pattern that matches only `path`. Patterns use "/" on Windows too. */

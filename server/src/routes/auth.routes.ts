@@ -1,3 +1,4 @@
+import { requireUserId } from '../hooks/session.js';
 import {
   deleteAccountSchema,
   sendCodeSchema,
@@ -6,28 +7,53 @@ import {
 } from '../schemas/auth.schemas.js';
 import { DEFAULT_LANGUAGE } from '../schemas/common.schemas.js';
 import { getBearerToken } from './bearer-token.js';
+import { getNetwork } from './caller.js';
 import type { App, RouteDependencies } from './types.js';
 
 export function registerAuthRoutes(
   app: App,
-  { signInService, accountsService, limitRate }: RouteDependencies,
+  { emailCodesService, accountsService, limitRate }: RouteDependencies,
 ): void {
   app.post(
     '/auth/email',
-    { schema: sendCodeSchema, onRequest: limitRate('sendCode') },
-    ({ body }) =>
-      signInService.sendCode(body.email, body.language ?? DEFAULT_LANGUAGE),
+    {
+      schema: sendCodeSchema,
+      config: { session: 'none' },
+      onRequest: limitRate('sendCode'),
+    },
+    request => {
+      const { email, language = DEFAULT_LANGUAGE } = request.body;
+      return emailCodesService.sendCode(
+        { email, purpose: 'sign_in', network: getNetwork(request) },
+        language,
+      );
+    },
   );
 
   app.post(
     '/auth/verify',
-    { schema: verifyCodeSchema, onRequest: limitRate('verifyCode') },
-    ({ body }) => signInService.verifyCode(body.email, body.code),
+    {
+      schema: verifyCodeSchema,
+      config: { session: 'none' },
+      onRequest: limitRate('verifyCode'),
+    },
+    request => {
+      const { email, code } = request.body;
+      const verifiedEmail = emailCodesService.consumeCode(
+        { email, purpose: 'sign_in', network: getNetwork(request) },
+        code,
+      );
+      return accountsService.startSession(verifiedEmail);
+    },
   );
 
   app.post(
     '/auth/sign-out',
-    { schema: signOutSchema, onRequest: limitRate('account') },
+    {
+      schema: signOutSchema,
+      config: { session: 'none' },
+      onRequest: limitRate('account'),
+    },
     (request, reply) => {
       accountsService.endSession(getBearerToken(request));
       reply.status(204).send(null);
@@ -38,8 +64,7 @@ export function registerAuthRoutes(
     '/account',
     { schema: deleteAccountSchema, onRequest: limitRate('account') },
     (request, reply) => {
-      const userId = accountsService.authenticateUser(getBearerToken(request));
-      accountsService.deleteAccount(userId);
+      accountsService.deleteAccount(requireUserId(request));
       reply.status(204).send(null);
     },
   );

@@ -1,8 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../errors.js';
 
+export function findBearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 export function getBearerToken(request: FastifyRequest): string {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = findBearerToken(request);
   if (token === undefined) {
     throw new ApiError(
       'unauthorized',

@@ -1,3 +1,4 @@
+import { requireUserId } from '../hooks/session.js';
 import {
   appStoreNotificationSchema,
   getEntitlementSchema,
@@ -9,27 +10,19 @@ import type { App, RouteDependencies } from './types.js';
 
 export function registerBillingRoutes(
   app: App,
-  {
-    accountsService,
-    billingService,
-    entitlementService,
-    limitRate,
-  }: RouteDependencies,
+  { billingService, entitlementService, limitRate }: RouteDependencies,
 ): void {
   app.get(
     '/entitlement',
     { schema: getEntitlementSchema, onRequest: limitRate('account') },
-    async request => {
-      const userId = accountsService.authenticateUser(getBearerToken(request));
-      return entitlementService.refreshEntitlement(userId);
-    },
+    request => entitlementService.refreshEntitlement(requireUserId(request)),
   );
 
   app.post(
     '/billing/verify',
     { schema: verifyPurchaseSchema, onRequest: limitRate('verifyPurchase') },
     async request => {
-      const userId = accountsService.authenticateUser(getBearerToken(request));
+      const userId = requireUserId(request);
       const { store, receipt } = request.body;
       await billingService.verifyPurchase(userId, store, receipt);
       return entitlementService.getStoredEntitlement(userId);
@@ -40,6 +33,7 @@ export function registerBillingRoutes(
     '/billing/notifications/app-store',
     {
       schema: appStoreNotificationSchema,
+      config: { session: 'none' },
       onRequest: limitRate('notifications'),
     },
     async ({ body }, reply) => {
@@ -52,6 +46,7 @@ export function registerBillingRoutes(
     '/billing/notifications/play-store',
     {
       schema: playStoreNotificationSchema,
+      config: { session: 'none' },
       onRequest: limitRate('notifications'),
     },
     async (request, reply) => {

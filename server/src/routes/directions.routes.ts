@@ -1,5 +1,6 @@
 import { DEFAULT_LANGUAGE } from '../schemas/common.schemas.js';
 import { getRouteSchema } from '../schemas/directions.schemas.js';
+import { getCaller } from './caller.js';
 import { createDeadline } from './deadline.js';
 import type { App, RouteDependencies } from './types.js';
 
@@ -9,15 +10,22 @@ export function registerDirectionsRoutes(
 ): void {
   app.get(
     '/route',
-    { schema: getRouteSchema, onRequest: limitRate('route') },
-    ({ query }, reply) =>
-      directionsService.getWalkingRoute(
+    {
+      schema: getRouteSchema,
+      config: { session: 'optional' },
+      onRequest: limitRate('route'),
+    },
+    (request, reply) => {
+      const { query } = request;
+      return directionsService.getWalkingRoute(
         {
           origin: { lat: query.fromLat, lng: query.fromLng },
           destination: { lat: query.toLat, lng: query.toLng },
           language: query.language ?? DEFAULT_LANGUAGE,
         },
+        getCaller(request),
         createDeadline(reply, upstreamTimeoutMs),
-      ),
+      );
+    },
   );
 }

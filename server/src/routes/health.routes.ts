@@ -1,19 +1,16 @@
-import Type from 'typebox';
-import type { App } from './types.js';
+import { getHealthSchema } from '../schemas/health.schemas.js';
+import type { App, RouteDependencies } from './types.js';
 
-const getHealthSchema = {
-  operationId: 'getHealth',
-  summary: 'Check that the server accepts requests',
-  response: {
-    200: Type.Object(
-      { status: Type.Literal('ok') },
-      { description: 'The server is running' },
-    ),
-  },
-};
-
-export function registerHealthRoutes(app: App): void {
-  app.get('/health', { schema: getHealthSchema }, () => ({
-    status: 'ok' as const,
-  }));
+export function registerHealthRoutes(
+  app: App,
+  { healthService }: RouteDependencies,
+): void {
+  app.get(
+    '/health',
+    { schema: getHealthSchema, config: { session: 'none' } },
+    () => {
+      healthService.checkStorage();
+      return { status: 'ok' as const };
+    },
+  );
 }

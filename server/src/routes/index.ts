@@ -10,7 +10,7 @@ export function registerRoutes(
   app: App,
   dependencies: RouteDependencies,
 ): void {
-  registerHealthRoutes(app);
+  registerHealthRoutes(app, dependencies);
   registerPlacesRoutes(app, dependencies);
   registerDirectionsRoutes(app, dependencies);
   registerPhotosRoutes(app, dependencies);

@@ -1,4 +1,5 @@
 import { getPhotoSchema, listPhotosSchema } from '../schemas/photos.schemas.js';
+import { getCaller } from './caller.js';
 import { createDeadline } from './deadline.js';
 import type { App, RouteDependencies } from './types.js';
 
@@ -10,7 +11,7 @@ export function registerPhotosRoutes(
 
   app.get(
     '/places/:placeId/photos',
-    { schema: listPhotosSchema, onRequest },
+    { schema: listPhotosSchema, config: { session: 'optional' }, onRequest },
     ({ params }, reply) =>
       photosService.listPhotos(
         params.placeId,
@@ -20,11 +21,12 @@ export function registerPhotosRoutes(
 
   app.get(
     '/photo',
-    { schema: getPhotoSchema, onRequest },
-    async ({ query }, reply) => {
+    { schema: getPhotoSchema, config: { session: 'optional' }, onRequest },
+    async (request, reply) => {
       const image = await photosService.getImage(
-        query.ref,
-        query.maxWidth,
+        request.query.ref,
+        request.query.maxWidth,
+        getCaller(request),
         createDeadline(reply, upstreamTimeoutMs),
       );
       reply.type(image.contentType).headers({

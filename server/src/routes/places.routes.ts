@@ -11,6 +11,7 @@ import {
   type SearchHeaders,
 } from '../schemas/places.schemas.js';
 import type { PlaceSearchResult } from '../services/places.service.js';
+import { getCaller } from './caller.js';
 import { createDeadline } from './deadline.js';
 import type { App, RouteDependencies } from './types.js';
 
@@ -59,8 +60,13 @@ export function registerPlacesRoutes(
 ): void {
   app.get(
     '/places',
-    { schema: searchPlacesSchema, onRequest: limitRate('places') },
-    async ({ query }, reply) => {
+    {
+      schema: searchPlacesSchema,
+      config: { session: 'optional' },
+      onRequest: limitRate('places'),
+    },
+    async (request, reply) => {
+      const { query } = request;
       const circle = {
         center: { lat: query.lat, lng: query.lng },
         radiusM: query.radius,
@@ -79,6 +85,7 @@ export function registerPlacesRoutes(
           },
           language: query.language ?? DEFAULT_LANGUAGE,
         },
+        getCaller(request),
         createDeadline(reply, upstreamTimeoutMs),
       );
       reply.headers(toHeaders(result));

@@ -26,6 +26,8 @@ export type Session = Static<typeof SessionComponent.ref>;
 export const sendCodeSchema = {
   operationId: 'sendCode',
   summary: 'Email a sign-in code',
+  description:
+    'An unexpired code is sent again, with a new lifetime and new attempts.',
   body: Type.Object({
     email: EmailInputSchema,
     language: Type.Optional(LanguageSchema),
@@ -35,7 +37,7 @@ export const sendCodeSchema = {
       { resendAfterS: Type.Integer() },
       { description: 'The code was sent' },
     ),
-    ...describeErrors(...UPSTREAM_CALL_ERRORS),
+    ...describeErrors(...UPSTREAM_CALL_ERRORS, 'email_rejected'),
   },
 };
 
@@ -75,7 +77,6 @@ export const signOutSchema = {
 export const deleteAccountSchema = {
   operationId: 'deleteAccount',
   summary: 'Delete the account and release its subscriptions',
-  security: SESSION_SECURITY,
   response: {
     204: NoContentSchema,
     ...describeErrors('unauthorized', 'rate_limited'),

@@ -3,7 +3,6 @@ import {
   defineComponent,
   describeErrors,
   NoContentSchema,
-  SESSION_SECURITY,
   UPSTREAM_CALL_ERRORS,
 } from './common.schemas.js';
 
@@ -45,7 +44,6 @@ export type EntitlementStatus = Entitlement['status'];
 export const getEntitlementSchema = {
   operationId: 'getEntitlement',
   summary: "Read the account's premium status",
-  security: SESSION_SECURITY,
   response: {
     200: EntitlementComponent.ref,
     ...describeErrors('unauthorized', 'rate_limited'),
@@ -55,7 +53,6 @@ export const getEntitlementSchema = {
 export const verifyPurchaseSchema = {
   operationId: 'verifyPurchase',
   summary: 'Bind a store subscription to the account; idempotent',
-  security: SESSION_SECURITY,
   body: Type.Object({
     store: StoreSchema,
     receipt: Type.String({

@@ -57,7 +57,7 @@ export function describeErrors(...codes: ErrorCode[]) {
   );
 }
 
-/** Errors of every rate-limited operation that calls an outside service. */
+/** Errors of every rate-limited operation that calls an upstream service. */
 export const UPSTREAM_CALL_ERRORS = [
   'invalid_request',
   'rate_limited',

@@ -1,7 +1,6 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { SessionsRepository } from '../db/repositories/sessions.repository.js';
 import type { UsersRepository } from '../db/repositories/users.repository.js';
-import { ApiError } from '../errors.js';
 import type { Session } from '../schemas/auth.schemas.js';
 import { DAY_MS } from '../time.js';
 
@@ -35,16 +34,9 @@ export function createAccountsService(
       return { token, userId, email };
     },
 
-    /** Returns the ID of the user whose session has `token`, or throws `unauthorized`. */
-    authenticateUser(token: string): string {
-      const userId = sessions.findUserId(hashToken(token));
-      if (userId === undefined) {
-        throw new ApiError(
-          'unauthorized',
-          'The session token is unknown or has expired',
-        );
-      }
-      return userId;
+    /** Returns undefined if `token` is unknown or has expired. */
+    findSessionUserId(token: string): string | undefined {
+      return sessions.findUserId(hashToken(token));
     },
 
     endSession(token: string): void {
@@ -53,6 +45,15 @@ export function createAccountsService(
 
     deleteAccount(userId: string): void {
       users.deleteUser(userId);
+    },
+
+    /** Deletes the account of the verified address `email`. Returns false if it has none. */
+    deleteAccountByEmail(email: string): boolean {
+      const userId = users.findUserId(email);
+      if (userId !== undefined) {
+        users.deleteUser(userId);
+      }
+      return userId !== undefined;
     },
   };
 }

@@ -5,7 +5,7 @@ import type {
 import { ApiError } from '../errors.js';
 import { getDistanceM } from '../geo.js';
 import type { Route } from '../schemas/directions.schemas.js';
-import type { BudgetService } from './budget.service.js';
+import type { BudgetService, Caller } from './budget.service.js';
 
 // Far beyond any lunch walk; longer requests are refused before they cost money.
 const MAX_DISTANCE_M = 20_000;
@@ -17,6 +17,7 @@ export function createDirectionsService(
   return {
     async getWalkingRoute(
       query: RouteQuery,
+      caller: Caller,
       deadline: AbortSignal,
     ): Promise<Route> {
       if (getDistanceM(query.origin, query.destination) > MAX_DISTANCE_M) {
@@ -25,8 +26,11 @@ export function createDirectionsService(
           `The destination is over ${MAX_DISTANCE_M} m from the origin`,
         );
       }
-      budgetService.consumeBudget('routes');
-      const route = await routesClient.computeWalkingRoute(query, deadline);
+      const refundBudget = budgetService.consumeBudget('routes', caller);
+      const route = await routesClient.computeWalkingRoute(query, {
+        deadline,
+        onUnbilled: refundBudget,
+      });
       if (!route || route.steps.some(step => step.maneuver === 'ferry')) {
         throw new ApiError(
           'no_route',

@@ -1,35 +1,55 @@
 import type { MailContent } from '../clients/mail.client.js';
 import type { Language } from '../schemas/common.schemas.js';
 
-function getMessages(code: string, lifetimeMinutes: number) {
-  return {
+export type CodePurpose = 'sign_in' | 'delete_account';
+
+interface CodeMail {
+  code: string;
+  lifetimeMinutes: number;
+  purpose: CodePurpose;
+  language: Language;
+}
+
+function getMessages({ code, lifetimeMinutes, purpose, language }: CodeMail) {
+  const { validity, footer, ...byPurpose } = {
     en: {
-      subject: `${code} is your Lunchward sign-in code`,
-      heading: 'Your sign-in code',
-      instruction: 'Enter this code in Lunchward to sign in.',
+      sign_in: {
+        subject: `${code} is your Lunchward sign-in code`,
+        heading: 'Your sign-in code',
+        instruction: 'Enter this code in Lunchward to sign in.',
+      },
+      delete_account: {
+        subject: `${code} is the code to delete your Lunchward account`,
+        heading: 'Delete your account',
+        instruction:
+          'Enter this code on the web page to delete your account for good.',
+      },
       validity: `It works once and expires in ${lifetimeMinutes} minutes. Don’t share it with anyone.`,
       footer: 'Didn’t ask for a code? You can safely ignore this email.',
     },
     ja: {
-      subject: `Lunchwardのサインインコード: ${code}`,
-      heading: 'サインインコード',
-      instruction: 'Lunchwardにこのコードを入力してサインインしてください。',
+      sign_in: {
+        subject: `Lunchwardのサインインコード: ${code}`,
+        heading: 'サインインコード',
+        instruction: 'Lunchwardにこのコードを入力してサインインしてください。',
+      },
+      delete_account: {
+        subject: `Lunchwardのアカウント削除コード: ${code}`,
+        heading: 'アカウントの削除',
+        instruction:
+          'ウェブページにこのコードを入力すると、アカウントが完全に削除されます。',
+      },
       validity: `コードは${lifetimeMinutes}分間有効で、1回のみ使えます。他の人には教えないでください。`,
       footer: 'お心当たりがない場合は、このメールを破棄してください。',
     },
-  };
+  }[language];
+  return { ...byPurpose[purpose], validity, footer };
 }
 
 /** Uses tables and inline styles, which mail clients support most widely. */
-export function renderSignInMail(
-  code: string,
-  lifetimeMinutes: number,
-  language: Language,
-): MailContent {
-  const { subject, heading, instruction, validity, footer } = getMessages(
-    code,
-    lifetimeMinutes,
-  )[language];
+export function renderCodeMail(mail: CodeMail): MailContent {
+  const { code, language } = mail;
+  const { subject, heading, instruction, validity, footer } = getMessages(mail);
   const html = `<!doctype html>
 <html lang="${language}">
 <head>

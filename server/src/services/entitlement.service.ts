@@ -6,7 +6,7 @@ import type {
 import type { Entitlement } from '../schemas/billing.schemas.js';
 import { DAY_MS, MINUTE_MS } from '../time.js';
 import type { BillingService } from './billing.service.js';
-import { toEntitlement } from './entitlement.js';
+import { getPremiumUntilMs, toEntitlement } from './entitlement.js';
 
 /** Returns true if the period has ended and the store was not queried since, or not recently. */
 function needsRefresh({
@@ -45,6 +45,13 @@ export function createEntitlementService(
 
   return {
     getStoredEntitlement,
+
+    /** Returns the ID of a subscription that grants `userId` Premium now. */
+    findPremiumSubscriptionId(userId: string): string | undefined {
+      return subscriptions
+        .listSubscriptions(userId)
+        .find(subscription => getPremiumUntilMs(subscription) !== null)?.id;
+    },
 
     /** Reads ended periods from the store first, in case a notification was lost. */
     async refreshEntitlement(userId: string): Promise<Entitlement> {

@@ -8,18 +8,21 @@ import { createAppStoreClient } from '../clients/stores/app-store.client.js';
 import { createPlayStoreClient } from '../clients/stores/play-store.client.js';
 import type { Config } from '../config.js';
 import { createCountersRepository } from '../db/repositories/counters.repository.js';
+import { createEmailCodesRepository } from '../db/repositories/email-codes.repository.js';
+import { createHealthRepository } from '../db/repositories/health.repository.js';
 import { createSessionsRepository } from '../db/repositories/sessions.repository.js';
-import { createSignInCodesRepository } from '../db/repositories/sign-in-codes.repository.js';
 import { createSubscriptionsRepository } from '../db/repositories/subscriptions.repository.js';
 import { createUsersRepository } from '../db/repositories/users.repository.js';
 import { createAccountsService } from './accounts.service.js';
 import { createBillingService } from './billing.service.js';
 import { createBudgetService } from './budget.service.js';
 import { createDirectionsService } from './directions.service.js';
+import { createEmailCodesService } from './email-codes.service.js';
 import { createEntitlementService } from './entitlement.service.js';
+import { createHealthService } from './health.service.js';
+import { createKeyedHash } from './keyed-hash.js';
 import { createPhotosService } from './photos.service.js';
 import { createPlacesService } from './places.service.js';
-import { createSignInService } from './sign-in.service.js';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -30,6 +33,7 @@ export function createServices(
 ) {
   const { apiKey, placesUrl, routesUrl } = config.googleMaps;
   const timeoutMs = config.upstreamTimeoutMs;
+  const computeHash = createKeyedHash(config.authSecret);
 
   const counters = createCountersRepository(database);
   const subscriptions = createSubscriptionsRepository(database);
@@ -39,7 +43,11 @@ export function createServices(
     users,
     createSessionsRepository(database),
   );
-  const budgetService = createBudgetService(counters, config.dailyBudgets);
+  const budgetService = createBudgetService(
+    counters,
+    config.dailyBudgets,
+    computeHash,
+  );
   const billingService = createBillingService({
     subscriptions,
     users,
@@ -58,12 +66,12 @@ export function createServices(
       billingService,
       log,
     ),
-    signInService: createSignInService({
-      codes: createSignInCodesRepository(database),
+    healthService: createHealthService(createHealthRepository(database)),
+    emailCodesService: createEmailCodesService({
+      codes: createEmailCodesRepository(database),
       counters,
-      accountsService,
       mailClient: createMailClient(config.mail, timeoutMs),
-      secret: config.authSecret,
+      computeHash,
       limits: config.codeLimits,
     }),
     placesService: createPlacesService(

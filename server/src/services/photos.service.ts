@@ -4,7 +4,7 @@ import type {
 } from '../clients/google-maps/photos.client.js';
 import { ApiError } from '../errors.js';
 import type { Photo } from '../schemas/photos.schemas.js';
-import type { BudgetService } from './budget.service.js';
+import type { BudgetService, Caller } from './budget.service.js';
 
 export function createPhotosService(
   photosClient: PhotosClient,
@@ -13,7 +13,7 @@ export function createPhotosService(
   return {
     /** Uses no budget, since Google does not bill Place Details for `photos` alone. */
     async listPhotos(placeId: string, deadline: AbortSignal): Promise<Photo[]> {
-      const photos = await photosClient.listPhotos(placeId, deadline);
+      const photos = await photosClient.listPhotos(placeId, { deadline });
       if (!photos) {
         throw new ApiError('not_found', 'No place has this placeId');
       }
@@ -23,10 +23,14 @@ export function createPhotosService(
     async getImage(
       ref: string,
       maxWidthPx: number,
+      caller: Caller,
       deadline: AbortSignal,
     ): Promise<Image> {
-      budgetService.consumeBudget('photos');
-      const image = await photosClient.downloadImage(ref, maxWidthPx, deadline);
+      const refundBudget = budgetService.consumeBudget('photos', caller);
+      const image = await photosClient.downloadImage(ref, maxWidthPx, {
+        deadline,
+        onUnbilled: refundBudget,
+      });
       if (!image) {
         throw new ApiError('photo_not_found', 'ref is unknown or has expired');
       }

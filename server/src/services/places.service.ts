@@ -5,7 +5,7 @@ import type {
 } from '../clients/google-maps/places.client.js';
 import { getDistanceM, isInCircle, type Coordinates } from '../geo.js';
 import type { Place, SearchMethod } from '../schemas/places.schemas.js';
-import type { BudgetService } from './budget.service.js';
+import type { BudgetService, Caller } from './budget.service.js';
 import { removeDuplicates } from './place-duplicates.js';
 import { passesFilters } from './place-filters.js';
 
@@ -58,6 +58,7 @@ export function createPlacesService(
   return {
     async searchPlaces(
       { method, searchPoint, ...query }: PlaceSearch,
+      caller: Caller,
       deadline: AbortSignal,
     ): Promise<PlaceSearchResult> {
       // This radius reaches all of the circle, so an unsaturated result is complete.
@@ -67,19 +68,17 @@ export function createPlacesService(
         ...query,
         circle: { center: searchPoint, radiusM },
       };
-      budgetService.consumeBudget('searches');
+      const refundBudget = budgetService.consumeBudget('searches', caller);
+      const call = { deadline, onUnbilled: refundBudget };
 
       if (method === 'open') {
-        const { listings } = await placesClient.searchOpen(
-          upstreamQuery,
-          deadline,
-        );
+        const { listings } = await placesClient.searchOpen(upstreamQuery, call);
         return { ...selectCandidates(listings, query), isComplete: false };
       }
 
       const { listings, isSaturated } = await placesClient.searchNearest(
         upstreamQuery,
-        deadline,
+        call,
       );
       const distancesM = listings.map(listing =>
         getDistanceM(searchPoint, listing),

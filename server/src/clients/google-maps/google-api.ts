@@ -1,10 +1,19 @@
 import Type, { type Static } from 'typebox';
+import { ApiError } from '../../errors.js';
 import type { Coordinates } from '../../geo.js';
 import {
   LatitudeSchema,
   LongitudeSchema,
 } from '../../schemas/common.schemas.js';
 import { fetchUpstream } from '../upstream.js';
+
+const CONNECTION_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+];
 
 export const OptionalString = Type.Optional(Type.String());
 
@@ -31,22 +40,51 @@ interface GoogleRequest {
   body?: object;
 }
 
+export interface GoogleCall {
+  deadline: AbortSignal;
+  /** Called if it is certain that Google does not bill the request. */
+  onUnbilled?: () => void;
+}
+
+/** After any other failure, such as a timeout, Google may have completed the request. */
+function isConnectionFailure(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    CONNECTION_ERROR_CODES.includes(error.details.reason ?? '')
+  );
+}
+
 export function createGoogleRequester(
   serviceName: string,
   baseUrl: string,
   apiKey: string,
 ) {
-  return ({ path, fields, body }: GoogleRequest, deadline: AbortSignal) =>
-    fetchUpstream(serviceName, baseUrl + path, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        'X-Goog-Api-Key': apiKey,
-        ...(fields && { 'X-Goog-FieldMask': fields.join(',') }),
-        ...(body && { 'Content-Type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
-      // Following a redirect would send the API key to another host.
-      redirect: 'error',
-      signal: deadline,
-    });
+  return async (
+    { path, fields, body }: GoogleRequest,
+    { deadline, onUnbilled }: GoogleCall,
+  ) => {
+    try {
+      const response = await fetchUpstream(serviceName, baseUrl + path, {
+        method: body ? 'POST' : 'GET',
+        headers: {
+          'X-Goog-Api-Key': apiKey,
+          ...(fields && { 'X-Goog-FieldMask': fields.join(',') }),
+          ...(body && { 'Content-Type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        // Following a redirect would send the API key to another host.
+        redirect: 'error',
+        signal: deadline,
+      });
+      if (response.status >= 400) {
+        onUnbilled?.();
+      }
+      return response;
+    } catch (error) {
+      if (isConnectionFailure(error)) {
+        onUnbilled?.();
+      }
+      throw error;
+    }
+  };
 }

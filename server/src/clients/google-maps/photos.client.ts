@@ -9,7 +9,7 @@ import {
   readJson,
   type UpstreamResponse,
 } from '../upstream.js';
-import { createGoogleRequester } from './google-api.js';
+import { createGoogleRequester, type GoogleCall } from './google-api.js';
 import { parsePhotos } from './photo.parser.js';
 
 const RASTER_CONTENT_TYPE = /^image\/(jpeg|png|webp|gif|avif)\b/;
@@ -41,11 +41,11 @@ export function createPhotosClient(baseUrl: string, apiKey: string) {
     /** Returns undefined if Google does not know `placeId`. */
     async listPhotos(
       placeId: string,
-      deadline: AbortSignal,
+      call: GoogleCall,
     ): Promise<Photo[] | undefined> {
       const response = await sendRequest(
         { path: `/v1/places/${placeId}`, fields: ['photos'] },
-        deadline,
+        call,
       );
       return isUnknownResource(response)
         ? undefined
@@ -56,16 +56,16 @@ export function createPhotosClient(baseUrl: string, apiKey: string) {
     async downloadImage(
       ref: string,
       maxWidthPx: number,
-      deadline: AbortSignal,
+      call: GoogleCall,
     ): Promise<Image | undefined> {
       const path = `/v1/${ref}/media?maxWidthPx=${maxWidthPx}&skipHttpRedirect=true`;
-      const response = await sendRequest({ path }, deadline);
+      const response = await sendRequest({ path }, call);
       if (isUnknownResource(response)) {
         return undefined;
       }
       const { photoUri } = readJson(response, mediaValidator);
       const image = await fetchUpstream('Photo host', photoUri, {
-        signal: deadline,
+        signal: call.deadline,
       });
       assertSuccess(image);
       if (!RASTER_CONTENT_TYPE.test(image.contentType)) {

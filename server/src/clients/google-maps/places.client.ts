@@ -4,7 +4,11 @@ import { ApiError } from '../../errors.js';
 import type { Circle } from '../../geo.js';
 import type { Language } from '../../schemas/common.schemas.js';
 import { readJson } from '../upstream.js';
-import { createGoogleRequester, toLatLng } from './google-api.js';
+import {
+  createGoogleRequester,
+  toLatLng,
+  type GoogleCall,
+} from './google-api.js';
 import {
   getListingFields,
   parseListing,
@@ -54,7 +58,7 @@ export function createPlacesClient(baseUrl: string, apiKey: string) {
     path: string,
     parameters: object,
     { filters, language }: PlaceQuery,
-    deadline: AbortSignal,
+    call: GoogleCall,
   ): Promise<SearchResult> {
     const request = {
       path,
@@ -65,7 +69,7 @@ export function createPlacesClient(baseUrl: string, apiKey: string) {
         languageCode: language,
       },
     };
-    const response = await sendRequest(request, deadline);
+    const response = await sendRequest(request, call);
     const records = readJson(response, searchValidator).places ?? [];
     const listings = records.flatMap(record => parseListing(record) ?? []);
     if (records.length > 0 && listings.length === 0) {
@@ -79,22 +83,17 @@ export function createPlacesClient(baseUrl: string, apiKey: string) {
 
   return {
     /** Nearby Search: the places in the circle, open or not. */
-    searchNearest(query: PlaceQuery, deadline: AbortSignal) {
+    searchNearest(query: PlaceQuery, call: GoogleCall) {
       const parameters = {
         ...getNearbyTypeFilter(query.filters),
         locationRestriction: toArea(query.circle),
         maxResultCount: MAX_RESULT_COUNT,
       };
-      return searchPlaces(
-        '/v1/places:searchNearby',
-        parameters,
-        query,
-        deadline,
-      );
+      return searchPlaces('/v1/places:searchNearby', parameters, query, call);
     },
 
     /** Text Search: some of the open places in and around the circle. */
-    searchOpen(query: PlaceQuery, deadline: AbortSignal) {
+    searchOpen(query: PlaceQuery, call: GoogleCall) {
       const { minRating } = query.filters;
       // `priceLevels` is not sent because it drops places without a price level.
       const parameters = {
@@ -105,7 +104,7 @@ export function createPlacesClient(baseUrl: string, apiKey: string) {
         minRating: minRating && Math.floor(minRating * 2) / 2,
         pageSize: MAX_RESULT_COUNT,
       };
-      return searchPlaces('/v1/places:searchText', parameters, query, deadline);
+      return searchPlaces('/v1/places:searchText', parameters, query, call);
     },
   };
 }

@@ -5,7 +5,11 @@ import type { Coordinates } from '../../geo.js';
 import type { Language } from '../../schemas/common.schemas.js';
 import type { Route } from '../../schemas/directions.schemas.js';
 import { readJson } from '../upstream.js';
-import { createGoogleRequester, toLatLng } from './google-api.js';
+import {
+  createGoogleRequester,
+  toLatLng,
+  type GoogleCall,
+} from './google-api.js';
 import { GoogleRouteSchema, parseRoute, ROUTE_FIELDS } from './route.parser.js';
 
 const routesValidator = Compile(
@@ -27,7 +31,7 @@ export function createRoutesClient(baseUrl: string, apiKey: string) {
     /** Returns undefined if Google finds no route. */
     async computeWalkingRoute(
       { origin, destination, language }: RouteQuery,
-      deadline: AbortSignal,
+      call: GoogleCall,
     ): Promise<Route | undefined> {
       const request = {
         path: '/directions/v2:computeRoutes',
@@ -42,7 +46,7 @@ export function createRoutesClient(baseUrl: string, apiKey: string) {
           units: 'METRIC',
         },
       };
-      const response = await sendRequest(request, deadline);
+      const response = await sendRequest(request, call);
       const [route] =
         readJson(response, routesValidator).routes?.map(parseRoute) ?? [];
       if (route?.polyline.length === 0) {

@@ -1,55 +1,87 @@
 import type { Database } from 'better-sqlite3';
 
+/** Allows `limit` uses in `windowMs`. */
 export interface Quota {
   key: string;
   limit: number;
-  /** The end of the window if this use starts one. */
+  windowMs: number;
+  /** If true, uses become available again one by one, not all at the end of the window. */
+  isRefilling?: boolean;
+}
+
+interface Counter {
+  count: number;
+  /** `windowMs` after the first use or, for a refilling quota, after the latest. */
   expiresAtMs: number;
+}
+
+export interface Exhaustion {
+  quota: Quota;
+  retryAtMs: number;
 }
 
 export type CountersRepository = ReturnType<typeof createCountersRepository>;
 
+function getCurrentCounter(quota: Quota, stored?: Counter): Counter {
+  const expiresAtMs = Date.now() + quota.windowMs;
+  if (!stored || !quota.isRefilling) {
+    return stored ?? { count: 0, expiresAtMs };
+  }
+  const elapsedMs = expiresAtMs - stored.expiresAtMs;
+  const refilledCount = (quota.limit * elapsedMs) / quota.windowMs;
+  return { count: Math.max(0, stored.count - refilledCount), expiresAtMs };
+}
+
+function getRetryAtMs(
+  { limit, windowMs, isRefilling }: Quota,
+  counter: Counter,
+): number {
+  return isRefilling && limit > 0
+    ? Date.now() + ((counter.count + 1 - limit) * windowMs) / limit
+    : counter.expiresAtMs;
+}
+
 export function createCountersRepository(database: Database) {
-  const selectCounter = database.prepare<
-    [string, number],
-    { count: number; expiresAtMs: number }
-  >(
+  const selectCounter = database.prepare<[string, number], Counter>(
     'SELECT count, expires_at AS expiresAtMs FROM counters WHERE key = ? AND expires_at > ?',
   );
   const replaceCounter = database.prepare<[string, number, number]>(
     'REPLACE INTO counters (key, count, expires_at) VALUES (?, ?, ?)',
   );
   const decrementCounter = database.prepare<[string]>(
-    'UPDATE counters SET count = count - 1 WHERE key = ? AND count > 0',
+    'UPDATE counters SET count = max(0, count - 1) WHERE key = ?',
   );
 
+  const readCounter = (quota: Quota) =>
+    getCurrentCounter(quota, selectCounter.get(quota.key, Date.now()));
+  const isExhausted = (quota: Quota) =>
+    readCounter(quota).count + 1 > quota.limit;
+
   return {
-    /**
-     * Counts one use of every quota. If one is exhausted, counts nothing and
-     * returns the end of its window.
-     */
+    isExhausted,
+
+    /** Counts one use of every quota. If any is exhausted, counts nothing and returns the first. */
     consumeQuotas: database.transaction(
-      (quotas: Quota[]): { exhaustedUntil?: number } => {
-        const counters = quotas.map(quota => ({
-          ...quota,
-          count: 0,
-          ...selectCounter.get(quota.key, Date.now()),
-        }));
-        const exhausted = counters.find(({ count, limit }) => count >= limit);
+      (quotas: Quota[]): Exhaustion | undefined => {
+        const exhausted = quotas.find(isExhausted);
         if (exhausted) {
-          return { exhaustedUntil: exhausted.expiresAtMs };
+          return {
+            quota: exhausted,
+            retryAtMs: getRetryAtMs(exhausted, readCounter(exhausted)),
+          };
         }
-        for (const { key, count, expiresAtMs } of counters) {
-          replaceCounter.run(key, count + 1, expiresAtMs);
+        for (const quota of quotas) {
+          const { count, expiresAtMs } = readCounter(quota);
+          replaceCounter.run(quota.key, count + 1, expiresAtMs);
         }
-        return {};
+        return undefined;
       },
     ),
 
-    refundQuotas(quotas: Quota[]): void {
+    refundQuotas: database.transaction((quotas: Quota[]): void => {
       for (const { key } of quotas) {
         decrementCounter.run(key);
       }
-    },
+    }),
   };
 }

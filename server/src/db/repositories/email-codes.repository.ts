@@ -1,40 +1,36 @@
 import type { Database } from 'better-sqlite3';
 
-interface SignInCode {
-  codeHash: string;
-  attemptCount: number;
+interface StoredCode {
+  nonce: string;
+  expiresAtMs: number;
 }
 
-export type SignInCodesRepository = ReturnType<
-  typeof createSignInCodesRepository
+export type EmailCodesRepository = ReturnType<
+  typeof createEmailCodesRepository
 >;
 
-export function createSignInCodesRepository(database: Database) {
+export function createEmailCodesRepository(database: Database) {
   const replaceRow = database.prepare<[string, string, number]>(
-    'REPLACE INTO sign_in_codes (email_hash, code_hash, expires_at) VALUES (?, ?, ?)',
+    'REPLACE INTO email_codes (id, nonce, expires_at) VALUES (?, ?, ?)',
   );
-  const incrementAttemptCount = database.prepare<[string, number], SignInCode>(
-    `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
-     WHERE email_hash = ? AND expires_at > ?
-     RETURNING code_hash AS codeHash, attempt_count AS attemptCount`,
+  const selectUnexpired = database.prepare<[string, number], StoredCode>(
+    'SELECT nonce, expires_at AS expiresAtMs FROM email_codes WHERE id = ? AND expires_at > ?',
   );
   const deleteRow = database.prepare<[string]>(
-    'DELETE FROM sign_in_codes WHERE email_hash = ?',
+    'DELETE FROM email_codes WHERE id = ?',
   );
 
   return {
-    /** Stores a code in place of any earlier code for the address. */
-    saveCode(emailHash: string, codeHash: string, expiresAtMs: number): void {
-      replaceRow.run(emailHash, codeHash, expiresAtMs);
+    saveCode(id: string, { nonce, expiresAtMs }: StoredCode): void {
+      replaceRow.run(id, nonce, expiresAtMs);
     },
 
-    /** Counts an attempt and returns the updated code, unless none is unexpired. */
-    recordAttempt(emailHash: string): SignInCode | undefined {
-      return incrementAttemptCount.get(emailHash, Date.now());
+    findCode(id: string): StoredCode | undefined {
+      return selectUnexpired.get(id, Date.now());
     },
 
-    deleteCode(emailHash: string): void {
-      deleteRow.run(emailHash);
+    deleteCode(id: string): void {
+      deleteRow.run(id);
     },
   };
 }

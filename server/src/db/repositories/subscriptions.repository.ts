@@ -47,10 +47,10 @@ export function createSubscriptionsRepository(database: Database) {
     'DELETE FROM subscriptions WHERE store = ? AND id = ?',
   );
   const insertReplaced = database.prepare<[Store, string, number]>(
-    'REPLACE INTO replaced_subscriptions (store, id, expires_at) VALUES (?, ?, ?)',
+    'REPLACE INTO replaced_subscriptions (store, id_hash, expires_at) VALUES (?, sha256(?), ?)',
   );
   const selectReplaced = database.prepare<[Store, string]>(
-    'SELECT 1 FROM replaced_subscriptions WHERE store = ? AND id = ?',
+    'SELECT 1 FROM replaced_subscriptions WHERE store = ? AND id_hash = sha256(?)',
   );
 
   return {

@@ -1,4 +1,5 @@
 import type { Database } from 'better-sqlite3';
+import { truncateLog } from '../database.js';
 
 export type UsersRepository = ReturnType<typeof createUsersRepository>;
 
@@ -29,9 +30,10 @@ export function createUsersRepository(database: Database) {
       return selectById.get(userId) !== undefined;
     },
 
-    /** Deletes the user and, by cascade, their sessions and subscriptions. */
+    /** Erases the user and, by cascade, their sessions and subscriptions. */
     deleteUser(userId: string): void {
       deleteRow.run(userId);
+      truncateLog(database);
     },
   };
 }
