@@ -4,6 +4,7 @@ import { findChromium } from './support/findChromium';
 const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 3010);
 const API_PORT = PREVIEW_PORT + 1000;
 const SERVICE_FAILURE_SPEC = 'serviceFailure.spec.ts';
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const viteOptions = '--config dev/preview/vite.config.mts';
 
 export default defineConfig({
@@ -44,12 +45,12 @@ export default defineConfig({
         // Overrides a key in server/.env, so that the tests use the fake city.
         GOOGLE_MAPS_API_KEY: '',
       },
-      url: `http://127.0.0.1:${API_PORT}/health`,
+      url: `${API_URL}/health`,
     },
     {
       command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${PREVIEW_PORT}`,
       cwd: '..',
-      env: { VITE_API_BASE_URL: `http://127.0.0.1:${API_PORT}` },
+      env: { VITE_API_BASE_URL: API_URL },
       port: PREVIEW_PORT,
       timeout: 180_000,
     },

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
-import { DAY_MS, HOUR_MS, toIsoString } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/time';
 import { patchPlaces } from './patchResponse';
 import type { Tour } from './types';
 
@@ -33,7 +33,7 @@ const tourLunch: Tour = async (preview, inspectState) => {
   await preview.openTab('History');
   await inspectState('history-locked', history.lockedTitle);
 
-  await page.clock.setSystemTime(Date.now() + DAY_MS + HOUR_MS);
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
   await page.reload();
   await inspectState('home-next-day', home.earlierLunch);
   await preview.getText(home.earlierLunch).click();

@@ -44,6 +44,12 @@ export function createFormatter(
     return (time: Time) => timeFormat.format(new Date(time));
   }
 
+  function createPlaceTimeFormat(options: Intl.DateTimeFormatOptions) {
+    const formatUtc = createTimeFormat({ ...options, timeZone: 'UTC' });
+    return (timeMs: number, place: Place) =>
+      formatUtc(toPlaceTimeMs(timeMs, place.utcOffsetMinutes));
+  }
+
   const formatInteger = createNumberFormat({ maximumFractionDigits: 0 });
   const formatTenths = createNumberFormat({
     minimumFractionDigits: 1,
@@ -59,7 +65,11 @@ export function createFormatter(
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   } as const;
-  const formatUtcTime = createTimeFormat({ ...clockOptions, timeZone: 'UTC' });
+  const dateOptions = {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  } as const;
 
   const distanceFormatter = createDistanceFormatter(languageTag, units);
 
@@ -99,18 +109,14 @@ export function createFormatter(
     },
 
     formatClockTime: createTimeFormat(clockOptions),
-    formatPlaceTime: (timeMs: number, { utcOffsetMinutes }: Place) =>
-      formatUtcTime(toPlaceTimeMs(timeMs, utcOffsetMinutes)),
+    formatPlaceTime: createPlaceTimeFormat(clockOptions),
     formatLongDay: createTimeFormat({
       weekday: 'long',
       day: 'numeric',
       month: 'long',
     }),
-    formatDate: createTimeFormat({
-      day: 'numeric',
-      month: 'long',
-      year: 'numeric',
-    }),
+    formatDate: createTimeFormat(dateOptions),
+    formatPlaceDate: createPlaceTimeFormat(dateOptions),
     formatMonth: createTimeFormat({ month: 'long', year: 'numeric' }),
     formatRelativeDay: (time: Time, todayMs: number) => {
       switch (differenceInCalendarDays(todayMs, time)) {

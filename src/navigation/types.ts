@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BillingOperation } from '../store/account/billingSlice';
 
 export type PremiumFeature = 'filters' | 'history';
 
@@ -19,7 +20,7 @@ export type RootStackParamList = {
   Filters: undefined;
   /** `feature` is the locked feature that the user came from. */
   Premium: { feature: PremiumFeature } | undefined;
-  SignIn: { nextOperation: 'purchase' | 'restore' };
+  SignIn: { nextOperation: BillingOperation };
   BlockedPlaces: undefined;
   About: undefined;
   Licenses: undefined;

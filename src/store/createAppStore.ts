@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { AppServices } from '../services/types';
+import { addPurchaseRetryListener } from './account/purchaseRetryListener';
 import { addDrawListener } from './draw/drawListener';
 import { addGuidanceListener } from './guidance/guidanceListener';
 import { rootReducer } from './rootReducer';
@@ -16,6 +17,7 @@ export function createAppStore(services: AppServices) {
   });
   addDrawListener(listeners.startListening);
   addGuidanceListener(listeners.startListening);
+  addPurchaseRetryListener(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

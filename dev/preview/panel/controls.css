@@ -77,10 +77,12 @@
 
 .actions {
   display: flex;
+  flex-wrap: wrap;
   gap: 6px;
 
   button {
     flex: 1;
+    white-space: nowrap;
   }
 }
 

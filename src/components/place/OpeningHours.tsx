@@ -53,13 +53,10 @@ function useHoursTexts({ arrivedAt, place }: Visit): {
   detail?: string;
 } {
   const { t } = useTranslation();
-  const { formatDate, formatPlaceTime } = useFormatter();
+  const { formatPlaceDate, formatPlaceTime } = useFormatter();
   const nowMs = useAppSelector(state => state.device.clockMs);
-  const { closesAtMs, day, line } = summarizeHours(
-    place,
-    Date.parse(arrivedAt),
-    nowMs,
-  );
+  const arrivedAtMs = Date.parse(arrivedAt);
+  const { closesAtMs, day, line } = summarizeHours(place, arrivedAtMs, nowMs);
   const hours =
     line &&
     t(day === 'today' ? 'place.hoursToday' : 'place.hoursOnWeekday', {
@@ -74,7 +71,9 @@ function useHoursTexts({ arrivedAt, place }: Visit): {
     return { title: hours ?? t('place.hoursUnavailable') };
   }
   return {
-    title: t('place.hoursOnDate', { date: formatDate(arrivedAt) }),
+    title: t('place.hoursOnDate', {
+      date: formatPlaceDate(arrivedAtMs, place),
+    }),
     detail: hours ?? t('place.hoursNotListed'),
   };
 }

@@ -61,7 +61,6 @@ export function PlaceDetails({
       <View>
         <OpeningHours visit={visit} />
         {place.address ? <InfoRow icon="pin" title={place.address} /> : null}
-        {place.websiteUrl ? <WebsiteRow url={place.websiteUrl} /> : null}
       </View>
       {PlaceMap && (
         <View
@@ -73,6 +72,7 @@ export function PlaceDetails({
           <PlaceMap position={place} colorScheme={colorScheme} />
         </View>
       )}
+      {place.websiteUrl ? <WebsiteRow url={place.websiteUrl} /> : null}
       <AppText variant="caption" color="textSecondary">
         {t('place.disclaimer')}
       </AppText>

@@ -86,7 +86,7 @@ export function PlaceLayout({
       {isFooterFixed && footerView}
       <View
         style={{
-          paddingBottom: Math.max(insets.bottom - spacing.md, spacing.xs),
+          paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
         }}
       >
         <GoogleMapsAttribution />
