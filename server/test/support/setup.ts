@@ -4,10 +4,10 @@ import { fakes, logLines } from './test-app.js';
 
 beforeEach(() => {
   vi.useFakeTimers();
-  Object.assign(fakes.google, createFakeGoogleState());
   logLines.length = 0;
 });
 
 afterEach(() => {
   vi.useRealTimers();
+  Object.assign(fakes.google, createFakeGoogleState());
 });
