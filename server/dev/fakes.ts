@@ -39,6 +39,7 @@ export async function startFakes({
 
   const config: Config = {
     ...DEFAULT_CONFIG,
+    operator: { name: 'Lunchward', email: 'support@lunchward.example' },
     databasePath: ':memory:',
     authSecret: 'development-secret',
     googleMaps: google.config,

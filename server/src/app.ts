@@ -81,6 +81,7 @@ export async function buildApp(
     limitRate: group =>
       createRateLimitHook(app, group, config.ipLimitMultiplier),
     upstreamTimeoutMs: config.upstreamTimeoutMs,
+    operator: config.operator,
   });
   return app;
 }

@@ -4,7 +4,14 @@ import type { MailConfig } from './clients/mail.client.js';
 import type { DailyBudgets } from './services/budget.service.js';
 import type { CodeLimits } from './services/email-codes.service.js';
 
+/** Who runs the service, as the public pages name them. */
+export interface Operator {
+  name: string;
+  email: string;
+}
+
 export interface Config {
+  operator: Operator;
   databasePath: string;
   /** HMAC key for emailed codes and for the addresses in rate limit counters. */
   authSecret: string;

@@ -13,6 +13,8 @@ import {
   type Config,
 } from './config.js';
 
+const EMAIL_PATTERN = /^[^@\s]+@[^@\s]+$/;
+
 const RequiredString = Type.String({ minLength: 1 });
 const defineList = (defaultItems: string[]) =>
   Type.Unsafe<string[]>(
@@ -57,6 +59,8 @@ const EnvironmentSchema = Type.Object({
   GOOGLE_MAPS_API_KEY: RequiredString,
   SMTP_URL: RequiredString,
   MAIL_FROM: RequiredString,
+  OPERATOR_NAME: Type.String({ minLength: 1, default: 'Lunchward' }),
+  OPERATOR_EMAIL: Type.Optional(Type.String({ pattern: EMAIL_PATTERN.source })),
   APP_STORE_ISSUER_ID: RequiredString,
   APP_STORE_KEY_ID: RequiredString,
   APP_STORE_PRIVATE_KEY_PATH: RequiredString,
@@ -112,12 +116,12 @@ function parseSmtpUrl(value: string): string {
   return value;
 }
 
-function parseSender(value: string): string {
-  const [sender, ...others] = addressparser(value);
-  if (!/^[^@\s]+@[^@\s]+$/.test(sender?.address ?? '') || others.length > 0) {
+function parseSenderAddress(value: string): string {
+  const [{ address = '' } = {}, ...others] = addressparser(value);
+  if (!EMAIL_PATTERN.test(address) || others.length > 0) {
     throw new Error(`MAIL_FROM must hold one email address: ${value}`);
   }
-  return value;
+  return address;
 }
 
 function parseTrustedProxies(items: string[]): string[] {
@@ -133,7 +137,12 @@ function parseTrustedProxies(items: string[]): string[] {
 }
 
 export function loadConfig(environment: Environment): Config {
+  const senderAddress = parseSenderAddress(environment.MAIL_FROM);
   return {
+    operator: {
+      name: environment.OPERATOR_NAME,
+      email: environment.OPERATOR_EMAIL ?? senderAddress,
+    },
     databasePath: environment.DATABASE_PATH,
     authSecret: environment.AUTH_SECRET,
     trustedProxies: parseTrustedProxies(environment.TRUSTED_PROXIES),
@@ -152,7 +161,7 @@ export function loadConfig(environment: Environment): Config {
     },
     mail: {
       smtpUrl: parseSmtpUrl(environment.SMTP_URL),
-      from: parseSender(environment.MAIL_FROM),
+      from: environment.MAIL_FROM,
     },
     appStore: {
       productionUrl: 'https://api.storekit.apple.com',

@@ -15,6 +15,12 @@ describe('production configuration', () => {
     expect(loadWith()).toMatchObject(DEFAULT_CONFIG);
   });
 
+  it("gives the sender's address as the operator's by default", () => {
+    expect(
+      loadWith({ MAIL_FROM: 'Sign-in <hello@example.com>' }).operator,
+    ).toEqual({ name: 'Lunchward', email: 'hello@example.com' });
+  });
+
   it('names every missing variable in one error', () => {
     const names = Object.keys(createProductionEnvironment());
 
@@ -47,6 +53,7 @@ describe('production configuration', () => {
     ['SMTP_URL', 'smtp://'],
     ['SMTP_URL', 'smtp://mail.example.com:port'],
     ['SMTP_URL', 'smtps://user:12#34@mail.example.com'],
+    ['OPERATOR_EMAIL', 'example.com'],
     ['MAIL_FROM', 'Lunchward'],
     ['MAIL_FROM', 'a@example.com, b@example.com'],
     ['TRUSTED_PROXIES', 'proxy.example.com'],

@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import type { App } from '../src/routes/types.js';
 import type { ErrorResponse } from '../src/schemas/common.schemas.js';
 import { MINUTE_MS, SECOND_MS } from '../src/time.js';
-import { receiveCode, setUpAccount, signIn } from './support/accounts.js';
+import {
+  getWrongCode,
+  receiveCode,
+  setUpAccount,
+  signIn,
+} from './support/accounts.js';
 import {
   EMAIL,
   expectError,
@@ -12,9 +17,6 @@ import {
   submitCode,
 } from './support/requests.js';
 import { advanceClock, buildTestApp, fakes } from './support/test-app.js';
-
-const getWrongCode = (code?: string) =>
-  code === '000000' ? '111111' : '000000';
 
 async function setUpCode() {
   const app = await buildTestApp();

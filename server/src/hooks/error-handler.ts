@@ -25,11 +25,12 @@ function toErrorResponse(error: FastifyError): ErrorResponse {
   return { code: 'internal_error', message: 'Internal server error' };
 }
 
-export function handleError(
+/** Logs a server fault, sets the status and headers for `error`, and returns the API's body. */
+export function prepareErrorResponse(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): ErrorResponse {
   const { statusCode = 500 } = error;
   // A client that disconnects aborts the deadline, which is not a server fault.
   const isCanceled = error.code === 'upstream_timeout' && reply.raw.destroyed;
@@ -39,5 +40,14 @@ export function handleError(
   if (error instanceof ApiError && error.details.retryAfterS !== undefined) {
     reply.header('Retry-After', error.details.retryAfterS);
   }
-  reply.status(statusCode).send(toErrorResponse(error));
+  reply.status(statusCode);
+  return toErrorResponse(error);
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  reply.send(prepareErrorResponse(error, request, reply));
 }

@@ -1,4 +1,5 @@
 import type { FastifyPluginCallbackTypebox } from '@fastify/type-provider-typebox';
+import type { Operator } from '../config.js';
 import type { RateLimitGroup, RateLimitHook } from '../hooks/rate-limit.js';
 import type { Services } from '../services/index.js';
 
@@ -8,4 +9,5 @@ export type App = Parameters<FastifyPluginCallbackTypebox>[0];
 export interface RouteDependencies extends Services {
   limitRate: (group: RateLimitGroup) => RateLimitHook;
   upstreamTimeoutMs: number;
+  operator: Operator;
 }

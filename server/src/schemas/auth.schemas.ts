@@ -8,7 +8,7 @@ import {
   UPSTREAM_CALL_ERRORS,
 } from './common.schemas.js';
 
-const EmailInputSchema = Type.String({
+export const EmailInputSchema = Type.String({
   maxLength: 254,
   description: 'Case, character width and surrounding spaces are ignored.',
 });

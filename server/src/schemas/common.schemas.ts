@@ -19,8 +19,9 @@ export const LatitudeSchema = Type.Number({ minimum: -90, maximum: 90 });
 export const LongitudeSchema = Type.Number({ minimum: -180, maximum: 180 });
 export const NoContentSchema = Type.Null({ description: 'No content' });
 
+export const LANGUAGES = ['en', 'ja'] as const;
 export const DEFAULT_LANGUAGE = 'en';
-export const LanguageSchema = Type.Enum(['en', 'ja'], {
+export const LanguageSchema = Type.Enum(LANGUAGES, {
   type: 'string',
   description: `Defaults to "${DEFAULT_LANGUAGE}".`,
 });

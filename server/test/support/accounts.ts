@@ -18,6 +18,10 @@ export async function receiveCode(app: App, email = EMAIL): Promise<string> {
   return code;
 }
 
+export function getWrongCode(code?: string): string {
+  return code === '000000' ? '111111' : '000000';
+}
+
 export async function signIn(app: App, email = EMAIL): Promise<Session> {
   const response = await submitCode(app, await receiveCode(app, email), email);
   return response.json<Session>();
