@@ -1,6 +1,6 @@
 // Passes the server's real responses through the app's rule for premium.
-import { expect, test, type APIRequestContext } from '@playwright/test';
-import { randomInt, randomUUID } from 'node:crypto';
+import { expect, type APIRequestContext } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type { SignInMail } from '../dev/devApi';
 import {
   cachedEntitlementSchema,
@@ -13,6 +13,7 @@ import {
 import { DAY_MS, MINUTE_MS, toIsoString } from '../src/domain/time';
 import type { Session, StoreReceipt } from '../src/services/api/accountApi';
 import { API_URL } from './playwright.config';
+import { test } from './support/fixtures';
 import { createEmail } from './support/preview';
 
 const STORE_STATES = [
@@ -24,11 +25,9 @@ const STORE_STATES = [
   { state: 'refunded', status: 'ended', isPremium: false },
 ];
 
-/** Signs a new user in, from a client address with its own rate limits. */
+/** Signs a new user in, and returns the requests that the app makes for them. */
 async function createUser(request: APIRequestContext) {
-  const headers: Record<string, string> = {
-    'X-Forwarded-For': `10.${randomInt(256)}.${randomInt(256)}.1`,
-  };
+  const headers: Record<string, string> = {};
 
   async function sendRequest<Body>(
     method: string,

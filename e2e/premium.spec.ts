@@ -37,6 +37,26 @@ test('a code can still be entered after going back', async ({ preview }) => {
   await expect(preview.getButton('Subscribe')).toBeVisible();
 });
 
+test('the code field shows every digit at 320 px and 200 % text', async ({
+  preview,
+}) => {
+  await preview.page.setViewportSize({ width: 320, height: 568 });
+  // Without a response, the code stays in the field.
+  await preview.page.route('**/auth/verify', () => {});
+  await preview.launchToHome({ fontScale: 2 });
+  await preview.pressButton('Get Premium');
+  await preview.pressButton('Sign in');
+  await preview.phone.getByLabel('Email address').fill(createEmail());
+  await preview.pressButton('Send code');
+
+  await preview.enterCode('000000');
+
+  const overflowPx = await preview.phone
+    .getByLabel('6-digit code')
+    .evaluate(field => field.scrollWidth - field.clientWidth);
+  expect(overflowPx).toBe(0);
+});
+
 test.describe('with a subscription', () => {
   test.beforeEach(async ({ preview }) => {
     await preview.launchToHome();

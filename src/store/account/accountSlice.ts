@@ -15,11 +15,11 @@ export const accountSlice = createSlice({
     codeRequested(state, action: PayloadAction<CodeRequest>) {
       state.codeRequest = action.payload;
     },
-    signedIn: (state, action: PayloadAction<User>) => ({
-      ...SIGNED_OUT_ACCOUNT,
-      user: action.payload,
-      codeRequest: state.codeRequest,
-    }),
+    signedIn(state, action: PayloadAction<User>) {
+      state.user = action.payload;
+      state.entitlement = null;
+      state.hasUnrevokedToken = false;
+    },
     signedOut: (
       _state,
       action: PayloadAction<Pick<Account, 'hasUnrevokedToken'>>,
