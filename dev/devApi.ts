@@ -25,8 +25,11 @@ export function createDevApi(baseUrl: string) {
   const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 
   return {
-    async getLatestMail() {
-      const response = await http.get<SignInMail | null>('/dev/mail/latest');
+    /** Resolves to the latest mail to `email`, or to any address if it is omitted. */
+    async getLatestMail(email?: string) {
+      const response = await http.get<SignInMail | null>('/dev/mail/latest', {
+        params: { email },
+      });
       return response.data;
     },
     async createPurchase(request: PurchaseRequest) {
