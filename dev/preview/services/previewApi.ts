@@ -41,7 +41,7 @@ export function createPreviewApi(
     getPhotoSource: (...args) => api.getPhotoSource(...args),
     async requestSignInCode(email) {
       const result = await sendIfOnline(() => api.requestSignInCode(email));
-      simulator.refreshInbox();
+      simulator.refreshInbox(email.normalize('NFKC').trim());
       return result;
     },
     verifySignInCode: (...args) =>

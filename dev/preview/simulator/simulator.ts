@@ -62,8 +62,10 @@ export function createSimulator(devApi: DevApi) {
     logError,
     logEvent,
     reenterForeground,
-    refreshInbox: () => {
-      devApi.getLatestMail().then(mail => inbox.setState({ mail }), logError);
+    refreshInbox: (email?: string) => {
+      devApi
+        .getLatestMail(email)
+        .then(mail => inbox.setState({ mail }), logError);
     },
     setLocationAccess: (locationAccess: LocationAccess) => {
       settings.setState({ locationAccess });
