@@ -78,7 +78,9 @@ async function writeLicenses(): Promise<void> {
       .flatMap(({ content, notices }) => [
         getLicenseText(content, packageName),
         ...notices,
-      ]);
+      ])
+      // The order in which the versions of one package are found varies between installs.
+      .sort();
     if (texts.length === 0) {
       throw new Error(`Package ${packageName} has no license`);
     }
