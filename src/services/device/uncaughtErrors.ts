@@ -5,7 +5,7 @@ const TERMINATION_DELAY_MS = 500;
 
 /** The part of `HermesInternal` that React Native calls but does not declare. */
 interface RejectionTracking {
-  enablePromiseRejectionTracker(options: {
+  enablePromiseRejectionTracker?(options: {
     allRejections: boolean;
     onUnhandled: (rejectionId: number, error: unknown) => void;
   }): void;
@@ -23,7 +23,7 @@ export function reportUncaughtErrors(
 
   // Hermes has one tracker, which React Native uses for LogBox in a debug build.
   if (!__DEV__) {
-    (HermesInternal as RejectionTracking).enablePromiseRejectionTracker({
+    (HermesInternal as RejectionTracking).enablePromiseRejectionTracker?.({
       allRejections: true,
       onUnhandled: (_rejectionId, error) =>
         reportError(error, 'unhandledRejection'),
