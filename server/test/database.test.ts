@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DATABASE_FILE_SUFFIXES, openDatabase } from '../src/db/database.js';
+import { createCountersRepository } from '../src/db/repositories/counters.repository.js';
 import {
   createSubscriptionsRepository,
   type Subscription,
@@ -57,9 +58,13 @@ describe('the database', () => {
     expect(modes).toEqual([0o600, 0o600, 0o600]);
   });
 
-  it('syncs every commit to the disk', async () => {
+  it('syncs commits to the disk, also after an unsynced write of a counter', async () => {
     const SYNCHRONOUS_FULL = 2;
     const database = await openTestDatabase(createTemporaryPath());
+
+    createCountersRepository(database).consumeQuotas([
+      { key: 'a', limit: 1, windowMs: DAY_MS },
+    ]);
 
     expect(database.pragma('synchronous', { simple: true })).toBe(
       SYNCHRONOUS_FULL,

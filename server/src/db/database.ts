@@ -33,6 +33,25 @@ export async function openDatabase(path: string): Promise<Database> {
   return database;
 }
 
+/**
+ * Returns a transaction that does not block on a disk sync. Its commit survives a
+ * killed process, but a power failure can lose it.
+ */
+export function createUnsyncedTransaction<Input, Result>(
+  database: Database,
+  runStatements: (input: Input) => Result,
+): (input: Input) => Result {
+  const runTransaction = database.transaction(runStatements);
+  return input => {
+    database.pragma('synchronous = NORMAL');
+    try {
+      return runTransaction(input);
+    } finally {
+      database.pragma('synchronous = FULL');
+    }
+  };
+}
+
 /** Empties the write-ahead log, which holds earlier versions of deleted rows. */
 export function truncateLog(database: Database): void {
   database.pragma('wal_checkpoint(TRUNCATE)');

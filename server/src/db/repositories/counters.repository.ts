@@ -1,4 +1,5 @@
 import type { Database } from 'better-sqlite3';
+import { createUnsyncedTransaction } from '../database.js';
 
 /** Allows `limit` uses in `windowMs`. */
 export interface Quota {
@@ -41,6 +42,7 @@ function getRetryAtMs(
     : counter.expiresAtMs;
 }
 
+/** Every Google call writes counters, and losing the latest is harmless, so writes are not synced. */
 export function createCountersRepository(database: Database) {
   const selectCounter = database.prepare<[string, number], Counter>(
     'SELECT count, expires_at AS expiresAtMs FROM counters WHERE key = ? AND expires_at > ?',
@@ -61,7 +63,8 @@ export function createCountersRepository(database: Database) {
     isExhausted,
 
     /** Counts one use of every quota. If any is exhausted, counts nothing and returns the first. */
-    consumeQuotas: database.transaction(
+    consumeQuotas: createUnsyncedTransaction(
+      database,
       (quotas: Quota[]): Exhaustion | undefined => {
         const exhausted = quotas.find(isExhausted);
         if (exhausted) {
@@ -78,10 +81,13 @@ export function createCountersRepository(database: Database) {
       },
     ),
 
-    refundQuotas: database.transaction((quotas: Quota[]): void => {
-      for (const { key } of quotas) {
-        decrementCounter.run(key);
-      }
-    }),
+    refundQuotas: createUnsyncedTransaction(
+      database,
+      (quotas: Quota[]): void => {
+        for (const { key } of quotas) {
+          decrementCounter.run(key);
+        }
+      },
+    ),
   };
 }
