@@ -39,9 +39,9 @@ describe('an App Store receipt', () => {
 
   it.each([
     ['another root', otherSigner.x5c],
-    ['the genuine chain but not its key', signer.x5c],
+    ['the trusted chain but not its key', signer.x5c],
     [
-      'a leaf that the genuine intermediate did not issue',
+      'a leaf that the trusted intermediate did not issue',
       [...otherSigner.x5c.slice(0, 1), ...signer.x5c.slice(1)],
     ],
     ['no chain', []],

@@ -80,7 +80,7 @@ describe('the shared budget', () => {
     expect((await requestRoute(app)).statusCode).toBe(200);
   });
 
-  it('says when the next call becomes available', async () => {
+  it('sets Retry-After to the refill time of one call', async () => {
     const app = await buildTestApp(withBudgets(30));
     await exhaustSharedRoutes(app);
 

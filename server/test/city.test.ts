@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { generatedCity } from '../dev/city/city.js';
+import { getBlockCenter, listBlocks } from '../dev/city/grid.js';
 import {
   describeOpeningHours,
   isOpenNow,
@@ -9,9 +10,12 @@ import { NON_DINING_KINDS, PLACE_KINDS } from '../dev/city/place-kinds.js';
 import { getPlaceName } from '../dev/city/place-name.js';
 import { renderPlacePhoto } from '../dev/city/place-photo.js';
 import { createRouteRecord } from '../dev/google/route-record.js';
+import type { Circle } from '../src/geo.js';
 import { HOUR_MS } from '../src/time.js';
 import { ORIGIN } from './support/requests.js';
 import { buildPlace } from './support/places.js';
+
+const countPlaces = (circle: Circle) => generatedCity.listPlaces(circle).length;
 
 describe.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -54.8, lng: -68.3 }])(
   'the generated city at $lat, $lng',
@@ -52,6 +56,22 @@ describe.each([ORIGIN, { lat: 0, lng: 0 }, { lat: -54.8, lng: -68.3 }])(
         .flatMap(step => step.navigationInstruction.instructions.split('\n'));
 
       expect(lines).toContain('Take the stairs');
+    });
+
+    it('has a block with over 10 places', () => {
+      const counts = places.map(({ location }) =>
+        countPlaces({ center: location, radiusM: 40 }),
+      );
+
+      expect(Math.max(...counts)).toBeGreaterThan(10);
+    });
+
+    it('has an area without places that is 240 m wide', () => {
+      const counts = listBlocks({ center, radiusM: 800 }).map(block =>
+        countPlaces({ center: getBlockCenter(block), radiusM: 120 }),
+      );
+
+      expect(counts).toContain(0);
     });
 
     it('has non-dining businesses', () => {

@@ -35,7 +35,7 @@ describe('limits per network', () => {
     expect((await requestPlaces(app)).statusCode).toBe(200);
   });
 
-  it("refuses a request over the minute's limit and says how long to wait", async () => {
+  it("refuses a request over the minute's limit with Retry-After", async () => {
     const app = await buildTestApp();
     await sendInvalidSearches(app, perMinute);
 

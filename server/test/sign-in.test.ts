@@ -75,7 +75,7 @@ describe('POST /auth/email', () => {
     );
   });
 
-  it('refuses to resend within 30 s and says how long to wait', async () => {
+  it('refuses to resend within 30 s with Retry-After', async () => {
     const { app } = await setUpCode();
     advanceClock(29 * SECOND_MS);
 

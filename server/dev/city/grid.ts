@@ -32,12 +32,16 @@ export function getBlockCenter({ row, column }: Block): Coordinates {
 
 /** Returns the blocks that overlap the bounding box of the circle. */
 export function listBlocks({ center, radiusM }: Circle): Block[] {
-  const radius = Math.ceil(radiusM / BLOCK_SIZE_M);
+  const radiusBlocks = Math.ceil(radiusM / BLOCK_SIZE_M);
   const centerRow = getBlock(center).row;
   const blocks: Block[] = [];
-  for (let row = centerRow - radius; row <= centerRow + radius; row++) {
+  for (
+    let row = centerRow - radiusBlocks;
+    row <= centerRow + radiusBlocks;
+    row++
+  ) {
     const centerColumn = getColumn(row, center.lng);
-    for (let offset = -radius; offset <= radius; offset++) {
+    for (let offset = -radiusBlocks; offset <= radiusBlocks; offset++) {
       blocks.push({ row, column: centerColumn + offset });
     }
   }

@@ -92,15 +92,15 @@ function describeDay(
 /** Returns the end of the current period, which may have started yesterday. */
 function findClosingTime(schedule: Schedule, lng: number): Date | undefined {
   const offsetMs = getUtcOffsetMinutes(lng) * MINUTE_MS;
-  const localNow = Date.now() + offsetMs;
-  const today = localNow - (localNow % DAY_MS);
-  for (const midnight of [today - DAY_MS, today]) {
-    const hour = (localNow - midnight) / HOUR_MS;
-    const period = getPeriods(schedule, new Date(midnight)).find(
+  const localNowMs = Date.now() + offsetMs;
+  const todayStartMs = localNowMs - (localNowMs % DAY_MS);
+  for (const dayStartMs of [todayStartMs - DAY_MS, todayStartMs]) {
+    const hour = (localNowMs - dayStartMs) / HOUR_MS;
+    const period = getPeriods(schedule, new Date(dayStartMs)).find(
       ({ openHour, closeHour }) => openHour <= hour && hour < closeHour,
     );
     if (period) {
-      return new Date(midnight + period.closeHour * HOUR_MS - offsetMs);
+      return new Date(dayStartMs + period.closeHour * HOUR_MS - offsetMs);
     }
   }
   return undefined;

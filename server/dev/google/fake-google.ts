@@ -1,10 +1,10 @@
 import type { FastifyError, FastifyReply, onRequestHookHandler } from 'fastify';
-import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { App } from '../../src/routes/types.js';
 import { generatedCity, type City } from '../city/city.js';
 import { renderPlacePhoto } from '../city/place-photo.js';
 import { startLoopbackServer } from '../loopback-server.js';
 import { applyFieldMask } from './field-mask.js';
+import { fromLatLng } from './lat-lng.js';
 import { toPlaceRecord } from './place-record.js';
 import {
   computeRoutesSchema,
@@ -15,7 +15,7 @@ import {
 } from './request.schemas.js';
 import { createRouteRecord } from './route-record.js';
 import { hasConflictingTypes, searchNearby, searchText } from './search.js';
-import { PLACE_FIELDS, ROUTE_FIELDS, SEARCH_FIELDS } from './vocabulary.js';
+import { PLACE_FIELDS, ROUTE_FIELDS, SEARCH_FIELDS } from './valid-names.js';
 
 const API_KEY = 'fake-google-api-key';
 const HTTP_STATUSES = { INVALID_ARGUMENT: 400, NOT_FOUND: 404, INTERNAL: 500 };
@@ -159,7 +159,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     },
   );
 
-  // Stands in for Google's image host, which takes no API key.
+  // The fake of Google's image host, which takes no API key.
   app.get(
     '/images/:id/:index',
     { schema: photoSchema },

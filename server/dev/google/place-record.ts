@@ -1,4 +1,3 @@
-import { toLatLng } from '../../src/clients/google-maps/google-api.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
 import type { CityPlace } from '../city/city.js';
 import { getCountry } from '../city/countries.js';
@@ -6,8 +5,9 @@ import {
   describeOpeningHours,
   getUtcOffsetMinutes,
 } from '../city/opening-hours.js';
-import { getAddress } from '../city/streets.js';
 import { getPlaceName } from '../city/place-name.js';
+import { getAddress } from '../city/streets.js';
+import { toLatLng } from './lat-lng.js';
 
 const PRICE_LEVEL_NAMES = [
   'FREE',

@@ -1,7 +1,7 @@
 import Type, { type TProperties } from 'typebox';
-import { LatLngSchema } from '../../src/clients/google-maps/google-api.js';
 import { LanguageSchema } from '../../src/schemas/common.schemas.js';
-import { PLACE_TYPES } from './vocabulary.js';
+import { LatLngSchema } from './lat-lng.js';
+import { PLACE_TYPES } from './valid-names.js';
 
 // The subset of Google's requests that the fake implements, with Google's limits.
 

@@ -1,10 +1,10 @@
 import polylineCodec from '@googlemaps/polyline-codec';
-import { toLatLng } from '../../src/clients/google-maps/google-api.js';
 import { getDistanceM, type Coordinates } from '../../src/geo.js';
 import type { Language } from '../../src/schemas/common.schemas.js';
 import { getStreetName } from '../city/streets.js';
 import { planWalk, type Leg } from '../city/walk.js';
 import { createRandom, getCyclicItem } from '../random.js';
+import { toLatLng } from './lat-lng.js';
 
 const WALKING_SPEED_M_PER_S = 1.3;
 const STAIRS_PROBABILITY = 0.06;

@@ -1,8 +1,8 @@
 import type { Static } from 'typebox';
-import { fromLatLng } from '../../src/clients/google-maps/google-api.js';
 import { getDistanceM, type Circle } from '../../src/geo.js';
 import type { City, CityPlace } from '../city/city.js';
 import { isOpenNow } from '../city/opening-hours.js';
+import { fromLatLng } from './lat-lng.js';
 import type {
   searchNearbySchema,
   searchTextSchema,

@@ -102,7 +102,7 @@ export function createPlayStoreClient(
   }
 
   return {
-    // A purchase token is an unsigned secret; `fetchSubscription` shows whether it is genuine.
+    // A purchase token is an unsigned secret; `fetchSubscription` shows whether it is valid.
     verifyReceipt: receipt =>
       Promise.resolve(
         PURCHASE_TOKEN_PATTERN.test(receipt) ? receipt : undefined,
