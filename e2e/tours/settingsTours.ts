@@ -15,7 +15,9 @@ const tourSettings: Tour = async (preview, inspectState) => {
   await preview.getText(settings.aboutDetail).click();
   await inspectState('about', about.dataTitle);
   await preview.pressButton(about.licenses);
-  await inspectState('licenses', 'react-native');
+  await inspectState('licenses', about.licensesIntro);
+  await preview.getText('@babel/runtime').click();
+  await inspectState('license-text', 'MIT License');
 };
 
 const tourPremiumFeatures: Tour = async (preview, inspectState) => {
