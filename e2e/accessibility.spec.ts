@@ -1,24 +1,42 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
+import { test } from './support/fixtures';
 import { testEveryState } from './tours';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+/** Runs in the browser. */
+async function findSeriousViolations(element: Element): Promise<string[]> {
+  const { violations } = await window.axe.run(element, {
+    resultTypes: ['violations'],
+  });
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
 
 testEveryState(
   'axe finds no serious violation in',
-  async ({ page }, stateName) => {
+  async ({ page, phone }, stateName) => {
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      const { violations } = await new AxeBuilder({ page })
-        .include('[data-testid="phone"]')
-        // Without iframes, these only save a second page and the details of passed checks.
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
+      // The app learns of the change in the next frame, and renders it by the one after.
+      await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+      });
 
-      const seriousViolations = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
       expect
-        .soft(seriousViolations, `${stateName}, ${colorScheme}`)
+        .soft(
+          await phone.evaluate(findSeriousViolations),
+          `${stateName}, ${colorScheme}`,
+        )
         .toEqual([]);
     }
   },
