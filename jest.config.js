@@ -12,6 +12,7 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  maxWorkers: '100%',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: {

@@ -5,8 +5,11 @@ import { patchPlaces } from './tours/patchResponse';
 const TAP_INTERVAL_MS = 120;
 
 /** The second tap hits whatever is at the same position by then. */
-async function doubleTap(control: Locator) {
-  await control.hover();
+async function doubleTap(
+  control: Locator,
+  position?: { x: number; y: number },
+) {
+  await control.hover({ position });
   const { clock, mouse } = control.page();
   // The page's clock sets the interval, however busy the machine is.
   await clock.pauseAt(Date.now() + 5000);
@@ -26,7 +29,8 @@ test('a double tap on "Start draw" starts a walk', async ({
   await preview.launchToHome({ hasPoorAccuracy: true });
   await preview.openTab('Navigate');
 
-  await doubleTap(preview.getButton('Start draw'));
+  // "Cancel" appears at this position.
+  await doubleTap(preview.getButton('Start draw'), { x: 260, y: 30 });
   await preview.setPanelSwitch('Poor accuracy', false);
 
   await expect(preview.getButton('Give up')).toBeVisible();

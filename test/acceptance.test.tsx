@@ -36,7 +36,7 @@ function getRequestedRadiusM() {
 describe('first launch with location denied', () => {
   beforeEach(async () => {
     services.permissions.access = 'undetermined';
-    services.permissions.promptAnswer = 'denied';
+    services.permissions.promptResult = 'denied';
     await renderFreshApp(services);
     await pressButton('Allow location');
   });

@@ -7,13 +7,13 @@ export function createFakePermissions(initialAccess: LocationAccess) {
   const fake = {
     access: initialAccess,
     /** What the user chooses when the system prompt appears. */
-    promptAnswer: 'granted' as LocationAccess,
+    promptResult: 'granted' as LocationAccess,
     openSettingsCount: 0,
 
     checkLocationAccess: () => Promise.resolve(fake.access),
     requestLocationAccess() {
       if (fake.access === 'undetermined') {
-        fake.access = fake.promptAnswer;
+        fake.access = fake.promptResult;
       }
       return Promise.resolve(fake.access);
     },

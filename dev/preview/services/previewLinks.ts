@@ -3,7 +3,7 @@ import type { Simulator } from '../simulator/simulator';
 
 const URL_PATTERN = /https?:\/\/\S+/;
 
-/** Shows what a phone would pass to another app. The page never navigates by itself. */
+/** Shows what a phone would pass to another app. It does not navigate. */
 export function createPreviewLinks({
   logEvent,
   systemUi,

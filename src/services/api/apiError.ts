@@ -1,6 +1,6 @@
 import type { components } from '../../generated/apiSchema';
 
-/** 'network_error' covers every request without an answer from the API server, including timeouts. */
+/** 'network_error' covers every request without a response from the API server, including timeouts. */
 export type ApiErrorCode =
   components['schemas']['ErrorResponse']['code'] | 'network_error';
 
