@@ -34,6 +34,22 @@ export function getPoint(
   return { lat, lng: normalizeSignedDegrees(origin.lng + eastDeg) };
 }
 
+export type Offset = [northM: number, eastM: number];
+
+/** Returns where a person who walks through `offsets` is at each second. */
+export function interpolateOffsets(offsets: Offset[]): Offset[] {
+  return offsets.flatMap(([northM, eastM], index) => {
+    const [endNorthM, endEastM] = offsets[index + 1] ?? [northM, eastM];
+    const lengthM = Math.hypot(endNorthM - northM, endEastM - eastM);
+    const durationS = Math.max(1, Math.round(lengthM / WALKING_SPEED_MPS));
+
+    return Array.from({ length: durationS }, (_, elapsedS): Offset => [
+      northM + ((endNorthM - northM) * elapsedS) / durationS,
+      eastM + ((endEastM - eastM) * elapsedS) / durationS,
+    ]);
+  });
+}
+
 /** Builds an accurate fix, taken now, without a course or a speed. */
 export function buildFix(
   { lat, lng }: Coordinates,

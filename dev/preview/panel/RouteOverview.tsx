@@ -9,6 +9,7 @@ const PADDING_PX = 16;
 const STATUS_LABELS = {
   paused: 'Paused',
   walking: 'Walking',
+  walkingBack: 'Walking back',
   offRoute: 'Off route',
 };
 

@@ -5,12 +5,18 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { Icon } from '../Icon';
 import { useObservable } from '../observable';
 import type { Simulator } from '../simulator/simulator';
-import { jumpToArrival, leaveRoute } from '../simulator/walk';
+import {
+  isUnderway,
+  jumpToArrival,
+  leaveRoute,
+  moveAlongPath,
+} from '../simulator/walk';
 import { Card } from './Card';
 import { RouteOverview } from './RouteOverview';
 import { SegmentedControl } from './SegmentedControl';
 import { Switch } from './Switch';
 
+const SKIP_DISTANCE_M = 50;
 const SPEED_OPTIONS = [1, 5, 25].map(value => ({ value, label: `${value}×` }));
 
 export function WalkCard({ simulator }: { simulator: Simulator }) {
@@ -18,7 +24,7 @@ export function WalkCard({ simulator }: { simulator: Simulator }) {
   const settings = useObservable(simulator.settings);
   const guidance = useObservable(simulator.guidance);
   const hasRoute = guidance.isActive && settings.path.length > 0;
-  const isWalking = hasRoute && settings.walkStatus === 'walking';
+  const isWalking = hasRoute && isUnderway(settings);
 
   return (
     <Card title="Walk" icon={faPersonWalking}>
@@ -43,6 +49,22 @@ export function WalkCard({ simulator }: { simulator: Simulator }) {
         <Icon icon={isWalking ? faPause : faPlay} />
         {isWalking ? 'Pause walk' : 'Start walk'}
       </button>
+      <div className="actions">
+        <button
+          disabled={!hasRoute}
+          onClick={() =>
+            setState({ walkStatus: 'walkingBack', startDelayS: 0 })
+          }
+        >
+          Walk back
+        </button>
+        <button
+          disabled={!hasRoute}
+          onClick={() => setState(moveAlongPath(getState(), SKIP_DISTANCE_M))}
+        >
+          Skip {SKIP_DISTANCE_M} m
+        </button>
+      </div>
       <div className="actions">
         <button
           disabled={!hasRoute}

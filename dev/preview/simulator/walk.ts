@@ -16,7 +16,7 @@ export interface Walk {
   /** Index of the first point of `path` that has not been reached. */
   nextPointIndex: number;
   /** 'offRoute' is stationary until the next route arrives. */
-  walkStatus: 'paused' | 'walking' | 'offRoute';
+  walkStatus: 'paused' | 'walking' | 'walkingBack' | 'offRoute';
   /** Remaining time before movement starts. */
   startDelayS: number;
 }
@@ -25,8 +25,12 @@ export function getRemainingPath(walk: Walk): Coordinates[] {
   return [walk.position, ...walk.path.slice(walk.nextPointIndex)];
 }
 
+export function isUnderway({ walkStatus }: Walk): boolean {
+  return walkStatus === 'walking' || walkStatus === 'walkingBack';
+}
+
 export function isMoving(walk: Walk): boolean {
-  return walk.walkStatus === 'walking' && walk.startDelayS === 0;
+  return isUnderway(walk) && walk.startDelayS === 0;
 }
 
 /** Replaces the path. The walk starts if `shouldAutoStart` is set or if it awaited a reroute. */
@@ -50,16 +54,29 @@ export function advanceWalk(
   elapsedS: number,
   speedMps: number,
 ): Walk {
-  if (walk.walkStatus !== 'walking') {
+  if (!isUnderway(walk)) {
     return walk;
   }
   if (walk.startDelayS > 0) {
     return { ...walk, startDelayS: Math.max(0, walk.startDelayS - elapsedS) };
   }
-  return moveAlongPath(walk, elapsedS * speedMps);
+  const move = walk.walkStatus === 'walking' ? moveAlongPath : moveBack;
+  return move(walk, elapsedS * speedMps);
 }
 
-function moveAlongPath(walk: Walk, distanceM: number): Walk {
+function moveBack(walk: Walk, distanceM: number): Walk {
+  return reversePath(moveAlongPath(reversePath(walk), distanceM));
+}
+
+function reversePath(walk: Walk): Walk {
+  return {
+    ...walk,
+    path: [...walk.path].reverse(),
+    nextPointIndex: walk.path.length - walk.nextPointIndex,
+  };
+}
+
+export function moveAlongPath(walk: Walk, distanceM: number): Walk {
   const nextPoint = walk.path[walk.nextPointIndex];
   if (!nextPoint) {
     return { ...walk, walkStatus: 'paused' };

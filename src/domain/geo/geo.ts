@@ -51,6 +51,20 @@ export function getBearingDeg(from: Coordinates, to: Coordinates): number {
   return normalizeDegrees((Math.atan2(east, north) * 180) / Math.PI);
 }
 
+/** Returns the point at `fraction` of the way from `start` to `end`. */
+export function interpolatePoint(
+  start: Coordinates,
+  end: Coordinates,
+  fraction: number,
+): Coordinates {
+  const deltaLng = normalizeSignedDegrees(end.lng - start.lng);
+
+  return {
+    lat: start.lat + fraction * (end.lat - start.lat),
+    lng: normalizeSignedDegrees(start.lng + fraction * deltaLng),
+  };
+}
+
 /** Returns `distanceM <= limitM`, regardless of floating-point error. */
 export function isWithinLimit(distanceM: number, limitM: number): boolean {
   return distanceM <= limitM + DISTANCE_TOLERANCE_M;

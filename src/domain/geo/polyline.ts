@@ -1,5 +1,10 @@
 import type { Coordinates } from './coordinates';
-import { getBearingDeg, getDistanceM, projectOntoSegment } from './geo';
+import {
+  getBearingDeg,
+  getDistanceM,
+  interpolatePoint,
+  projectOntoSegment,
+} from './geo';
 
 export interface Segment {
   start: Coordinates;
@@ -42,6 +47,21 @@ export function buildSegments(polyline: Coordinates[]): Segment[] {
   return nonZeroSegments.length > 0 ? nonZeroSegments : segments.slice(0, 1);
 }
 
+/** Returns the point at `alongM`, or the polyline's end for a larger value. */
+export function getPointAt(segments: Segment[], alongM: number): Coordinates {
+  const segment =
+    segments.find(({ startM, lengthM }) => alongM <= startM + lengthM) ??
+    segments.at(-1);
+  if (segment === undefined) {
+    throw new RangeError('segments must not be empty');
+  }
+  const { start, end, startM, lengthM } = segment;
+
+  return alongM < startM + lengthM
+    ? interpolatePoint(start, end, (alongM - startM) / lengthM)
+    : end;
+}
+
 /**
  * Returns every local minimum of the distance from `position`: one match for
  * each time that the polyline approaches it and moves away again.
@@ -69,6 +89,10 @@ export function findMatches(
   return matches;
 }
 
+export function getMinOffsetM(matches: PolylineMatch[]): number {
+  return Math.min(...matches.map(match => match.offsetM));
+}
+
 /**
  * Selects the match that best fits both the position and `expectedAlongM`,
  * among those whose offset exceeds the smallest by `toleranceM` at most.
@@ -79,7 +103,7 @@ export function selectMatch(
   expectedAlongM: number,
   toleranceM: number,
 ): PolylineMatch {
-  const minOffsetM = Math.min(...matches.map(match => match.offsetM));
+  const minOffsetM = getMinOffsetM(matches);
   const getCost = ({ alongM, offsetM }: PolylineMatch) =>
     offsetM + ALONG_DISTANCE_WEIGHT * Math.abs(alongM - expectedAlongM);
 

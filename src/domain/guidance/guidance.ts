@@ -5,44 +5,71 @@ import {
   isFixFresh,
   type LocationFix,
 } from '../geo/locationFix';
+import { findMatches, getMinOffsetM } from '../geo/polyline';
 import {
-  INITIAL_OFF_ROUTE_STATE,
+  INITIAL_DEPARTURE_STATE,
+  updateDeparture,
+  type DepartureState,
+} from './departure';
+import {
+  INITIAL_DEVIATION_STATE,
+  isChangeConfirmedByTime,
   isOnRoute,
-  isRerouteDue,
-  type OffRouteState,
-} from './offRoute';
-import { findMatches } from '../geo/polyline';
+  updateDeviation,
+  type DeviationState,
+} from './deviation';
+import { isNearPlace } from './lastStretch';
+import type { MeasuredRoute } from './measuredRoute';
 import {
   INITIAL_PROGRESS_STATE,
+  startProgressAt,
   updateProgress,
   type ProgressState,
 } from './progress';
+import {
+  isRerouteDue,
+  type RerouteRequest,
+  type RerouteStatus,
+} from './reroute';
 import {
   INITIAL_ROUTE_END_STATE,
   updateRouteEnd,
   type RouteEndState,
 } from './routeEnd';
-import type { MeasuredRoute } from './measuredRoute';
+import { findRejoinPointM } from './wayBack';
 
 const SIGNAL_TIMEOUT_MS = 30_000;
 
 export interface GuidanceState
-  extends ProgressState, OffRouteState, RouteEndState {
+  extends ProgressState, DepartureState, DeviationState, RouteEndState {
   /** The position to display and to reroute from; not always the latest fix. */
   fix: LocationFix | null;
   isLatestFixInaccurate: boolean;
   /** When the latest fix was received, or the location watcher started. */
   awaitingFixSinceMs: number;
+  isSignalWeak: boolean;
+  /** False while the progress is unknown or may be out of date. */
+  isLocated: boolean;
+  /** The progress at the latest fix that was on the polyline, within its error margin. */
+  exitAtM: number | null;
+  isNearPlace: boolean;
+  rerouteRequest: RerouteRequest | null;
 }
 
 export function createGuidanceState(nowMs: number): GuidanceState {
   return {
     ...INITIAL_PROGRESS_STATE,
-    ...INITIAL_OFF_ROUTE_STATE,
+    ...INITIAL_DEPARTURE_STATE,
+    ...INITIAL_DEVIATION_STATE,
     ...INITIAL_ROUTE_END_STATE,
     fix: null,
     isLatestFixInaccurate: false,
     awaitingFixSinceMs: nowMs,
+    isSignalWeak: false,
+    isLocated: false,
+    exitAtM: null,
+    isNearPlace: false,
+    rerouteRequest: null,
   };
 }
 
@@ -53,25 +80,38 @@ export function applyFix(
   fix: LocationFix,
   nowMs: number,
 ): GuidanceState {
+  const displayedFix = selectFix(state.fix, fix, nowMs);
   const stateWithFix = {
     ...state,
-    fix: selectFix(state.fix, fix, nowMs),
+    fix: displayedFix,
     isLatestFixInaccurate: !isFixAccurate(fix),
     awaitingFixSinceMs: nowMs,
+    isSignalWeak: !isFixAccurate(fix),
+    isLocated: state.isLocated && isFixAccurate(displayedFix),
   };
 
-  return locateOnRoute(stateWithFix, route, destination, nowMs);
+  return locateOnRoute(stateWithFix, route, destination, fix, nowMs);
 }
 
-/** A request that fails needs no further call: it becomes due again by itself. */
-export function recordRerouteRequest(
+/** Applies what depends on time alone. Returns `state` itself if nothing changes. */
+export function applyTime(
   state: GuidanceState,
+  route: MeasuredRoute,
   nowMs: number,
 ): GuidanceState {
-  return { ...state, rerouteRequest: { sentAtMs: nowMs, origin: state.fix } };
+  const { fix, hasStrayed, isSignalWeak, awaitingFixSinceMs } = state;
+  if (isSignalWeak) {
+    return state;
+  }
+  if (nowMs - awaitingFixSinceMs >= SIGNAL_TIMEOUT_MS) {
+    return { ...state, isSignalWeak: true };
+  }
+  return fix && isChangeConfirmedByTime(state, awaitingFixSinceMs, nowMs)
+    ? matchFix({ ...state, hasStrayed: !hasStrayed }, route, fix, nowMs)
+    : state;
 }
 
-/** Switches to the route that the latest reroute request returned. */
+/** Starts on a route that was requested from about `state.fix`, by a draw or a reroute. */
 export function applyNewRoute(
   state: GuidanceState,
   route: MeasuredRoute,
@@ -79,15 +119,20 @@ export function applyNewRoute(
   nowMs: number,
 ): GuidanceState {
   const resetState = {
-    ...state,
+    ...recordRerouteStatus(state, 'succeeded'),
     ...INITIAL_PROGRESS_STATE,
+    ...INITIAL_DEPARTURE_STATE,
+    ...INITIAL_DEVIATION_STATE,
+    exitAtM: null,
+    // However far away the route starts, the user has not strayed from it.
+    approachM: Infinity,
     // The user may have reached the end while the request was in flight.
     routeEndReachedAtMs: state.isAtRouteEnd ? state.routeEndReachedAtMs : null,
-    offRouteSinceMs: null,
-    rerouteOrigin: state.rerouteRequest?.origin ?? state.fix,
   };
 
-  return locateOnRoute(resetState, route, destination, nowMs);
+  return state.fix
+    ? locateOnRoute(resetState, route, destination, state.fix, nowMs)
+    : resetState;
 }
 
 /** Restarts the timers: time without a watcher says nothing about the user. */
@@ -100,58 +145,82 @@ export function resumeGuidance(
     offRouteSinceMs: null,
     isLatestFixInaccurate: false,
     awaitingFixSinceMs: nowMs,
+    isSignalWeak: false,
+    isLocated:
+      state.isLocated && state.fix !== null && isFixFresh(state.fix, nowMs),
   };
 }
 
-/** Returns true if a new route should be requested from `state.fix` now. */
-export function shouldReroute(state: GuidanceState, nowMs: number): boolean {
-  return (
+/** Returns the position from which to request a new route now; null if none is due. */
+export function findRerouteOrigin(
+  state: GuidanceState,
+  nowMs: number,
+): Coordinates | null {
+  const { fix, offRouteSinceMs, rerouteRequest } = state;
+  const isDue =
+    fix !== null &&
     !state.isAtRouteEnd &&
-    state.fix !== null &&
-    isFixAccurate(state.fix) &&
-    isRerouteDue(state, state.fix, nowMs)
-  );
+    !state.isLatestFixInaccurate &&
+    isRerouteDue(offRouteSinceMs, rerouteRequest, fix, nowMs);
+
+  return isDue ? fix : null;
 }
 
-export function isSignalWeak(state: GuidanceState, nowMs: number): boolean {
-  return (
-    state.isLatestFixInaccurate ||
-    nowMs - state.awaitingFixSinceMs >= SIGNAL_TIMEOUT_MS
-  );
+export function recordRerouteRequest(
+  state: GuidanceState,
+  origin: Coordinates,
+  nowMs: number,
+): GuidanceState {
+  return {
+    ...state,
+    rerouteRequest: { sentAtMs: nowMs, origin, status: 'pending' },
+  };
 }
 
-/** Prefers `latest`, unless it is inaccurate and `current` is still good. */
+export function recordRerouteStatus(
+  state: GuidanceState,
+  status: RerouteStatus,
+): GuidanceState {
+  const { rerouteRequest } = state;
+
+  return {
+    ...state,
+    rerouteRequest: rerouteRequest && { ...rerouteRequest, status },
+  };
+}
+
+/** Prefers `latest`, unless it is inaccurate and `current` is accurate and fresh. */
 function selectFix(
   current: LocationFix | null,
   latest: LocationFix,
   nowMs: number,
 ): LocationFix {
-  const isCurrentGood =
+  const isCurrentUsable =
     current !== null && isFixAccurate(current) && isFixFresh(current, nowMs);
 
-  return isCurrentGood && !isFixAccurate(latest) ? current : latest;
+  return isCurrentUsable && !isFixAccurate(latest) ? current : latest;
 }
 
-/** Updates every field that depends on where `state.fix` is on `route`. */
+/** Updates every field that depends on where `fix` is on `route`. */
 function locateOnRoute(
   state: GuidanceState,
   route: MeasuredRoute,
   destination: Coordinates,
+  fix: LocationFix,
   nowMs: number,
 ): GuidanceState {
-  const { fix } = state;
-  if (fix === null) {
-    return state;
-  }
-
   // An inaccurate fix is evidence neither of progress nor of leaving the route.
   const matchedState = isFixAccurate(fix)
     ? matchFix(state, route, fix, nowMs)
     : state;
-
-  return {
+  const nextState = {
     ...matchedState,
     ...updateRouteEnd(matchedState, route, destination, fix, nowMs),
+  };
+
+  return {
+    ...nextState,
+    isNearPlace: isNearPlace(nextState, route, destination, state.fix ?? fix),
   };
 }
 
@@ -161,14 +230,45 @@ function matchFix(
   fix: LocationFix,
   nowMs: number,
 ): GuidanceState {
-  const matches = findMatches(route.segments, fix).filter(isOnRoute);
-  if (matches.length === 0) {
-    return { ...state, offRouteSinceMs: state.offRouteSinceMs ?? nowMs };
+  const errorMarginM = getErrorMarginM(fix);
+  const matches = findMatches(route.segments, fix);
+  const offsetM = getMinOffsetM(matches);
+  const deviation = updateDeviation(state, offsetM, errorMarginM, nowMs);
+  if (deviation.hasStrayed) {
+    const progress = startProgressAt(
+      findRejoinPointM(route, matches, state.exitAtM, fix),
+    );
+    return {
+      ...state,
+      ...deviation,
+      ...progress,
+      ...INITIAL_DEPARTURE_STATE,
+      isLocated: true,
+    };
   }
 
+  const nearMatches = matches.filter(match => isOnRoute(match.offsetM));
+  if (nearMatches.length === 0) {
+    const isApproaching = deviation.contraryFixCount === 0;
+    return {
+      ...state,
+      ...deviation,
+      isLocated: state.isLocated || isApproaching,
+    };
+  }
+
+  const progress = updateProgress(state, route, nearMatches, fix);
+  const departure = updateDeparture(
+    state.isLocated ? state : INITIAL_DEPARTURE_STATE,
+    progress.progressM,
+    fix,
+  );
   return {
     ...state,
-    ...updateProgress(state, route, matches, getErrorMarginM(fix)),
-    offRouteSinceMs: null,
+    ...deviation,
+    ...progress,
+    ...departure,
+    exitAtM: offsetM <= errorMarginM ? progress.progressM : state.exitAtM,
+    isLocated: true,
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { estimateWalkDurationS } from '../draw/walkingTime';
+import { WALKING_SPEED_MPS } from '../draw/walkingTime';
 import { coordinatesSchema, type Coordinates } from '../geo/coordinates';
 import { getErrorMarginM } from '../geo/errorMargin';
 import { getDistanceM } from '../geo/geo';
@@ -63,7 +63,7 @@ export function advanceOdometer(
   const durationS =
     distanceM >= elapsedS * MIN_WALKING_SPEED_MPS
       ? elapsedS
-      : estimateWalkDurationS(distanceM);
+      : distanceM / WALKING_SPEED_MPS;
 
   return {
     ...createOdometer(fix, nowMs),

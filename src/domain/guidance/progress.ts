@@ -1,25 +1,32 @@
-import { getShortestRotationDeg } from '../geo/direction';
+import { getErrorMarginM } from '../geo/errorMargin';
+import type { LocationFix } from '../geo/locationFix';
 import { selectMatch, type PolylineMatch } from '../geo/polyline';
+import { STREET_WIDTH_M } from './deviation';
+import { alignWithCourse, findOppositeMatch } from './mapMatching';
 import { getStepIndex, type MeasuredRoute } from './measuredRoute';
+import {
+  INITIAL_TRAVEL_DIRECTION,
+  updateTravelDirection,
+  type TravelDirection,
+} from './travelDirection';
 
-/** A user on the opposite pavement is about this far from the polyline. */
-const STREET_WIDTH_M = 15;
+/** A larger change between two fixes is a shortcut or a gap in the fixes, not walking. */
+const MAX_CONTINUOUS_PROGRESS_M = 50;
 
-/** Moving back this far, beyond the error margin, is not GPS jitter. */
-const MIN_BACKTRACK_M = 15;
+interface Progress {
+  /** Distance along the polyline. */
+  progressM: number;
+  direction: TravelDirection;
+}
 
-const MIN_OPPOSITE_ANGLE_DEG = 135;
-
-export interface ProgressState {
-  /** Distance along the polyline; null until a fix has been on the route. */
+export interface ProgressState extends Pick<Progress, 'direction'> {
+  /** Null until a fix has been matched to the route. */
   progressM: number | null;
-  /** Highest `progressM` since the last backtrack. */
-  peakProgressM: number;
 }
 
 export const INITIAL_PROGRESS_STATE: ProgressState = {
   progressM: null,
-  peakProgressM: 0,
+  direction: INITIAL_TRAVEL_DIRECTION,
 };
 
 /**
@@ -28,51 +35,51 @@ export const INITIAL_PROGRESS_STATE: ProgressState = {
  * nearer. The first fix goes to the earliest leg that it could be on.
  */
 export function updateProgress(
-  { progressM, peakProgressM }: ProgressState,
+  state: ProgressState,
   route: MeasuredRoute,
   matches: PolylineMatch[],
-  errorMarginM: number,
-): ProgressState {
+  fix: LocationFix,
+): Progress {
+  const errorMarginM = getErrorMarginM(fix);
+  const { progressM } = state;
   if (progressM === null) {
-    return startProgressAt(selectMatch(matches, 0, errorMarginM));
+    return startProgressAt(selectMatch(matches, 0, errorMarginM).alongM);
   }
 
-  const match = selectMatch(matches, progressM, errorMarginM + STREET_WIDTH_M);
+  const isContinuous = ({ alongM }: PolylineMatch) =>
+    Math.abs(alongM - progressM) <= MAX_CONTINUOUS_PROGRESS_M;
+  const nearest = selectMatch(
+    matches,
+    progressM,
+    errorMarginM + STREET_WIDTH_M,
+  );
+  if (!isContinuous(nearest)) {
+    return startProgressAt(nearest.alongM);
+  }
 
-  const isBacktrack =
-    peakProgressM - match.alongM > errorMarginM + MIN_BACKTRACK_M;
-  if (isBacktrack) {
+  const match = alignWithCourse(
+    nearest,
+    matches.filter(isContinuous),
+    route.segments,
+    fix,
+  );
+  const direction = updateTravelDirection(state.direction, match, fix);
+  if (direction.isBackward) {
     // Where the route doubles back, moving backwards on one leg is more likely
     // to be moving forwards on the other.
-    return startProgressAt(
-      findOppositeMatch(matches, match, errorMarginM) ?? match,
-    );
+    const oppositeMatch = findOppositeMatch(matches, match, errorMarginM);
+    return oppositeMatch
+      ? startProgressAt(oppositeMatch.alongM)
+      : { progressM: match.alongM, direction };
   }
 
-  // Only a backtrack returns to an earlier step, so instructions do not flicker.
+  // Noise does not return to an earlier step, so instructions do not flicker.
   const isOnEarlierStep =
     getStepIndex(route, match.alongM) < getStepIndex(route, progressM);
 
-  return {
-    progressM: isOnEarlierStep ? progressM : match.alongM,
-    peakProgressM: Math.max(peakProgressM, match.alongM),
-  };
+  return { progressM: isOnEarlierStep ? progressM : match.alongM, direction };
 }
 
-function startProgressAt({ alongM }: PolylineMatch): ProgressState {
-  return { progressM: alongM, peakProgressM: alongM };
-}
-
-/** Finds a match that runs against `current` and is about as near to the fix. */
-function findOppositeMatch(
-  matches: PolylineMatch[],
-  current: PolylineMatch,
-  errorMarginM: number,
-): PolylineMatch | undefined {
-  return matches.find(
-    ({ offsetM, bearingDeg }) =>
-      offsetM <= current.offsetM + errorMarginM &&
-      Math.abs(getShortestRotationDeg(current.bearingDeg, bearingDeg)) >=
-        MIN_OPPOSITE_ANGLE_DEG,
-  );
+export function startProgressAt(progressM: number): Progress {
+  return { progressM, direction: INITIAL_TRAVEL_DIRECTION };
 }

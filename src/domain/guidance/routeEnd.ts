@@ -1,4 +1,4 @@
-import { hasArrived } from './arrival';
+import { ARRIVAL_RADIUS_M, hasArrived } from './arrival';
 import type { Coordinates } from '../geo/coordinates';
 import { getErrorMarginM } from '../geo/errorMargin';
 import { getDistanceM, isWithinLimit } from '../geo/geo';
@@ -18,7 +18,7 @@ const MAX_REMAINING_ROUTE_M = 50;
 const ARRIVAL_TIMEOUT_MS = 45_000;
 
 export interface RouteEndState {
-  /** True while the user may confirm arrival by hand. */
+  /** True while the user may confirm arrival manually. */
   isAtRouteEnd: boolean;
   /** When the user first reached the end of the current route. */
   routeEndReachedAtMs: number | null;
@@ -44,13 +44,13 @@ export function updateRouteEnd(
   const isOnEarlierLeg =
     state.progressM !== null &&
     route.lengthM - state.progressM > MAX_REMAINING_ROUTE_M;
-  // After a relaunch indoors, an inaccurate fix may be the only kind there is.
-  const isRelaunchedAtPin =
-    state.progressM === null &&
-    isWithinLimit(getDistanceM(fix, destination), ENTRY_DISTANCE_M);
+  // Indoors, a fix at the pin may be too inaccurate for automatic arrival.
+  const isAtPin = isWithinLimit(
+    getDistanceM(fix, destination),
+    ARRIVAL_RADIUS_M,
+  );
   const hasReachedEnd =
-    isRelaunchedAtPin ||
-    (!isOnEarlierLeg && isAtOrPastEnd(fix, routeEnd, destination));
+    isAtPin || (!isOnEarlierLeg && isAtOrPastEnd(fix, routeEnd, destination));
   const routeEndReachedAtMs =
     state.routeEndReachedAtMs ?? (hasReachedEnd ? nowMs : null);
   if (routeEndReachedAtMs === null) {
@@ -64,6 +64,7 @@ export function updateRouteEnd(
   }
 
   const isArrivalExpected =
+    !isAtPin &&
     hasArrived({ ...fix, ...routeEnd }, destination) &&
     nowMs - routeEndReachedAtMs < ARRIVAL_TIMEOUT_MS;
   const isAtRouteEnd =

@@ -24,9 +24,9 @@ function turnTo(headingDeg) {
   return runInApp(() => services.heading.setHeading(headingDeg));
 }
 
-async function getSettledArrowDeg() {
+async function getSettledAngleDeg(testId = 'arrow') {
   await advanceAppTime(SPRING_DURATION_MS);
-  const { transform } = getAnimatedStyle(screen.getByTestId('arrow'));
+  const { transform } = getAnimatedStyle(screen.getByTestId(testId));
   return parseFloat(transform[0].rotate);
 }
 
@@ -35,18 +35,26 @@ it('points the arrow at the bearing minus the heading', async () => {
 
   await turnTo(90);
 
-  expect(await getSettledArrowDeg()).toBeCloseTo(-45, 0);
+  expect(await getSettledAngleDeg()).toBeCloseTo(-45, 0);
+});
+
+it('puts the marker at the direction of the route minus the heading', async () => {
+  await renderWalk(services);
+
+  await turnTo(90);
+
+  expect(await getSettledAngleDeg('route-marker')).toBeCloseTo(-90, 0);
 });
 
 it('takes the shortest rotation across north', async () => {
   await renderWalk(services);
   await turnTo(358);
-  const initialDeg = await getSettledArrowDeg();
+  const initialDeg = await getSettledAngleDeg();
 
   await turnTo(359);
   await turnTo(1);
 
-  expect((await getSettledArrowDeg()) - initialDeg).toBeCloseTo(-3, 0);
+  expect((await getSettledAngleDeg()) - initialDeg).toBeCloseTo(-3, 0);
 });
 
 it('does not spin back during three full turns', async () => {
@@ -56,7 +64,7 @@ it('does not spin back during three full turns', async () => {
     await turnTo(turnedDeg % 360);
   }
 
-  expect(await getSettledArrowDeg()).toBeCloseTo(45 - 1080, 0);
+  expect(await getSettledAngleDeg()).toBeCloseTo(45 - 1080, 0);
 });
 
 it('renders nothing for a heading sample', async () => {
@@ -77,7 +85,7 @@ it('speaks the current clock position when pressed', async () => {
   await pressButton(/^Lunch is at/);
 
   expect(services.screenReader.announceText).toHaveBeenLastCalledWith(
-    "Lunch is at 9 o'clock",
+    "Walk towards 8 o'clock. Lunch is at 9 o'clock",
   );
 });
 
@@ -98,10 +106,36 @@ describe('without a compass', () => {
   it('follows the GPS course while the user walks', async () => {
     await moveTo(services, { ...ORIGIN, courseDeg: 90, speedMps: 1.3 });
 
-    expect(await getSettledArrowDeg()).toBeCloseTo(-45, 0);
+    expect(await getSettledAngleDeg()).toBeCloseTo(-45, 0);
   });
 
   it('gives the direction in words while the user stands', () => {
     expect(screen.getByText('Lunch is to the north-east')).toBeVisible();
   });
+});
+
+describe('when the compass stops sending samples', () => {
+  beforeEach(async () => {
+    await renderWalk(services);
+    await turnTo('silent');
+    await advanceAppTime(2000);
+  });
+
+  it('gives the direction in words after 2 s', () => {
+    expect(screen.getByText('Lunch is to the north-east')).toBeVisible();
+  });
+
+  it('follows the compass again with its next sample', async () => {
+    await turnTo(135);
+
+    expect(screen.getByLabelText("Lunch is at 9 o'clock")).toBeVisible();
+  });
+});
+
+it('claims no relative direction before the first sample', async () => {
+  services.heading.setHeading('silent');
+
+  await renderWalk(services);
+
+  expect(screen.getByLabelText('Lunch is to the north-east')).toBeVisible();
 });

@@ -1,89 +1,99 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ArrowShape } from '../../components/guidance/ArrowShape';
+import { BearingView } from '../../components/guidance/BearingView';
 import { getClockPosition, getCompassPoint } from '../../domain/geo/direction';
+import type { Heading } from '../../hooks/useHeading';
 import { useServices } from '../../hooks/useServices';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
-import { Arrow, Dial, ProgressRing } from './CompassLayers';
-import { useHeading } from './useHeading';
-import { useSpringAngle } from '../../hooks/useSpringAngle';
+import { Dial, ProgressRing } from './CompassLayers';
+import { Halos } from './Halos';
+import { RouteMarker } from './RouteMarker';
+import { useHeadingAtFix } from './useHeadingAtFix';
+import { getWalkColors } from './walkColors';
 
-export function Compass({ walk }: { walk: Walk }) {
+const MIN_SIZE = 176;
+const MIN_MARKER_SIZE = 28;
+const MARKER_SIZE_RATIO = 0.13;
+
+export function Compass({ walk, heading }: { walk: Walk; heading: Heading }) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
-  const { angleDeg: headingDeg, rotateTo: rotateHeading } = useSpringAngle(0);
-  const { angleDeg: bearingDeg, rotateTo: rotateBearing } = useSpringAngle(
-    walk.bearingDeg,
-  );
+  const [size, setSize] = useState(MIN_SIZE);
+  const { bearingDeg, routeBearingDeg, isLastStretch } = walk;
 
-  const latestHeadingDeg = useRef(0);
-  const hasHeading = useHeading(
-    walk,
-    useCallback(
-      (sampleDeg: number) => {
-        latestHeadingDeg.current = sampleDeg;
-        rotateHeading(sampleDeg);
-      },
-      [rotateHeading],
-    ),
-  );
-
-  // The label takes the heading once a fix, since a heading sample must not render.
-  const [labelHeadingDeg, setLabelHeadingDeg] = useState(0);
-  useEffect(() => {
-    rotateBearing(walk.bearingDeg);
-    setLabelHeadingDeg(latestHeadingDeg.current);
-  }, [rotateBearing, walk]);
-
-  const dialStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-headingDeg.get()}deg` }],
-  }));
-  const arrowStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${bearingDeg.get() - headingDeg.get()}deg` }],
-  }));
-
-  function describeDirection(facingDeg: number): string {
-    return hasHeading
-      ? t('navigate.clockDirection', {
-          hour: getClockPosition(walk.bearingDeg - facingDeg),
+  function describeArrow(headingDeg: number | null): string {
+    return headingDeg === null
+      ? t('navigate.compassDirection', {
+          point: t(`compassPoints.${getCompassPoint(bearingDeg)}`),
         })
-      : t('navigate.compassDirection', {
-          point: t(`compassPoints.${getCompassPoint(walk.bearingDeg)}`),
+      : t('navigate.clockDirection', {
+          hour: getClockPosition(bearingDeg - headingDeg),
         });
   }
-  const direction = describeDirection(labelHeadingDeg);
+
+  function announceDirections() {
+    const headingDeg = heading.getLatestDeg();
+    const sentences = [describeArrow(headingDeg)];
+    if (headingDeg !== null && routeBearingDeg !== null) {
+      const hour = getClockPosition(routeBearingDeg - headingDeg);
+      sentences.unshift(t('navigate.clockRouteDirection', { hour }));
+    }
+    screenReader.announceText(sentences.join(t('sentenceSeparator')));
+  }
+
+  const arrowLabel = describeArrow(useHeadingAtFix(heading, walk));
 
   return (
     <>
       <Pressable
         role="button"
-        aria-label={direction}
+        aria-label={arrowLabel}
         accessibilityHint={t('navigate.clockHint')}
-        onPress={() =>
-          screenReader.announceText(describeDirection(latestHeadingDeg.current))
+        onPress={announceDirections}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize(Math.min(layout.width, layout.height))
         }
-        style={styles.compass}
+        style={styles.area}
       >
-        <ProgressRing fraction={walk.completedFraction} />
-        <Animated.View style={[StyleSheet.absoluteFill, dialStyle]}>
-          <Dial />
-        </Animated.View>
-        <Animated.View
-          testID="arrow"
-          style={[
-            StyleSheet.absoluteFill,
-            arrowStyle,
-            !hasHeading && styles.uncertain,
-          ]}
-        >
-          <Arrow />
-        </Animated.View>
+        <View style={[styles.compass, { width: size, height: size }]}>
+          {isLastStretch ? (
+            <Halos distanceM={walk.straightLineM} />
+          ) : (
+            <View style={styles.ring}>
+              <ProgressRing
+                percent={Math.round(100 * walk.completedFraction)}
+              />
+              <Dial headingDeg={heading.animatedDeg} />
+            </View>
+          )}
+          <BearingView
+            testID="arrow"
+            bearingDeg={bearingDeg}
+            heading={heading}
+            style={styles.arrow}
+          >
+            <ArrowShape isOnAccent={isLastStretch} />
+          </BearingView>
+          {routeBearingDeg !== null && (
+            <RouteMarker
+              bearingDeg={routeBearingDeg}
+              heading={heading}
+              size={Math.max(MIN_MARKER_SIZE, MARKER_SIZE_RATIO * size)}
+              walkColors={getWalkColors(walk)}
+            />
+          )}
+        </View>
       </Pressable>
-      {!hasHeading && (
-        <AppText variant="headline" color="linkText" isCentered>
-          {direction}
+      {!heading.isKnown && !heading.isStarting && (
+        <AppText
+          variant="headline"
+          color={isLastStretch ? 'onAccent' : 'linkText'}
+          isCentered
+        >
+          {arrowLabel}
         </AppText>
       )}
     </>
@@ -91,6 +101,15 @@ export function Compass({ walk }: { walk: Walk }) {
 }
 
 const styles = StyleSheet.create({
-  compass: { flexGrow: 1, minHeight: 132, overflow: 'hidden' },
-  uncertain: { opacity: 0.35 },
+  area: {
+    flexGrow: 1,
+    minHeight: MIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  // Out of the layout flow, so that the area that determines its size can shrink.
+  compass: { position: 'absolute' },
+  ring: { position: 'absolute', inset: '5%' },
+  arrow: { position: 'absolute', inset: '21%' },
 });

@@ -1,19 +1,15 @@
-import { memo, useEffect, useId, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
+  useAnimatedStyle,
+  type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { GradientDefinition } from '../../components/GradientFill';
 import { useTheme } from '../../hooks/useTheme';
 
 const RING_RADIUS = 145;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const TICK_OUTER_RADIUS = 121;
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 function buildTicksPath(tickCount: number, tickLength: number): string {
   return Array.from({ length: tickCount }, (_, index) => {
@@ -40,68 +36,58 @@ function Layer({ children }: { children: ReactNode }) {
   );
 }
 
-export function ProgressRing({ fraction }: { fraction: number }) {
+/**
+ * Not animated: on Android, react-native-svg redraws the whole canvas into a
+ * bitmap on the CPU whenever a prop changes.
+ */
+export const ProgressRing = memo(function ProgressRing({
+  percent,
+}: {
+  percent: number;
+}) {
   const { colors } = useTheme();
-  const animatedFraction = useSharedValue(fraction);
-
-  useEffect(() => {
-    animatedFraction.set(withTiming(fraction, { duration: 800 }));
-  }, [animatedFraction, fraction]);
-
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * (1 - animatedFraction.get()),
-  }));
 
   return (
     <Layer>
       <G strokeWidth={7} transform="rotate(-90)">
         <Circle r={RING_RADIUS} stroke={colors.border} />
-        <AnimatedCircle
+        <Circle
           r={RING_RADIUS}
           stroke={colors.accentStart}
           strokeDasharray={[RING_LENGTH, RING_LENGTH]}
-          animatedProps={animatedProps}
+          strokeDashoffset={RING_LENGTH * (1 - percent / 100)}
         />
       </G>
     </Layer>
   );
-}
-
-export const Dial = memo(function Dial() {
-  const { colors } = useTheme();
-
-  return (
-    <Layer>
-      <Circle r={129} fill={colors.surface} />
-      <Path
-        d={buildTicksPath(72, 5)}
-        stroke={colors.textSecondary}
-        opacity={0.5}
-      />
-      <Path
-        d={buildTicksPath(12, 11)}
-        stroke={colors.textSecondary}
-        strokeWidth={1.8}
-      />
-      {/* The letter N. */}
-      <Path d="M-4.5-90v-12l9 12v-12" stroke={colors.error} strokeWidth={2.6} />
-    </Layer>
-  );
 });
 
-export const Arrow = memo(function Arrow() {
-  const gradientId = useId();
-  const paint = `url(#${gradientId})`;
+/** Rotates as a view, which redraws no SVG. */
+export const Dial = memo(function Dial({
+  headingDeg,
+}: {
+  headingDeg: SharedValue<number>;
+}) {
+  const { colors } = useTheme();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-headingDeg.get()}deg` }],
+  }));
 
   return (
-    <Layer>
-      <GradientDefinition id={gradientId} />
-      <Path
-        d="M0-77L41 66 0 40-41 66Z"
-        fill={paint}
-        stroke={paint}
-        strokeWidth={13}
-      />
-    </Layer>
+    <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+      <Layer>
+        <Circle r={129} fill={colors.accentBackground} />
+        <G stroke={colors.linkText} opacity={0.4}>
+          <Path d={buildTicksPath(36, 4)} />
+          <Path d={buildTicksPath(4, 7)} strokeWidth={2} />
+        </G>
+        {/* The letter N. */}
+        <Path
+          d="M-4-98v-10l8 10v-10"
+          stroke={colors.linkText}
+          strokeWidth={2.2}
+        />
+      </Layer>
+    </Animated.View>
   );
 });

@@ -1,10 +1,14 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { abandonDraw } from '../../store/draw/drawThunks';
 
-export function GiveUpButton() {
+export function GiveUpButton({
+  variant = 'destructiveLink',
+  style,
+}: Pick<ComponentProps<typeof Button>, 'variant' | 'style'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirmGiveUp = useConfirmation('giveUp', () =>
@@ -13,7 +17,8 @@ export function GiveUpButton() {
 
   return (
     <Button
-      variant="destructiveLink"
+      variant={variant}
+      style={style}
       label={t('navigate.giveUp')}
       onPress={confirmGiveUp}
     />

@@ -1,82 +1,86 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import {
-  getTurnSide,
-  type Instruction,
-  type InstructionAction,
-} from '../../domain/guidance/instructions';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { BearingView } from '../../components/guidance/BearingView';
+import { ManeuverIcon } from '../../components/guidance/ManeuverIcon';
+import { Icon } from '../../components/Icon';
+import { isCorrection } from '../../domain/guidance/instructions';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Heading } from '../../hooks/useHeading';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTheme } from '../../hooks/useTheme';
-import { formatInstruction } from '../../i18n/formatInstruction';
+import {
+  formatInstruction,
+  type InstructionText,
+} from '../../i18n/formatInstruction';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { radii, spacing } from '../../theme/tokens';
-import { ManeuverIcon } from './ManeuverIcon';
+import { useHeadingAtFix } from './useHeadingAtFix';
+import { getWalkColors } from './walkColors';
 
-interface CardContent {
-  action: InstructionAction;
-  headline: string;
-  detail: string | null;
-  nextAction?: InstructionAction | null;
+interface InstructionCardProps {
+  walk: Walk;
+  heading: Heading;
 }
 
-export function InstructionCard({ walk }: { walk: Walk }) {
+export function InstructionCard({ walk, heading }: InstructionCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatter = useFormatter();
   const isCompact = useIsCompact();
+  const text = formatInstruction(
+    walk,
+    useHeadingAtFix(heading, walk),
+    t,
+    useFormatter(),
+  );
+  const { action } = walk.instruction;
+  const { card, cardFooter } = getWalkColors(walk);
 
-  function getContent(): CardContent {
-    if (walk.isAtRouteEnd) {
-      return {
-        action: 'destination',
-        headline: t('navigate.insideTitle'),
-        detail: t('navigate.insideDetail'),
-      };
-    }
-    if (walk.isLocating) {
-      return {
-        action: 'destination',
-        headline: t('navigate.locatingTitle'),
-        detail: t('navigate.followArrow'),
-      };
-    }
-    const { instruction } = walk;
-    return {
-      ...instruction,
-      headline: formatInstruction(instruction, t, formatter),
-      detail: shortenDetail(instruction),
-    };
+  if (walk.isLastStretch && (action === 'approach' || action === 'route_end')) {
+    return <LastStretchTitle text={text} />;
   }
 
-  const { action, headline, detail, nextAction } = getContent();
-  useAnnouncement(walk.isAtRouteEnd ? headline : null);
+  const icon = <ManeuverIcon action={action} size={isCompact ? 32 : 44} />;
+  const isIconABearing = action === 'depart' || isCorrection(walk.instruction);
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.buttonBackground }]}>
-      <View accessible style={[styles.current, !isCompact && styles.tall]}>
-        <ManeuverIcon action={action} size={isCompact ? 32 : 44} />
+    <View accessible style={[styles.card, { backgroundColor: colors[card] }]}>
+      <View style={[styles.current, isCompact ? styles.short : styles.tall]}>
+        {isIconABearing && walk.routeBearingDeg !== null ? (
+          <BearingView bearingDeg={walk.routeBearingDeg} heading={heading}>
+            {icon}
+          </BearingView>
+        ) : (
+          icon
+        )}
         <View style={styles.text}>
           <AppText
             variant={isCompact ? 'headline' : 'heading'}
             color="onAccent"
             isTabular
           >
-            {headline}
+            {text.headline}
           </AppText>
-          {detail !== null && (
+          {text.detail !== null && (
             <AppText variant={isCompact ? 'detail' : 'body'} color="onAccent">
-              {detail}
+              {text.detail}
             </AppText>
           )}
+          <StairsNote text={text.stairs} />
         </View>
       </View>
-      {nextAction && (
-        <View style={[styles.next, { backgroundColor: colors.buttonShade }]}>
-          <AppText variant="label" color="onAccent">
-            {t(`nextInstructions.${nextAction}`)}
+      {text.next !== null && (
+        <View
+          style={[
+            styles.next,
+            {
+              paddingVertical: isCompact ? spacing.xs : spacing.sm,
+              backgroundColor: colors[cardFooter],
+            },
+          ]}
+        >
+          <AppText variant="label" color="onAccent" isTabular>
+            {text.next}
           </AppText>
         </View>
       )}
@@ -84,11 +88,31 @@ export function InstructionCard({ walk }: { walk: Walk }) {
   );
 }
 
-/** "Turn left onto Market Street" becomes "onto Market Street" below a headline that names the turn. */
-function shortenDetail({ action, detail }: Instruction): string | null {
-  return detail && getTurnSide(action)
-    ? detail.replace(/^\w+ (left|right) (?=(onto|at|toward) )/, '')
-    : detail;
+function LastStretchTitle({ text }: { text: InstructionText }) {
+  return (
+    <View accessible style={[styles.title, !useIsCompact() && styles.tall]}>
+      <AppText variant="title" color="onAccent" isCentered>
+        {text.headline}
+      </AppText>
+      <AppText color="onAccent" isCentered isTabular>
+        {text.detail}
+      </AppText>
+      <StairsNote text={text.stairs} />
+    </View>
+  );
+}
+
+function StairsNote({ text }: { text: string | null }) {
+  return (
+    text !== null && (
+      <View style={styles.stairs}>
+        <Icon name="stairs" color="onAccent" size={14} />
+        <AppText variant="label" color="onAccent">
+          {text}
+        </AppText>
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
@@ -98,9 +122,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  tall: { minHeight: 82 },
+  short: { minHeight: 58 },
+  tall: { minHeight: 76 },
   text: { flex: 1 },
-  next: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  next: { paddingHorizontal: spacing.lg },
+  title: { alignItems: 'center', justifyContent: 'flex-end' },
+  stairs: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

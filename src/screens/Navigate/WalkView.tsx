@@ -1,118 +1,118 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
+import { GradientFill } from '../../components/GradientFill';
 import { Screen } from '../../components/Screen';
-import { StatCard } from '../../components/StatCard';
 import { StateView } from '../../components/StateView';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useHeading } from '../../hooks/useHeading';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useAppSelector } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
 import { selectIsOffline } from '../../store/device/deviceSlice';
-import { recordArrival } from '../../store/draw/drawThunks';
 import { selectWalk, type Walk } from '../../store/guidance/guidanceSelectors';
 import { spacing } from '../../theme/tokens';
 import { Compass } from './Compass';
 import { GiveUpButton } from './GiveUpButton';
 import { InstructionCard } from './InstructionCard';
+import { LockHint } from './LockHint';
+import { WalkActions } from './WalkActions';
+import { getWalkColors } from './walkColors';
+import { WalkDistances } from './WalkDistances';
 
 export function WalkView() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isOffline = useAppSelector(selectIsOffline);
   const walk = useAppSelector(selectWalk);
-  if (!walk) {
-    return null;
-  }
-  if (!walk.hasPosition) {
-    return (
-      <Screen edges={['top']} title={t('screens.Navigate')}>
-        <StateView
-          illustration="satellite"
-          title={t('navigate.locatingTitle')}
-          message={t('navigate.locatingMessage')}
-        >
-          <GiveUpButton />
-        </StateView>
-      </Screen>
-    );
-  }
 
-  return (
-    <Screen edges={['top']}>
-      <InstructionCard walk={walk} />
-      {isOffline && <Banner message={t('navigate.offline')} />}
-      {walk.isSignalWeak && <Banner message={t('navigate.weakSignal')} />}
-      <Compass walk={walk} />
-      <StraightLineDistance distanceM={walk.straightLineM} />
-      {walk.isAtRouteEnd ? (
-        <Button
-          label={t('navigate.confirmArrival')}
-          onPress={() => dispatch(recordArrival())}
-        />
-      ) : (
-        !walk.isLocating && <RemainingWalk walk={walk} />
-      )}
-      <View>
+  return walk ? (
+    <Guidance walk={walk} />
+  ) : (
+    <Screen edges={['top']} title={t('screens.Navigate')}>
+      <StateView
+        illustration="satellite"
+        title={t('instructions.locate')}
+        message={t('navigate.locatingMessage')}
+      >
         <GiveUpButton />
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {[t('navigate.walkingCaution'), ...(walk.warnings ?? [])].join(' ')}
-        </AppText>
-        <GoogleMapsAttribution />
-      </View>
+      </StateView>
     </Screen>
   );
 }
 
-function StraightLineDistance({ distanceM }: { distanceM: number }) {
+function Guidance({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
-  const { value, unit } = useFormatter().formatDistanceParts(distanceM);
+  const isOffline = useAppSelector(selectIsOffline);
+  const heading = useHeading(walk.destination, walk.courseDeg);
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  const { secondaryText } = getWalkColors(walk);
 
-  return (
-    <View accessible>
-      <View style={styles.distance}>
-        <AppText variant={isCompact ? 'title' : 'display'} isTabular>
-          {value}
-        </AppText>
-        <AppText variant="heading" color="textSecondary">
-          {unit}
-        </AppText>
-      </View>
-      <AppText variant="detail" color="textSecondary" isCentered>
-        {t('navigate.straightLine')}
-      </AppText>
+  const caution = (
+    <AppText variant="caption" color={secondaryText}>
+      {t('navigate.walkingCaution')}
+    </AppText>
+  );
+  // In large text, the caution would leave little of the screen to scroll in.
+  const footer = (
+    <View style={styles.footer}>
+      {!isLargeText && caution}
+      <GoogleMapsAttribution isOnDark={walk.isLastStretch} />
     </View>
   );
-}
-
-function RemainingWalk({ walk }: { walk: Walk }) {
-  const { t } = useTranslation();
-  const { formatClockTime, formatDistance, formatDuration } = useFormatter();
-  const { distanceM, durationS } = walk.remaining;
 
   return (
-    <StatCard
-      stats={[
-        { value: formatDistance(distanceM), label: t('navigate.toWalk') },
-        { value: formatDuration(durationS), label: t('navigate.timeLeft') },
-        {
-          value: formatClockTime(walk.arrivalMs),
-          label: t('navigate.arrival'),
-        },
-      ]}
-    />
+    <>
+      {walk.isLastStretch && <LastStretchBackground />}
+      <Screen edges={['top']} footer={footer}>
+        <View
+          style={[styles.content, { gap: isCompact ? spacing.xs : spacing.sm }]}
+        >
+          <InstructionCard walk={walk} heading={heading} />
+          <Compass walk={walk} heading={heading} />
+          <WalkDistances walk={walk} />
+          {isOffline && <Banner message={t('navigate.offline')} />}
+          {walk.isSignalWeak && <Banner message={t('navigate.weakSignal')} />}
+          {walk.instruction.action === 'depart' && <LockHint />}
+          <WalkActions walk={walk} />
+          {walk.warnings.length > 0 && (
+            <AppText variant="caption" color={secondaryText}>
+              {walk.warnings.join(' ')}
+            </AppText>
+          )}
+          {isLargeText && caution}
+        </View>
+      </Screen>
+    </>
   );
 }
 
+const LastStretchBackground = memo(function LastStretchBackground() {
+  const { colors } = useTheme();
+
+  return (
+    <Animated.View
+      entering={FadeIn.reduceMotion(ReduceMotion.Never)}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.buttonBackground },
+      ]}
+    >
+      <StatusBar barStyle="light-content" />
+      <GradientFill colors={[colors.buttonBackground, colors.accentEnd]} />
+    </Animated.View>
+  );
+});
+
 const styles = StyleSheet.create({
-  distance: {
+  content: { flexGrow: 1 },
+  footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     justifyContent: 'center',
-    columnGap: spacing.xs,
+    gap: spacing.sm,
   },
 });

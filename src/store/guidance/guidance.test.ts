@@ -1,8 +1,16 @@
 import { DESTINATION } from '../../../test/builders';
+import { createGpsNoise } from '../../../test/gpsNoise';
 import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
-import { buildRoute, getPoint, ORIGIN } from '../../../test/routeBuilders';
+import {
+  buildRoute,
+  getPoint,
+  interpolateOffsets,
+  ORIGIN,
+} from '../../../test/routeBuilders';
+import { readStoredVisits } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime } from '../../../test/timers';
+import { MINUTE_MS } from '../../domain/time';
 import { abandonDraw } from '../draw/drawThunks';
 import { settingsChanged } from '../settingsSlice';
 import { selectWalk } from './guidanceSelectors';
@@ -55,12 +63,94 @@ describe('turn haptics', () => {
     expect(getPlayedPatterns()).toEqual(['right']);
   });
 
+  it('never repeat with 10 m of noise on each fix', async () => {
+    const addNoise = createGpsNoise(1, 10, 0);
+
+    for (const offset of interpolateOffsets([
+      [0, 0],
+      [150, 0],
+      [150, 200],
+      [300, 200],
+      [300, 260],
+    ])) {
+      services.location.setReading(addNoise(getPoint(...offset)));
+      await advanceTime(1000);
+    }
+
+    expect(getPlayedPatterns()).toEqual(['right', 'left', 'right']);
+  });
+
   it('do not play when the setting is off', async () => {
     store.dispatch(settingsChanged({ haptics: false }));
 
     await walkThrough([130, 0]);
 
     expect(getPlayedPatterns()).toEqual([]);
+  });
+});
+
+it('warns once of a missed turn, and asks for attention when the new route arrives', async () => {
+  await walkThrough(
+    ...interpolateOffsets([
+      [100, 0],
+      [210, 0],
+    ]),
+  );
+
+  expect(getPlayedPatterns()).toEqual(['right', 'wrongWay', 'attention']);
+});
+
+it('cues a turn again after the user has walked back past it', async () => {
+  await walkThrough(
+    ...interpolateOffsets([
+      [100, 0],
+      [145, 0],
+      [100, 0],
+      [130, 0],
+    ]),
+  );
+
+  expect(getPlayedPatterns()).toEqual(['right', 'wrongWay', 'right']);
+});
+
+describe("a visit's distance", () => {
+  async function relaunchAtDestination() {
+    store.killProcess();
+    await advanceTime(7 * MINUTE_MS);
+    services.location.setReading(DESTINATION);
+    await launchStore(services);
+  }
+
+  it('covers the whole route across a crash', async () => {
+    await walkThrough(
+      ...interpolateOffsets([
+        [0, 0],
+        [150, 0],
+      ]),
+    );
+
+    await relaunchAtDestination();
+
+    expect(readStoredVisits(services)).toMatchObject([{ walkedM: 700 }]);
+  });
+
+  it('includes a detour before the app left the foreground', async () => {
+    await walkThrough([100, 0], [0, 0]);
+    services.appState.setForeground(false);
+    await advanceTime();
+
+    await relaunchAtDestination();
+
+    expect(readStoredVisits(services)).toMatchObject([{ walkedM: 200 + 700 }]);
+  });
+
+  it('includes the way to a reroute', async () => {
+    await walkThrough([100, 0], [100, -60]);
+    await advanceTime(10_000);
+
+    await relaunchAtDestination();
+
+    expect(readStoredVisits(services)).toMatchObject([{ walkedM: 160 + 660 }]);
   });
 });
 

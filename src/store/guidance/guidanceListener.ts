@@ -1,37 +1,32 @@
+import { isFixFresh, type LocationFix } from '../../domain/geo/locationFix';
 import { hasArrived } from '../../domain/guidance/arrival';
 import {
   applyFix,
-  isSignalWeak,
+  applyNewRoute,
+  applyTime,
   resumeGuidance,
 } from '../../domain/guidance/guidance';
-import {
-  getTurnSide,
-  isTurnImminent,
-} from '../../domain/guidance/instructions';
 import { advanceOdometer } from '../../domain/guidance/odometer';
-import { isFixFresh, type LocationFix } from '../../domain/geo/locationFix';
 import type { Unsubscribe } from '../../services/types';
 import { fixReceived, selectCanReadLocation } from '../device/deviceSlice';
 import { handleLocationError } from '../device/locationThunks';
 import { selectActiveDraw } from '../draw/drawSelectors';
 import { recordArrival } from '../draw/drawThunks';
-import { playHaptic } from '../playHaptic';
 import { runWhile } from '../runWhile';
 import type { AppThunk, RootState, StartListening } from '../types';
+import { cueInstruction } from './cueInstruction';
 import {
   selectDestination,
   selectMeasuredRoute,
   selectOdometer,
-  selectWalk,
 } from './guidanceSelectors';
 import {
-  instructionCued,
-  selectTracking,
   odometerAdvanced,
-  signalChecked,
+  selectTracking,
   trackingUpdated,
 } from './guidanceSlice';
 import { rerouteIfNeeded } from './rerouteIfNeeded';
+import { saveOdometer } from './saveOdometer';
 
 /** Rerouting and the weak-signal notice depend on elapsed time, also while no fix arrives. */
 const CHECK_INTERVAL_MS = 1000;
@@ -46,9 +41,8 @@ function selectGuidedDrawId(state: RootState): string | null {
 }
 
 function startGuidance(): AppThunk<Unsubscribe> {
-  return (dispatch, getState, { keepAwake, location }) => {
-    const tracking = selectTracking(getState());
-    dispatch(trackingUpdated(resumeGuidance(tracking, Date.now())));
+  return (dispatch, _getState, { keepAwake, location }) => {
+    dispatch(startTracking());
 
     const releaseWakeLock = keepAwake.acquireWakeLock();
     const stopWatcher = location.watchFixes(
@@ -64,7 +58,28 @@ function startGuidance(): AppThunk<Unsubscribe> {
       clearInterval(interval);
       stopWatcher();
       releaseWakeLock();
+      dispatch(saveOdometer());
     };
+  };
+}
+
+/** A new walk starts from the fix of its draw, and so has directions before the next one. */
+function startTracking(): AppThunk {
+  return (dispatch, getState) => {
+    const nowMs = Date.now();
+    const route = selectMeasuredRoute(getState());
+    const destination = selectDestination(getState());
+    const fix = getState().device.latestFix;
+    const tracking = resumeGuidance(selectTracking(getState()), nowMs);
+    const isNewWalk = tracking.fix === null && fix !== null;
+
+    dispatch(
+      trackingUpdated(
+        isNewWalk && route && destination
+          ? applyNewRoute({ ...tracking, fix }, route, destination, nowMs)
+          : tracking,
+      ),
+    );
   };
 }
 
@@ -94,33 +109,12 @@ function handleFix(fix: LocationFix): AppThunk {
 
 function checkGuidance(): AppThunk {
   return (dispatch, getState) => {
-    const isWeak = isSignalWeak(selectTracking(getState()), Date.now());
-    dispatch(signalChecked({ isWeak }));
-    dispatch(cueInstruction());
-    void dispatch(rerouteIfNeeded());
-  };
-}
-
-function cueInstruction(): AppThunk {
-  return (dispatch, getState) => {
-    const { cuedInstruction } = getState().guidance;
-    const walk = selectWalk(getState());
-    if (!walk || walk.isLocating) {
-      return;
-    }
-    const { instruction } = walk;
-    const isImminent = isTurnImminent(instruction);
-    const isAlreadyCued =
-      instruction.stepIndex === cuedInstruction?.stepIndex &&
-      (!isImminent || isTurnImminent(cuedInstruction));
-    if (isAlreadyCued) {
-      return;
-    }
-
-    dispatch(instructionCued(instruction));
-    const turnSide = getTurnSide(instruction.action);
-    if (isImminent && turnSide) {
-      dispatch(playHaptic(turnSide));
+    const route = selectMeasuredRoute(getState());
+    if (route) {
+      const tracking = selectTracking(getState());
+      dispatch(trackingUpdated(applyTime(tracking, route, Date.now())));
+      dispatch(cueInstruction());
+      void dispatch(rerouteIfNeeded());
     }
   };
 }

@@ -1,17 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getWalkingCourseDeg } from '../../domain/geo/direction';
-import { getBearingDeg, getDistanceM } from '../../domain/geo/geo';
-import { getInstruction } from '../../domain/guidance/instructions';
+import { getDistanceM } from '../../domain/geo/geo';
 import {
   getRemainingWalk,
   measureRoute,
 } from '../../domain/guidance/measuredRoute';
-import { selectActiveDraw } from '../draw/drawSelectors';
+import { summarizeWalk } from '../../domain/guidance/walkSummary';
+import { selectLocationAccess } from '../device/deviceSlice';
+import { selectActiveDraw, selectIsWalking } from '../draw/drawSelectors';
 import type { RootState } from '../types';
+import { selectTracking } from './guidanceSlice';
 
 export const selectMeasuredRoute = createSelector(
-  [selectActiveDraw],
-  draw => draw && measureRoute(draw.route),
+  [(state: RootState) => selectActiveDraw(state)?.route],
+  route => route && measureRoute(route),
 );
 
 export const selectDestination = createSelector(
@@ -24,46 +25,41 @@ export function selectOdometer(state: RootState) {
   return draw && (state.guidance.odometer ?? draw.odometer);
 }
 
-/** What the user may know about the active draw; null without one. */
+/** Pocket mode lasts only while there is a walk to guide. */
+export function selectIsPocketMode(state: RootState): boolean {
+  return (
+    state.guidance.isPocketMode &&
+    selectIsWalking(state) &&
+    selectLocationAccess(state) === 'granted'
+  );
+}
+
+/** What the user may know about the active draw; null without one, or without a fix. */
 export const selectWalk = createSelector(
   [
-    selectActiveDraw,
+    selectTracking,
     selectMeasuredRoute,
     selectDestination,
-    (state: RootState) => state.guidance,
+    selectActiveDraw,
     (state: RootState) => state.device.clockMs,
   ],
-  (
-    draw,
-    route,
-    destination,
-    { tracking, isRestored, isSignalWeak },
-    clockMs,
-  ) => {
-    if (!draw || !route || !destination) {
+  (tracking, route, destination, draw, clockMs) => {
+    if (!tracking.fix || !route || !destination || !draw) {
       return null;
     }
-    const { fix, progressM, isAtRouteEnd } = tracking;
-    const position = fix ?? { lat: draw.originLat, lng: draw.originLng };
-    const remaining = getRemainingWalk(route, progressM);
-    const nowMs = Math.max(clockMs, fix?.timestampMs ?? 0);
-    const totalM = draw.odometer.distanceM + route.totalM;
+    const remaining = getRemainingWalk(route, tracking.progressM);
+    const origin = { lat: draw.originLat, lng: draw.originLng };
+    // After a reroute, the way from the origin to the new route counts as completed.
+    const totalM =
+      getDistanceM(origin, route.polyline[0] ?? origin) + route.totalM;
+    const nowMs = Math.max(clockMs, tracking.fix.timestampMs);
 
     return {
+      ...summarizeWalk(tracking, route, destination, tracking.fix),
       destination,
-      bearingDeg: getBearingDeg(position, destination),
-      courseDeg: fix && getWalkingCourseDeg(fix),
-      straightLineM: getDistanceM(position, destination),
-      remaining,
       arrivalMs: nowMs + remaining.durationS * 1000,
       completedFraction: totalM > 0 ? 1 - remaining.distanceM / totalM : 1,
-      instruction: getInstruction(route, progressM),
-      warnings: route.warnings,
-      isAtRouteEnd,
-      /** While true, the instruction and the remaining walk are those of the route's start. */
-      isLocating: isRestored && progressM === null && !isAtRouteEnd,
-      hasPosition: !isRestored || fix !== null,
-      isSignalWeak,
+      warnings: route.warnings ?? [],
     };
   },
 );

@@ -1,28 +1,35 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  EMPTY_CUE_HISTORY,
+  recordCue,
+  type CueHistory,
+} from '../../domain/guidance/cues';
 import {
   createGuidanceState,
   type GuidanceState,
 } from '../../domain/guidance/guidance';
-import type { Instruction } from '../../domain/guidance/instructions';
 import type { Odometer } from '../../domain/guidance/odometer';
-import { drawActivated, drawRerouted } from '../draw/drawSlice';
+import type { WalkSummary } from '../../domain/guidance/walkSummary';
+import {
+  drawActivated,
+  drawRerouted,
+  drawStopped,
+  revealClosed,
+} from '../draw/drawSlice';
 
 interface GuidanceSliceState {
   tracking: GuidanceState;
+  /** Null until the first fix. Only the draw's copy is stored, so that a fix writes nothing. */
   odometer: Odometer | null;
-  isSignalWeak: boolean;
-  /** True for a walk that was loaded from storage, on which the user may be anywhere. */
-  isRestored: boolean;
-  /** Each step has two cues: one as it starts and one as its turn becomes imminent. */
-  cuedInstruction: Instruction | null;
+  cueHistory: CueHistory;
+  isPocketMode: boolean;
 }
 
 const initialState: GuidanceSliceState = {
   tracking: createGuidanceState(0),
   odometer: null,
-  isSignalWeak: false,
-  isRestored: true,
-  cuedInstruction: null,
+  cueHistory: EMPTY_CUE_HISTORY,
+  isPocketMode: false,
 };
 
 export const guidanceSlice = createSlice({
@@ -35,26 +42,34 @@ export const guidanceSlice = createSlice({
     odometerAdvanced(state, action: PayloadAction<Odometer>) {
       state.odometer = action.payload;
     },
-    signalChecked(state, action: PayloadAction<{ isWeak: boolean }>) {
-      state.isSignalWeak = action.payload.isWeak;
+    instructionCued(
+      state,
+      {
+        payload: { walk, nowMs },
+      }: PayloadAction<{ walk: WalkSummary; nowMs: number }>,
+    ) {
+      state.cueHistory = recordCue(state.cueHistory, walk.instruction, nowMs);
     },
-    instructionCued(state, action: PayloadAction<Instruction>) {
-      state.cuedInstruction = action.payload;
+    pocketModeChanged(state, action: PayloadAction<boolean>) {
+      state.isPocketMode = action.payload;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(drawRerouted, state => {
-        state.cuedInstruction = null;
+        state.cueHistory.cueIds = [];
       })
-      .addCase(drawActivated, () => ({ ...initialState, isRestored: false })),
+      .addMatcher(
+        isAnyOf(drawActivated, drawStopped, revealClosed),
+        () => initialState,
+      ),
   selectors: { selectTracking: state => state.tracking },
 });
 
 export const {
   instructionCued,
   odometerAdvanced,
-  signalChecked,
+  pocketModeChanged,
   trackingUpdated,
 } = guidanceSlice.actions;
 export const { selectTracking } = guidanceSlice.selectors;
