@@ -12,12 +12,14 @@ import { FiltersScreen } from '../screens/Filters/FiltersScreen';
 import { ResetButton } from '../screens/Filters/ResetButton';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewer/PhotoViewerScreen';
+import { PocketScreen } from '../screens/Pocket/PocketScreen';
 import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { RevealScreen } from '../screens/Reveal/RevealScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { VisitDetailScreen } from '../screens/VisitDetail/VisitDetailScreen';
 import { selectIsPremium } from '../store/account/accountSelectors';
 import { selectRevealedVisit } from '../store/draw/drawSelectors';
+import { selectIsPocketMode } from '../store/guidance/guidanceSelectors';
 import type { RootState } from '../store/types';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -28,6 +30,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 function selectPhase(state: RootState) {
   if (!state.settings.onboardingDone) {
     return 'onboarding';
+  }
+  if (selectIsPocketMode(state)) {
+    return 'pocket';
   }
   return selectRevealedVisit(state) ? 'reveal' : 'main';
 }
@@ -48,6 +53,16 @@ export function RootNavigator() {
           )}
           {phase === 'main' && (
             <Stack.Screen name="Tabs" component={TabNavigator} />
+          )}
+          {phase === 'pocket' && (
+            <Stack.Screen
+              name="Pocket"
+              component={PocketScreen}
+              options={{
+                autoHideHomeIndicator: true,
+                navigationBarHidden: true,
+              }}
+            />
           )}
           {phase === 'reveal' && (
             <Stack.Screen name="Reveal" component={RevealScreen} />

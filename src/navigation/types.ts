@@ -14,6 +14,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Pocket: undefined;
   Reveal: undefined;
   VisitDetail: { visitId: string };
   PhotoViewer: { visitId: string; index: number };
