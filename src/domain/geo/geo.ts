@@ -75,17 +75,23 @@ export function hasReachedLimit(distanceM: number, limitM: number): boolean {
   return distanceM >= limitM - DISTANCE_TOLERANCE_M;
 }
 
+/** Returns the length of a degree of longitude at `position`, in degrees of latitude. */
+export function getLngScale(position: Coordinates): number {
+  return Math.cos(toRadians(position.lat));
+}
+
 /**
  * Finds the point of a segment that is nearest to `position`. The earth is
  * treated as flat around `position`, which is accurate at walking distances.
+ * A caller with many segments passes `lngScale`, which is costly to compute.
  */
 export function projectOntoSegment(
   position: Coordinates,
   start: Coordinates,
   end: Coordinates,
+  lngScale = getLngScale(position),
 ): SegmentProjection {
   // Both axes are in degrees of latitude, with `start` as the origin.
-  const lngScale = Math.cos(toRadians(position.lat));
   const endX = normalizeSignedDegrees(end.lng - start.lng) * lngScale;
   const endY = end.lat - start.lat;
   const x = normalizeSignedDegrees(position.lng - start.lng) * lngScale;

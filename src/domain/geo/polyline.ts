@@ -2,6 +2,7 @@ import type { Coordinates } from './coordinates';
 import {
   getBearingDeg,
   getDistanceM,
+  getLngScale,
   interpolatePoint,
   projectOntoSegment,
 } from './geo';
@@ -72,11 +73,17 @@ export function findMatches(
 ): PolylineMatch[] {
   const matches: PolylineMatch[] = [];
   const lastSegment = segments.at(-1);
+  const lngScale = getLngScale(position);
   let wasApproaching = true;
 
   for (const segment of segments) {
     const { start, end, startM, lengthM, bearingDeg } = segment;
-    const { fraction, offsetM } = projectOntoSegment(position, start, end);
+    const { fraction, offsetM } = projectOntoSegment(
+      position,
+      start,
+      end,
+      lngScale,
+    );
     // A segment approaches `position` up to `fraction` and moves away after it.
     const hasApproached = wasApproaching || fraction > 0;
     const isStillApproaching = fraction === 1 && segment !== lastSegment;
@@ -90,7 +97,10 @@ export function findMatches(
 }
 
 export function getMinOffsetM(matches: PolylineMatch[]): number {
-  return Math.min(...matches.map(match => match.offsetM));
+  return matches.reduce(
+    (minM, { offsetM }) => Math.min(minM, offsetM),
+    Infinity,
+  );
 }
 
 /**

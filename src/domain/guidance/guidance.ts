@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getErrorMarginM } from '../geo/errorMargin';
+import { getDistanceM } from '../geo/geo';
 import {
   isFixAccurate,
   isFixFresh,
@@ -18,11 +19,10 @@ import {
   updateDeviation,
   type DeviationState,
 } from './deviation';
-import { isNearPlace } from './lastStretch';
+import { getWalkToPlaceM, isNearPlace } from './lastStretch';
 import type { MeasuredRoute } from './measuredRoute';
 import {
   INITIAL_PROGRESS_STATE,
-  startProgressAt,
   updateProgress,
   type ProgressState,
 } from './progress';
@@ -36,12 +36,14 @@ import {
   updateRouteEnd,
   type RouteEndState,
 } from './routeEnd';
+import { INITIAL_TRAVEL_DIRECTION } from './travelDirection';
 import { findRejoinPointM } from './wayBack';
 
 const SIGNAL_TIMEOUT_MS = 30_000;
 
-export interface GuidanceState
-  extends ProgressState, DepartureState, DeviationState, RouteEndState {
+export interface GuidanceState extends ProgressState, RouteEndState {
+  departure: DepartureState;
+  deviation: DeviationState;
   /** The position to display and to reroute from; not always the latest fix. */
   fix: LocationFix | null;
   isLatestFixInaccurate: boolean;
@@ -59,9 +61,9 @@ export interface GuidanceState
 export function createGuidanceState(nowMs: number): GuidanceState {
   return {
     ...INITIAL_PROGRESS_STATE,
-    ...INITIAL_DEPARTURE_STATE,
-    ...INITIAL_DEVIATION_STATE,
     ...INITIAL_ROUTE_END_STATE,
+    departure: INITIAL_DEPARTURE_STATE,
+    deviation: INITIAL_DEVIATION_STATE,
     fix: null,
     isLatestFixInaccurate: false,
     awaitingFixSinceMs: nowMs,
@@ -99,16 +101,18 @@ export function applyTime(
   route: MeasuredRoute,
   nowMs: number,
 ): GuidanceState {
-  const { fix, hasStrayed, isSignalWeak, awaitingFixSinceMs } = state;
+  const { fix, deviation, isSignalWeak, awaitingFixSinceMs } = state;
   if (isSignalWeak) {
     return state;
   }
   if (nowMs - awaitingFixSinceMs >= SIGNAL_TIMEOUT_MS) {
     return { ...state, isSignalWeak: true };
   }
-  return fix && isChangeConfirmedByTime(state, awaitingFixSinceMs, nowMs)
-    ? matchFix({ ...state, hasStrayed: !hasStrayed }, route, fix, nowMs)
-    : state;
+  if (fix && isChangeConfirmedByTime(deviation, awaitingFixSinceMs, nowMs)) {
+    const confirmed = { ...deviation, hasStrayed: !deviation.hasStrayed };
+    return matchFix({ ...state, deviation: confirmed }, route, fix, nowMs);
+  }
+  return state;
 }
 
 /** Starts on a route that was requested from about `state.fix`, by a draw or a reroute. */
@@ -121,11 +125,10 @@ export function applyNewRoute(
   const resetState = {
     ...recordRerouteStatus(state, 'succeeded'),
     ...INITIAL_PROGRESS_STATE,
-    ...INITIAL_DEPARTURE_STATE,
-    ...INITIAL_DEVIATION_STATE,
-    exitAtM: null,
+    departure: INITIAL_DEPARTURE_STATE,
     // However far away the route starts, the user has not strayed from it.
-    approachM: Infinity,
+    deviation: { ...INITIAL_DEVIATION_STATE, approachM: Infinity },
+    exitAtM: null,
     // The user may have reached the end while the request was in flight.
     routeEndReachedAtMs: state.isAtRouteEnd ? state.routeEndReachedAtMs : null,
   };
@@ -142,7 +145,7 @@ export function resumeGuidance(
 ): GuidanceState {
   return {
     ...state,
-    offRouteSinceMs: null,
+    deviation: { ...state.deviation, offRouteSinceMs: null },
     isLatestFixInaccurate: false,
     awaitingFixSinceMs: nowMs,
     isSignalWeak: false,
@@ -156,12 +159,12 @@ export function findRerouteOrigin(
   state: GuidanceState,
   nowMs: number,
 ): Coordinates | null {
-  const { fix, offRouteSinceMs, rerouteRequest } = state;
+  const { fix, deviation, rerouteRequest } = state;
   const isDue =
     fix !== null &&
     !state.isAtRouteEnd &&
     !state.isLatestFixInaccurate &&
-    isRerouteDue(offRouteSinceMs, rerouteRequest, fix, nowMs);
+    isRerouteDue(deviation.offRouteSinceMs, rerouteRequest, fix, nowMs);
 
   return isDue ? fix : null;
 }
@@ -213,14 +216,23 @@ function locateOnRoute(
   const matchedState = isFixAccurate(fix)
     ? matchFix(state, route, fix, nowMs)
     : state;
-  const nextState = {
-    ...matchedState,
-    ...updateRouteEnd(matchedState, route, destination, fix, nowMs),
-  };
+  const { isAtRouteEnd, routeEndReachedAtMs } = updateRouteEnd(
+    matchedState,
+    route,
+    destination,
+    fix,
+    nowMs,
+  );
+  const { progressM } = matchedState;
+  const toPlaceM = isAtRouteEnd
+    ? getDistanceM(state.fix ?? fix, destination)
+    : getWalkToPlaceM(route, progressM ?? 0, destination);
 
   return {
-    ...nextState,
-    isNearPlace: isNearPlace(nextState, route, destination, state.fix ?? fix),
+    ...matchedState,
+    isAtRouteEnd,
+    routeEndReachedAtMs,
+    isNearPlace: isNearPlace(toPlaceM, state.isNearPlace),
   };
 }
 
@@ -233,16 +245,19 @@ function matchFix(
   const errorMarginM = getErrorMarginM(fix);
   const matches = findMatches(route.segments, fix);
   const offsetM = getMinOffsetM(matches);
-  const deviation = updateDeviation(state, offsetM, errorMarginM, nowMs);
+  const deviation = updateDeviation(
+    state.deviation,
+    offsetM,
+    errorMarginM,
+    nowMs,
+  );
   if (deviation.hasStrayed) {
-    const progress = startProgressAt(
-      findRejoinPointM(route, matches, state.exitAtM, fix),
-    );
     return {
       ...state,
-      ...deviation,
-      ...progress,
-      ...INITIAL_DEPARTURE_STATE,
+      deviation,
+      progressM: findRejoinPointM(route, matches, state.exitAtM, fix),
+      direction: INITIAL_TRAVEL_DIRECTION,
+      departure: INITIAL_DEPARTURE_STATE,
       isLocated: true,
     };
   }
@@ -250,25 +265,23 @@ function matchFix(
   const nearMatches = matches.filter(match => isOnRoute(match.offsetM));
   if (nearMatches.length === 0) {
     const isApproaching = deviation.contraryFixCount === 0;
-    return {
-      ...state,
-      ...deviation,
-      isLocated: state.isLocated || isApproaching,
-    };
+    return { ...state, deviation, isLocated: state.isLocated || isApproaching };
   }
 
-  const progress = updateProgress(state, route, nearMatches, fix);
-  const departure = updateDeparture(
-    state.isLocated ? state : INITIAL_DEPARTURE_STATE,
-    progress.progressM,
+  const { progressM, direction } = updateProgress(
+    state,
+    route,
+    nearMatches,
     fix,
   );
+  const departure = state.isLocated ? state.departure : INITIAL_DEPARTURE_STATE;
   return {
     ...state,
-    ...deviation,
-    ...progress,
-    ...departure,
-    exitAtM: offsetM <= errorMarginM ? progress.progressM : state.exitAtM,
+    deviation,
+    progressM,
+    direction,
+    departure: updateDeparture(departure, progressM, fix),
+    exitAtM: offsetM <= errorMarginM ? progressM : state.exitAtM,
     isLocated: true,
   };
 }

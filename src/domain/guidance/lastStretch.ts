@@ -1,25 +1,21 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceM } from '../geo/geo';
 import type { MeasuredRoute } from './measuredRoute';
-import type { ProgressState } from './progress';
-import type { RouteEndState } from './routeEnd';
 
 const ENTRY_DISTANCE_M = 80;
 const EXIT_DISTANCE_M = 120;
 
-/** Returns true if little is left to walk: along the route, and from its end to the place. */
-export function isNearPlace(
-  state: ProgressState & RouteEndState & { isNearPlace: boolean },
+/** Returns the distance along the rest of `route`, and from its end to `destination`. */
+export function getWalkToPlaceM(
   route: MeasuredRoute,
+  progressM: number,
   destination: Coordinates,
-  position: Coordinates,
-): boolean {
+): number {
   const routeEnd = route.polyline.at(-1) ?? destination;
-  const remainingM = state.isAtRouteEnd
-    ? getDistanceM(position, destination)
-    : route.lengthM -
-      (state.progressM ?? 0) +
-      getDistanceM(routeEnd, destination);
 
-  return remainingM <= (state.isNearPlace ? EXIT_DISTANCE_M : ENTRY_DISTANCE_M);
+  return route.lengthM - progressM + getDistanceM(routeEnd, destination);
+}
+
+export function isNearPlace(toPlaceM: number, wasNear: boolean): boolean {
+  return toPlaceM <= (wasNear ? EXIT_DISTANCE_M : ENTRY_DISTANCE_M);
 }

@@ -84,13 +84,13 @@ describe('progress', () => {
     expect(walk.getInstruction().stepIndex).toBe(2);
   });
 
-  it('moves up to a corner that the course shows the user has turned', () => {
-    const walk = startWalk(CORNER);
+  it('is in the bend of a hairpin while the course runs across its legs', () => {
+    const walk = startWalk(HAIRPIN);
     walk.sendFix([90, 0]);
 
     walk.sendFix([92, 0], 5, { courseDeg: 90, speedMps: 1.3 });
 
-    expect(walk.getState().progressM).toBeCloseTo(100);
+    expect(walk.getState().progressM).toBeCloseTo(104);
   });
 
   it('still shows a turn 25 m ahead from the opposite pavement', () => {

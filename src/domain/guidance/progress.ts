@@ -2,7 +2,7 @@ import { getErrorMarginM } from '../geo/errorMargin';
 import type { LocationFix } from '../geo/locationFix';
 import { selectMatch, type PolylineMatch } from '../geo/polyline';
 import { STREET_WIDTH_M } from './deviation';
-import { alignWithCourse, findOppositeMatch } from './mapMatching';
+import { findOppositeMatch, resolveHairpin } from './hairpin';
 import { getStepIndex, type MeasuredRoute } from './measuredRoute';
 import {
   INITIAL_TRAVEL_DIRECTION,
@@ -57,12 +57,7 @@ export function updateProgress(
     return startProgressAt(nearest.alongM);
   }
 
-  const match = alignWithCourse(
-    nearest,
-    matches.filter(isContinuous),
-    route.segments,
-    fix,
-  );
+  const match = resolveHairpin(nearest, matches.filter(isContinuous), fix);
   const direction = updateTravelDirection(state.direction, match, fix);
   if (direction.isBackward) {
     // Where the route doubles back, moving backwards on one leg is more likely
@@ -80,6 +75,6 @@ export function updateProgress(
   return { progressM: isOnEarlierStep ? progressM : match.alongM, direction };
 }
 
-export function startProgressAt(progressM: number): Progress {
+function startProgressAt(progressM: number): Progress {
   return { progressM, direction: INITIAL_TRAVEL_DIRECTION };
 }

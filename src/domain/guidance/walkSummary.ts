@@ -43,11 +43,21 @@ export function summarizeWalk(
   destination: Coordinates,
   fix: LocationFix,
 ): WalkSummary {
+  const { instruction, routeBearingDeg, remaining } = getDirections(
+    state,
+    route,
+    destination,
+    fix,
+  );
   const isFollowingRoute =
-    state.isLocated && state.hasDeparted && !state.direction.isBackward;
+    state.isLocated &&
+    state.departure.hasDeparted &&
+    !state.direction.isBackward;
 
   return {
-    ...getDirections(state, route, destination, fix),
+    instruction,
+    routeBearingDeg,
+    remaining,
     bearingDeg: getBearingDeg(fix, destination),
     straightLineM: getDistanceM(fix, destination),
     courseDeg: getWalkingCourseDeg(fix),
@@ -79,7 +89,7 @@ function getDirections(
       remaining: null,
     };
   }
-  if (state.hasStrayed) {
+  if (state.deviation.hasStrayed) {
     const routePoint = getPointAt(route.segments, progressM);
     return {
       instruction: createInstruction(
@@ -112,8 +122,12 @@ function getOnRouteInstruction(
   if (state.direction.isBackward) {
     return createInstruction('turn_around', getStepIndex(route, progressM));
   }
-  if (!state.hasDeparted) {
-    return getDepartInstruction(route, state.joinedAtM ?? progressM, progressM);
+  if (!state.departure.hasDeparted) {
+    return getDepartInstruction(
+      route,
+      state.departure.joinedAtM ?? progressM,
+      progressM,
+    );
   }
 
   const instruction = getStepInstruction(route, progressM);
@@ -124,7 +138,7 @@ function getOnRouteInstruction(
 }
 
 function getRerouteStatus({
-  offRouteSinceMs,
+  deviation: { offRouteSinceMs },
   rerouteRequest,
 }: GuidanceState): WalkSummary['rerouteStatus'] {
   if (offRouteSinceMs === null || rerouteRequest === null) {
