@@ -109,9 +109,9 @@ export const common: typeof english = {
       'アカウントの削除を確認できませんでした。接続を確認して、もう一度お試しください。',
     signInRequired:
       'この端末でアカウントを使うには、もう一度ログインしてください。',
-    visitDeleted_one: '履歴を削除しました。',
+    visitDeleted_one: '履歴を1件削除しました。',
     visitDeleted_other: '履歴を{{count}}件削除しました。',
-    placeUnblocked_one: 'ブロックを解除しました。',
+    placeUnblocked_one: '1軒のブロックを解除しました。',
     placeUnblocked_other: '{{count}}軒のブロックを解除しました。',
   },
   recovery: {
