@@ -43,7 +43,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -20,7 +20,11 @@ function RemoteImage({
       crossOrigin="anonymous"
       draggable={false}
       onLoad={onLoad}
-      onError={onError}
+      onError={({ currentTarget }) => {
+        // A phone shows nothing for a failed image.
+        currentTarget.style.visibility = 'hidden';
+        onError?.();
+      }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectIsPremium } from '../../store/account/accountSelectors';
@@ -14,6 +15,7 @@ import { radii, spacing } from '../../theme/tokens';
 export function HomeHeader({ title }: { title: string }) {
   const { formatLongDay } = useFormatter();
   const todayMs = useAppSelector(selectStartOfTodayMs);
+  const isCompact = useIsCompact();
 
   return (
     <View style={styles.header}>
@@ -21,7 +23,7 @@ export function HomeHeader({ title }: { title: string }) {
         <AppText variant="detail" color="textSecondary">
           {formatLongDay(todayMs)}
         </AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
           {title}
         </AppText>
       </View>

@@ -25,6 +25,7 @@ export function HomeScreen() {
   const isReadyToDraw = useAppSelector(selectIsReadyToDraw);
   const todaysLunch = useAppSelector(selectTodaysLunch);
   const unratedLunch = useAppSelector(selectLunchWithoutVerdict);
+  const isCompact = useIsCompact();
 
   if (isWalking) {
     return (
@@ -45,12 +46,17 @@ export function HomeScreen() {
   if (todaysLunch && isReadyToDraw) {
     return <AfterLunchView visit={todaysLunch} />;
   }
+
+  const question = isReadyToDraw && unratedLunch && (
+    <LunchQuestion visit={unratedLunch} />
+  );
   return (
-    <Screen edges={['top']} footer={unratedLunch && <GoogleMapsAttribution />}>
+    <Screen edges={['top']} footer={question && <GoogleMapsAttribution />}>
       <HomeHeader title={t('home.title')} />
-      {unratedLunch && <LunchQuestion visit={unratedLunch} />}
+      {!isCompact && question}
       <DrawGate drawLabel={t('home.decide')}>
         <DrawOrbit />
+        {isCompact && question}
         <FilterSummary />
       </DrawGate>
     </Screen>

@@ -17,7 +17,7 @@ export const common: typeof english = {
     yesterday: '昨日',
   },
   screens: {
-    About: 'このアプリについて',
+    About: 'アプリ情報',
     Filters: '絞り込み',
     History: '履歴',
     Home: 'ホーム',
@@ -26,7 +26,7 @@ export const common: typeof english = {
     Premium: 'プレミアム',
     Settings: '設定',
     SignIn: 'ログイン',
-    BlockedPlaces: 'ブロックしたお店',
+    BlockedPlaces: 'ブロック一覧',
   },
   settings: {
     premiumTitle: 'Lunchward プレミアム',
