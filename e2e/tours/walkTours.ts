@@ -67,7 +67,7 @@ const tourWalk: Tour = async (preview, inspectState) => {
 };
 
 const tourRouteEnd: Tour = async (preview, inspectState) => {
-  await launchWithPlaceAt(preview, getPoint(0, -300, ROUTE_END));
+  await launchWithPlaceAt(preview, getPoint(0, -45, ROUTE_END));
   await preview.startWalk();
 
   await skipAhead(preview, 250);

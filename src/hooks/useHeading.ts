@@ -1,6 +1,8 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Coordinates } from '../domain/geo/coordinates';
+import { getWalkingCourseDeg } from '../domain/geo/direction';
+import type { LocationFix } from '../domain/geo/locationFix';
 import { selectCanReadLocation } from '../store/device/deviceSlice';
 import { useServices } from './useServices';
 import { useSpringAngle } from './useSpringAngle';
@@ -14,26 +16,29 @@ type CompassStatus = 'starting' | 'active' | 'unavailable';
 export interface Heading {
   /** 0 while the heading is unknown, which puts north at the top. */
   animatedDeg: SharedValue<number>;
-  /** Returns null while the heading is unknown. */
+  /** For text: the heading as of the latest fix, or null if it is unknown. */
+  atFixDeg: number | null;
   getLatestDeg: () => number | null;
-  isKnown: boolean;
   /** True until the compass has sent its first sample or timed out. */
   isStarting: boolean;
 }
 
 /**
- * Follows the compass, or `courseDeg` while the compass sends no samples. Only a
- * change between those sources renders. `position` determines the declination.
+ * Follows the compass, or the course of `fix` while the compass sends no samples.
+ * A sample causes no render. `lat` and `lng` determine the magnetic declination.
  */
 export function useHeading(
   { lat, lng }: Coordinates,
-  courseDeg: number | null,
+  fix: LocationFix,
 ): Heading {
   const { heading } = useServices();
   const canReadLocation = useAppSelector(selectCanReadLocation);
   const { angleDeg, rotateTo } = useSpringAngle(0);
   const [status, setStatus] = useState<CompassStatus>('starting');
   const compassDeg = useRef<number | null>(null);
+  const [compassAtFixDeg, setCompassAtFixDeg] = useState<number | null>(null);
+  const courseDeg = getWalkingCourseDeg(fix);
+  const usesCourse = status === 'unavailable';
 
   useEffect(() => {
     if (!canReadLocation) {
@@ -68,19 +73,19 @@ export function useHeading(
   }, [canReadLocation, heading, lat, lng, rotateTo]);
 
   useEffect(() => {
-    if (status === 'unavailable') {
+    setCompassAtFixDeg(compassDeg.current);
+  }, [fix, status]);
+
+  useEffect(() => {
+    if (usesCourse) {
       rotateTo(courseDeg ?? 0);
     }
-  }, [courseDeg, rotateTo, status]);
+  }, [courseDeg, rotateTo, usesCourse]);
 
   return {
     animatedDeg: angleDeg,
-    getLatestDeg: useCallback(
-      () => (status === 'unavailable' ? courseDeg : compassDeg.current),
-      [courseDeg, status],
-    ),
-    isKnown:
-      status === 'unavailable' ? courseDeg !== null : status === 'active',
+    atFixDeg: usesCourse ? courseDeg : compassAtFixDeg,
+    getLatestDeg: () => (usesCourse ? courseDeg : compassDeg.current),
     isStarting: status === 'starting',
   };
 }

@@ -42,6 +42,18 @@ describe('advanceWalk', () => {
     expect(advanceWalk(buildWalk(), 13, 10).headingDeg).toBeCloseTo(90, 1);
   });
 
+  it('walks back around a corner', () => {
+    const pastCorner = advanceWalk(buildWalk(), 13, 10);
+
+    const walk = advanceWalk(
+      { ...pastCorner, walkStatus: 'walkingBack' },
+      5,
+      10,
+    );
+
+    expect(getDistanceM(origin, walk.position)).toBeCloseTo(80, 1);
+  });
+
   it('pauses at the destination', () => {
     expect(advanceWalk(buildWalk(), 60, 10)).toMatchObject({
       position: destination,

@@ -23,7 +23,7 @@ export function BearingView({
   return (
     <Animated.View
       {...viewProps}
-      style={[style, rotationStyle, !heading.isKnown && styles.dimmed]}
+      style={[style, rotationStyle, heading.atFixDeg === null && styles.dimmed]}
     />
   );
 }

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../domain/geo/coordinates';
-import {
-  getCompassPoint,
-  getWalkingCourseDeg,
-} from '../../domain/geo/direction';
+import { getCompassPoint } from '../../domain/geo/direction';
 import { getBearingDeg, getDistanceM } from '../../domain/geo/geo';
 import type { LocationFix } from '../../domain/geo/locationFix';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -40,7 +37,7 @@ function PointerPill({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const heading = useHeading(destination, getWalkingCourseDeg(fix));
+  const heading = useHeading(destination, fix);
   const distance = useFormatter().formatDistance(
     getDistanceM(fix, destination),
   );
@@ -49,7 +46,7 @@ function PointerPill({
     distance,
     point: t(`compassPoints.${getCompassPoint(bearingDeg)}`),
   });
-  const hasArrow = heading.isKnown || heading.isStarting;
+  const hasArrow = heading.atFixDeg !== null || heading.isStarting;
 
   return (
     <View

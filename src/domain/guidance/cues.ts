@@ -57,7 +57,6 @@ function getCueIds(instruction: Instruction): CueId[] {
   const { action, stepIndex } = instruction;
   switch (action) {
     case 'locate':
-      return [];
     case 'turn_around':
     case 'return_to_route':
     case 'route_end':

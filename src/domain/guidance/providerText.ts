@@ -19,7 +19,7 @@ const PATTERNS_BY_LANGUAGE: Record<Language, TextPatterns> = {
   },
   ja: {
     landmarkLine: /を通過|を通り過ぎ/,
-    stairsLine: /階段を/,
+    stairsLine: /階段/,
     streets: [/^(.+)を[東西南北]+に/, /折して(.+)に入る/],
     turnPrefix: /^[左右]折して/,
   },

@@ -11,7 +11,6 @@ import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { Dial, ProgressRing } from './CompassLayers';
 import { Halos } from './Halos';
 import { RouteMarker } from './RouteMarker';
-import { useHeadingAtFix } from './useHeadingAtFix';
 import { getWalkColors } from './walkColors';
 
 const MIN_SIZE = 176;
@@ -44,7 +43,7 @@ export function Compass({ walk, heading }: { walk: Walk; heading: Heading }) {
     screenReader.announceText(sentences.join(t('sentenceSeparator')));
   }
 
-  const arrowLabel = describeArrow(useHeadingAtFix(heading, walk));
+  const arrowLabel = describeArrow(heading.atFixDeg);
 
   return (
     <>
@@ -87,7 +86,7 @@ export function Compass({ walk, heading }: { walk: Walk; heading: Heading }) {
           )}
         </View>
       </Pressable>
-      {!heading.isKnown && !heading.isStarting && (
+      {heading.atFixDeg === null && !heading.isStarting && (
         <AppText
           variant="headline"
           color={isLastStretch ? 'onAccent' : 'linkText'}

@@ -15,7 +15,6 @@ import {
 } from '../../i18n/formatInstruction';
 import type { Walk } from '../../store/guidance/guidanceSelectors';
 import { radii, spacing } from '../../theme/tokens';
-import { useHeadingAtFix } from './useHeadingAtFix';
 import { getWalkColors } from './walkColors';
 
 interface InstructionCardProps {
@@ -27,12 +26,7 @@ export function InstructionCard({ walk, heading }: InstructionCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const text = formatInstruction(
-    walk,
-    useHeadingAtFix(heading, walk),
-    t,
-    useFormatter(),
-  );
+  const text = formatInstruction(walk, heading.atFixDeg, t, useFormatter());
   const { action } = walk.instruction;
   const { card, cardFooter } = getWalkColors(walk);
 

@@ -46,7 +46,7 @@ export function WalkView() {
 function Guidance({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const heading = useHeading(walk.destination, walk.courseDeg);
+  const heading = useHeading(walk.destination, walk.fix);
   const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();
   const { secondaryText } = getWalkColors(walk);

@@ -12,13 +12,23 @@ import type { AppThunk } from '../types';
 import { selectWalk } from './guidanceSelectors';
 import { instructionCued } from './guidanceSlice';
 
+/** No turn haptic follows these, so a user who relies on haptics must look. */
+const ATTENTION_ACTIONS: Instruction['action'][] = [
+  'approach',
+  'route_end',
+  'locate',
+];
+
 /** Has the current instruction announced and plays its haptic, unless that has been done. */
 export function cueInstruction(): AppThunk {
   return (dispatch, getState) => {
     const nowMs = Date.now();
     const { cueHistory } = getState().guidance;
     const walk = selectWalk(getState());
-    if (!walk || !isCueDue(cueHistory, walk.instruction, nowMs)) {
+    // After a pause, the first fix normally follows within seconds.
+    const isResuming =
+      walk?.instruction.action === 'locate' && !walk.isSignalWeak;
+    if (!walk || isResuming || !isCueDue(cueHistory, walk.instruction, nowMs)) {
       return;
     }
 
@@ -44,7 +54,5 @@ function getHapticPattern(
   }
 
   const isRejoining = action === 'depart' && correctedAtMs !== null;
-  return isRejoining || action === 'approach' || action === 'route_end'
-    ? 'attention'
-    : null;
+  return isRejoining || ATTENTION_ACTIONS.includes(action) ? 'attention' : null;
 }

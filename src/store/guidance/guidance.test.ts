@@ -113,6 +113,14 @@ it('cues a turn again after the user has walked back past it', async () => {
   expect(getPlayedPatterns()).toEqual(['right', 'wrongWay', 'right']);
 });
 
+it('asks for attention when the position has been lost for 30 s', async () => {
+  await advanceTime(31_000);
+
+  services.location.setReading({ ...ORIGIN, accuracyM: 500 });
+
+  expect(getPlayedPatterns()).toEqual(['attention']);
+});
+
 describe("a visit's distance", () => {
   async function relaunchAtDestination() {
     store.killProcess();

@@ -56,6 +56,7 @@ export const selectWalk = createSelector(
 
     return {
       ...summarizeWalk(tracking, route, destination, tracking.fix),
+      fix: tracking.fix,
       destination,
       arrivalMs: nowMs + remaining.durationS * 1000,
       completedFraction: totalM > 0 ? 1 - remaining.distanceM / totalM : 1,
