@@ -6,6 +6,7 @@ import { DrawOrbit } from '../../components/draw/DrawOrbit';
 import { OrbitButton } from '../../components/draw/OrbitButton';
 import { GoogleMapsAttribution } from '../../components/GoogleMapsAttribution';
 import { Screen } from '../../components/Screen';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   selectIsReadyToDraw,
