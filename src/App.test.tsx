@@ -64,8 +64,8 @@ describe('after a render error', () => {
     expect(await services.readErrorLog()).toContain('render: Error');
   });
 
-  it('leaves the failing screen on "End the walk"', async () => {
-    await pressButton('End the walk');
+  it('leaves the failing screen on "Close the last lunch"', async () => {
+    await pressButton('Close the last lunch');
 
     expect(screen.getByRole('heading', { name: 'Hungry?' })).toBeVisible();
   });

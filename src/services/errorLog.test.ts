@@ -72,3 +72,13 @@ it('keeps an error in memory if storage fails', async () => {
 
   expect(await log.readErrorLog()).toContain('writeRecords');
 });
+
+it('keeps an error that precedes many repeats of another', async () => {
+  log.reportError(new TypeError(), 'render');
+
+  for (let index = 0; index < 40; index++) {
+    log.reportError(new ApiError('network_error'), 'refreshPhotos');
+  }
+
+  expect(await log.readErrorLog()).toContain('render');
+});

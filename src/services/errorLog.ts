@@ -28,7 +28,7 @@ function describeError(error: unknown): string {
 
 /** Keeps the latest errors as lines of text. It bypasses the store, so that it works if the store fails. */
 export function createErrorLog(storage: KeyValueStorage): ErrorLog {
-  const newLines: string[] = [];
+  const newLines = new Map<string, string>();
   let storedLines: Promise<string[]> | undefined;
 
   async function readErrorLog(): Promise<string> {
@@ -36,16 +36,16 @@ export function createErrorLog(storage: KeyValueStorage): ErrorLog {
       ([entry]) => entry?.[1]?.split('\n') ?? [],
       error => [`readErrorLog: ${describeError(error)}`],
     );
-    return [...(await storedLines), ...newLines]
+    return [...(await storedLines), ...newLines.values()]
       .slice(-MAX_ENTRY_COUNT)
       .join('\n');
   }
 
   function addLine(error: unknown, operation: string): void {
-    newLines.push(
-      `${toIsoString(Date.now())} ${operation}: ${describeError(error)}`,
-    );
-    newLines.splice(0, newLines.length - MAX_ENTRY_COUNT);
+    const description = `${operation}: ${describeError(error)}`;
+    // A repeated error keeps one line, so that it does not evict the others.
+    newLines.delete(description);
+    newLines.set(description, `${toIsoString(Date.now())} ${description}`);
   }
 
   return {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { failureDismissed } from '../../store/draw/drawSlice';
-import { startDraw } from '../../store/draw/drawThunks';
+import { retryDraw } from '../../store/draw/drawThunks';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 
@@ -16,7 +16,7 @@ export function RetryButtons({ isPrimary }: { isPrimary: boolean }) {
       <Button
         variant={isPrimary ? 'primary' : 'link'}
         label={t('common.tryAgain')}
-        onPress={() => dispatch(startDraw())}
+        onPress={() => dispatch(retryDraw())}
       />
       <Button
         variant="link"

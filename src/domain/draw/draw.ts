@@ -23,8 +23,6 @@ const drawRequestSchema = z.object({
 
 const pendingDrawSchema = drawRequestSchema.extend({
   state: z.literal('drawing'),
-  /** 'nearby' picks among the nearest candidates, and 'repeat' allows visited ones. */
-  mode: z.enum(['random', 'nearby', 'repeat']).default('random'),
 });
 
 const activeDrawSchema = drawRequestSchema.extend({
@@ -114,7 +112,7 @@ export function activateDraw(
   nowMs: number,
 ): ActiveDraw {
   return {
-    ...drawRequestSchema.parse(draw),
+    ...draw,
     state: 'active',
     originLat: origin.lat,
     originLng: origin.lng,

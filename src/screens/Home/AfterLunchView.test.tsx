@@ -102,6 +102,15 @@ describe('after a lunch', () => {
   });
 });
 
+it('offers the walk back after a rejection that finds no other place', async () => {
+  await renderReveal(services);
+  await pressButton("Can't eat here?");
+
+  await pressButton('Not now');
+
+  expect(screen.getByRole('button', { name: /^Walk back/ })).toBeVisible();
+});
+
 describe('the day after an arrival without "Done"', () => {
   beforeEach(async () => {
     await renderReveal(services);

@@ -36,7 +36,7 @@ export function AfterLunchView({ visit }: { visit: Visit }) {
     >
       <HomeHeader title={t('home.titleLunch')} />
       <LunchCard visit={visit} />
-      <WalkBackCard position={visit.place} />
+      <WalkBackCard />
       {isCompact && <FilterLink />}
     </Screen>
   );

@@ -18,6 +18,7 @@ import { AfterLunchView } from './AfterLunchView';
 import { FilterSummary } from './FilterSummary';
 import { HomeHeader } from './HomeHeader';
 import { LunchQuestion } from './LunchQuestion';
+import { WalkBackCard } from './WalkBackCard';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -48,16 +49,18 @@ export function HomeScreen() {
     return <AfterLunchView visit={todaysLunch} />;
   }
 
-  const question = isReadyToDraw && unratedLunch && (
+  const card = unratedLunch ? (
     <LunchQuestion visit={unratedLunch} />
+  ) : (
+    <WalkBackCard />
   );
   return (
-    <Screen edges={['top']} footer={question && <GoogleMapsAttribution />}>
+    <Screen edges={['top']} footer={unratedLunch && <GoogleMapsAttribution />}>
       <HomeHeader title={t('home.title')} />
-      {!isCompact && question}
       <DrawGate drawLabel={t('home.decide')}>
+        {!isCompact && card}
         <DrawOrbit />
-        {isCompact && question}
+        {isCompact && card}
         <FilterSummary />
       </DrawGate>
     </Screen>

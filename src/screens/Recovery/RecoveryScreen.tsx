@@ -38,7 +38,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
         {(isWalking || lastLunch) && (
           <Button
             variant="secondary"
-            label={t('recovery.endWalk')}
+            label={t(isWalking ? 'recovery.endWalk' : 'recovery.closeLunch')}
             onPress={isWalking ? confirmEndWalk : endWalk}
           />
         )}

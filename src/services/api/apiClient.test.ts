@@ -97,12 +97,10 @@ describe('a request without a response', () => {
     // axios selects its adapter as it loads.
     globalThis.XMLHttpRequest = SilentXmlHttpRequest;
     jest.isolateModules(() => {
-      api = jest
-        .requireActual('./apiClient')
-        .createApiClient({
-          baseUrl: 'https://api.example.com',
-          language: 'en',
-        });
+      api = jest.requireActual('./apiClient').createApiClient({
+        baseUrl: 'https://api.example.com',
+        language: 'en',
+      });
     });
     let code;
     api.getRoute(from, to).catch(error => (code = error.code));
@@ -142,6 +140,12 @@ it('resolves to null if no route exists', async () => {
   failWithResponse({ status: 404, data: { code: 'no_route' }, headers: {} });
 
   expect(await api.getRoute(from, to)).toBeNull();
+});
+
+it('finds no photos for a place that is no longer listed', async () => {
+  failWithResponse({ status: 404, data: { code: 'not_found' }, headers: {} });
+
+  expect(await api.getPlacePhotos('A')).toEqual([]);
 });
 
 it("rejects with the server's code and retry delay", async () => {

@@ -4,7 +4,7 @@ import type { Coordinates } from '../../domain/geo/coordinates';
 import type { WalkingRoute } from '../../domain/guidance/route';
 import type { Language } from '../../domain/language';
 import type { Photo, Place } from '../../domain/places/place';
-import { hasErrorCode } from './apiError';
+import { hasErrorCode, type ApiErrorCode } from './apiError';
 import type { Query, Schemas } from './types';
 
 export interface PlaceSearch {
@@ -45,6 +45,7 @@ export interface PlacesApi {
     to: Coordinates,
     signal?: AbortSignal,
   ): Promise<WalkingRoute | null>;
+  /** A place that Google no longer lists has no photos. */
   getPlacePhotos(placeId: string): Promise<Photo[]>;
   getPhotoSource(photoRef: string, maxWidthPx: number): PhotoSource;
 }
@@ -53,6 +54,15 @@ function toPlace({ photoRefs, photos, ...place }: Schemas['Place']): Place {
   return {
     ...place,
     photos: photos ?? photoRefs.map(ref => ({ ref, credits: [] })),
+  };
+}
+
+/** Returns a rejection handler for an error code that only means "no result". */
+function ignoreErrorCode(code: ApiErrorCode) {
+  return (error: unknown) => {
+    if (!hasErrorCode(error, code)) {
+      throw error;
+    }
   };
 }
 
@@ -103,23 +113,18 @@ export function createPlacesApi(
         mode: 'walking',
         language,
       };
-      try {
-        const { data } = await http.get<Schemas['Route']>('/route', {
-          params,
-          signal,
-        });
-        return data;
-      } catch (error) {
-        if (hasErrorCode(error, 'no_route')) {
-          return null;
-        }
-        throw error;
-      }
+      const response = await http
+        .get<Schemas['Route']>('/route', { params, signal })
+        .catch(ignoreErrorCode('no_route'));
+      return response?.data ?? null;
     },
 
     async getPlacePhotos(placeId) {
       const path = `/places/${encodeURIComponent(placeId)}/photos`;
-      return (await http.get<Schemas['Photo'][]>(path)).data;
+      const response = await http
+        .get<Schemas['Photo'][]>(path)
+        .catch(ignoreErrorCode('not_found'));
+      return response?.data ?? [];
     },
 
     getPhotoSource(ref, maxWidth) {

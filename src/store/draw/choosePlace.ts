@@ -16,7 +16,7 @@ import type { AppThunk } from '../types';
 import { selectBlockedPlaces } from '../visits/verdictsSlice';
 import { selectVisits } from '../visits/visitsSelectors';
 import { selectEffectiveFilters } from './drawSelectors';
-import { drawStageChanged, type DrawFailure } from './drawSlice';
+import { drawStageChanged, placesFound, type DrawFailure } from './drawSlice';
 import { searchCandidates } from './searchCandidates';
 
 const MAX_ROUTE_ATTEMPTS = 3;
@@ -30,13 +30,13 @@ export function choosePlace(
   origin: Coordinates,
   signal: AbortSignal,
 ): AppThunk<Promise<PlaceChoice>> {
-  return async (dispatch, _getState, { api, random }) => {
+  return async (dispatch, getState, { api, random }) => {
     const found = await dispatch(getCandidates(draw, origin, signal));
     if ('failure' in found) {
       return found;
     }
     const candidates =
-      draw.mode === 'nearby'
+      getState().draw.options.mode === 'nearby'
         ? findNearest(found.candidates, origin)
         : found.candidates;
 
@@ -60,13 +60,17 @@ export function choosePlace(
 
 /** A draw that follows up on another one searches only if that draw's places offer no candidate. */
 function getCandidates(
-  { mode, radiusM }: PendingDraw,
+  { radiusM }: PendingDraw,
   origin: Coordinates,
   signal: AbortSignal,
 ): AppThunk<Promise<{ candidates: Place[] } | { failure: DrawFailure }>> {
   return async (dispatch, getState) => {
     const state = getState();
-    const filters = { ...selectEffectiveFilters(state), radiusM };
+    const {
+      lastSearch,
+      options: { mode },
+    } = state.draw;
+    const filters = selectEffectiveFilters(state);
     const criteria: CandidateCriteria = {
       origin,
       blockedPlaces: selectBlockedPlaces(state),
@@ -76,17 +80,23 @@ function getCandidates(
       nowMs: Date.now(),
     };
 
-    if (mode !== 'random' && state.draw.lastSearch) {
-      const selection = findCandidates(state.draw.lastSearch.places, criteria);
+    if (mode && lastSearch?.filters === filters) {
+      const selection = findCandidates(lastSearch.places, criteria);
       if (!selection.isRelaxed) {
         return selection;
       }
     }
 
     const firstSearchPoint = mode === 'nearby' ? origin : undefined;
-    const { candidates, removalCounts, lastResult } = await dispatch(
-      searchCandidates({ criteria, filters, firstSearchPoint, signal }),
+    const { candidates, removalCounts, places, lastResult } = await dispatch(
+      searchCandidates({
+        criteria,
+        filters: { ...filters, radiusM },
+        firstSearchPoint,
+        signal,
+      }),
     );
+    dispatch(placesFound({ filters, places, foundAtMs: criteria.nowMs }));
     if (candidates.length > 0) {
       return { candidates };
     }

@@ -8,6 +8,7 @@ import {
   type Draw,
   type PendingDraw,
 } from '../../domain/draw/draw';
+import type { FilterSettings } from '../../domain/draw/filters';
 import type { Place } from '../../domain/places/place';
 import { HOUR_MS } from '../../domain/time';
 import type { Visit } from '../../domain/visits/visit';
@@ -41,7 +42,15 @@ export type DrawFailure =
 
 export type DrawStage = 'locating' | 'indoors' | 'searching' | 'routing';
 
+/** What a follow-up draw does differently. */
+export interface DrawOptions {
+  /** 'nearby' picks among the nearest candidates, and 'repeat' allows visited ones. */
+  mode?: 'nearby' | 'repeat';
+  radiusM?: number;
+}
+
 interface LastSearch {
+  filters: FilterSettings;
   places: Place[];
   foundAtMs: number;
 }
@@ -52,6 +61,8 @@ interface DrawState {
   /** Applies while `current` is in state 'drawing'. */
   stage: DrawStage | null;
   failure: DrawFailure | null;
+  /** Those of the latest attempt, which "Try again" repeats. */
+  options: DrawOptions;
   /** Lets a follow-up draw do without a search. It is not stored. */
   lastSearch: LastSearch | null;
 }
@@ -66,6 +77,7 @@ const initialState: DrawState = {
   current: null,
   stage: null,
   failure: null,
+  options: {},
   lastSearch: null,
 };
 
@@ -73,6 +85,9 @@ export const drawSlice = createSlice({
   name: 'draw',
   initialState,
   reducers: {
+    drawOptionsChanged(state, action: PayloadAction<DrawOptions>) {
+      state.options = action.payload;
+    },
     drawRefusedOffline(state) {
       state.failure = { reason: 'offline' };
     },
@@ -133,7 +148,10 @@ export const drawSlice = createSlice({
       .addCase(visitRecorded, (state, action) =>
         markArrived(state, action.payload),
       )
-      .addCase(visitDataCleared, removeEndedDraw)
+      .addCase(visitDataCleared, state => {
+        removeEndedDraw(state);
+        state.lastSearch = null;
+      })
       .addCase(clockUpdated, (state, { payload: nowMs }) => {
         if (state.current && isDrawExpired(state.current, nowMs)) {
           removeEndedDraw(state);
@@ -153,13 +171,9 @@ export const drawSlice = createSlice({
           state.failure = null;
         }
       })
-      .addMatcher(
-        isAnyOf(filtersChanged, filtersReset, visitDataCleared),
-        state => {
-          state.failure = null;
-          state.lastSearch = null;
-        },
-      ),
+      .addMatcher(isAnyOf(filtersChanged, filtersReset), state => {
+        state.failure = null;
+      }),
 });
 
 function markArrived(state: DrawState, visit: Visit): void {
@@ -178,6 +192,7 @@ function removeEndedDraw(state: DrawState): void {
 export const {
   drawActivated,
   drawDiscarded,
+  drawOptionsChanged,
   drawRefusedOffline,
   drawRerouted,
   drawStageChanged,

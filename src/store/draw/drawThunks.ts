@@ -4,7 +4,6 @@ import {
   isDrawInProgress,
   isDrawSuperseded,
   type ActiveDraw,
-  type PendingDraw,
 } from '../../domain/draw/draw';
 import { createLastWalk } from '../../domain/draw/lastWalk';
 import { toIsoString } from '../../domain/time';
@@ -23,22 +22,23 @@ import {
   selectEffectiveFilters,
   selectLastLunch,
   selectRevealedVisit,
+  selectWalkStart,
 } from './drawSelectors';
 import {
   drawActivated,
   drawDiscarded,
+  drawOptionsChanged,
   drawRefusedOffline,
   drawStarted,
   drawStopped,
   revealClosed,
   type DrawFailure,
+  type DrawOptions,
 } from './drawSlice';
 import { lastWalkChanged } from './lastWalkSlice';
 
 /** Starts a draw, which `runDraw` then executes. `options` apply to this draw only. */
-export function startDraw(
-  options?: Partial<Pick<PendingDraw, 'mode' | 'radiusM'>>,
-): AppThunk {
+export function startDraw(options: DrawOptions = {}): AppThunk {
   return (dispatch, getState, { random }) => {
     dispatch(clockUpdated(Date.now()));
     const state = getState();
@@ -48,6 +48,7 @@ export function startDraw(
     ) {
       return;
     }
+    dispatch(drawOptionsChanged(options));
     if (selectIsOffline(state)) {
       dispatch(drawRefusedOffline());
       return;
@@ -57,13 +58,15 @@ export function startDraw(
         id: random.createId(),
         state: 'drawing',
         createdAt: toIsoString(Date.now()),
-        radiusM: selectEffectiveFilters(state).radiusM,
+        radiusM: options.radiusM ?? selectEffectiveFilters(state).radiusM,
         rerouteCount: 0,
-        mode: 'random',
-        ...options,
       }),
     );
   };
+}
+
+export function retryDraw(): AppThunk {
+  return (dispatch, getState) => dispatch(startDraw(getState().draw.options));
 }
 
 export function startWalk(draw: ActiveDraw): AppThunk {
@@ -89,10 +92,12 @@ export function failDraw(failure?: DrawFailure) {
 
 export function abandonExpiredWalk(): AppThunk {
   return (dispatch, getState) => {
-    const draw = selectActiveDraw(getState());
+    const draw = getState().draw.current;
     if (draw && isDrawExpired(draw, Date.now())) {
       dispatch(abandonDraw());
-      dispatch(noticeRaised({ kind: 'walkExpired' }));
+      if (draw.state === 'active') {
+        dispatch(noticeRaised({ kind: 'walkExpired' }));
+      }
     }
   };
 }
@@ -111,9 +116,10 @@ export function discardSupersededDraw(): AppThunk {
 
 /** Takes the walk and its lunch off the screens. A visit stays in History. */
 export function discardWalk(): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    const start = selectWalkStart(getState());
     dispatch(drawDiscarded());
-    dispatch(lastWalkChanged({ startedAt: toIsoString(Date.now()) }));
+    dispatch(lastWalkChanged({ startedAt: toIsoString(Date.now()), start }));
   };
 }
 
@@ -136,7 +142,7 @@ export function rejectRevealedPlace(): AppThunk {
     if (visit) {
       dispatch(visitRejected({ visit, rejectedAt: toIsoString(Date.now()) }));
       dispatch(revealClosed());
-      dispatch(startDraw({ mode: 'nearby' }));
+      dispatch(startDraw({ ...getState().draw.options, mode: 'nearby' }));
     }
   };
 }

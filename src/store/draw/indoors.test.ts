@@ -2,7 +2,7 @@ import { launchStoreWithWalk } from '../../../test/launchStore';
 import { ORIGIN } from '../../../test/routeBuilders';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime } from '../../../test/timers';
-import { MINUTE_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import {
   selectDrawFailure,
   selectDrawStage,
@@ -71,12 +71,33 @@ describe('a draw without a usable fix after 10 s', () => {
     expect(services.location.getWatcherCount()).toBe(0);
   });
 
-  it('survives a lost connection on the way out', async () => {
+  it('waits for a connection that is lost on the way out', async () => {
     services.network.setOffline(true);
+    await goOutdoors();
+
     services.network.setOffline(false);
+    await advanceTime();
+
+    expect(selectIsWalking(store.getState())).toBe(true);
+  });
+
+  it('does not count time in the background', async () => {
+    services.appState.setForeground(false);
+    await advanceTime(6 * MINUTE_MS);
+    services.appState.setForeground(true);
 
     await goOutdoors();
 
     expect(selectIsWalking(store.getState())).toBe(true);
+  });
+
+  it('does not draw on a return the next day', async () => {
+    services.appState.setForeground(false);
+    jest.setSystemTime(Date.now() + DAY_MS);
+    services.appState.setForeground(true);
+
+    await goOutdoors();
+
+    expect(services.api.searchPlaces).not.toHaveBeenCalled();
   });
 });

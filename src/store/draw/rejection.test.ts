@@ -1,10 +1,17 @@
-import { buildPlace, DESTINATION } from '../../../test/builders';
+import { buildEntitlement } from '../../../test/accountBuilders';
+import {
+  buildPlace,
+  buildSearchResult,
+  DESTINATION,
+} from '../../../test/builders';
 import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
 import { getPoint, ORIGIN } from '../../../test/routeBuilders';
 import { readStoredDraw, readStoredVisits } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime } from '../../../test/timers';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { entitlementReceived } from '../account/accountSlice';
+import { filtersChanged } from '../filtersSlice';
 import { selectWalkStart } from './drawSelectors';
 import { abandonDraw, rejectRevealedPlace } from './drawThunks';
 
@@ -77,6 +84,27 @@ it.each([
   },
 );
 
+it('searches again if other filters apply by then', async () => {
+  store.dispatch(filtersChanged({ diet: 'halal' }));
+  store.dispatch(entitlementReceived(buildEntitlement()));
+
+  await rejectPlace();
+
+  expect(services.api.searchPlaces.mock.lastCall[1].diet).toBe('halal');
+});
+
+it('starts the walk back anew 8 km from the first start', async () => {
+  const position = getPoint(8000, 0);
+  await rejectPlace();
+  await moveTo(position);
+  store.dispatch(abandonDraw());
+  services.server.places = [buildPlace('E', getPoint(8200, 0))];
+
+  await store.runDraw();
+
+  expect(selectWalkStart(store.getState())).toEqual(position);
+});
+
 it('keeps the first start for the walk back', async () => {
   await rejectPlace();
 
@@ -108,6 +136,10 @@ it('draws a rejected place again the next day', async () => {
 });
 
 it('leaves no place ID or coordinate in storage 90 days later', async () => {
+  services.api.searchPlaces.mockResolvedValue(
+    buildSearchResult(services.server.places, { coveredRadiusM: 150 }),
+  );
+  jest.setSystemTime(Date.now() + 61 * MINUTE_MS);
   await rejectPlace();
   store.killProcess();
   jest.setSystemTime(Date.now() + 90 * DAY_MS);

@@ -12,9 +12,10 @@ import {
 import { MINUTE_MS } from '../../domain/time';
 import { ApiError } from '../../services/api/apiError';
 import type { AppServices } from '../../services/types';
+import { selectCanReadLocation, selectIsOffline } from '../device/deviceSlice';
 import { playHaptic } from '../playHaptic';
 import type { AppDispatch, RootState } from '../types';
-import { choosePlace, type PlaceChoice } from './choosePlace';
+import { choosePlace } from './choosePlace';
 import {
   drawStageChanged,
   type DrawFailure,
@@ -25,74 +26,96 @@ import { failDraw, startWalk } from './drawThunks';
 /** One deadline for the fix, the searches and the routes together. */
 const DRAW_TIMEOUT_MS = 10_000;
 /** Without a fix by then, the draw waits this long for one, and its deadline starts again. */
-const OUTDOOR_FIX_TIMEOUT_MS = 5 * MINUTE_MS;
+const INDOORS_TIMEOUT_MS = 5 * MINUTE_MS;
+const WAIT_INTERVAL_MS = 1000;
+
+type Store = ListenerEffectAPI<RootState, AppDispatch, AppServices>;
 
 /** Takes `draw` to 'active' or 'failed'. It stops if something else ends the draw first. */
-export async function runDraw(
-  draw: PendingDraw,
-  {
-    condition,
-    dispatch,
-    extra,
-    getState,
-    signal,
-  }: ListenerEffectAPI<RootState, AppDispatch, AppServices>,
-): Promise<void> {
-  const hasEnded = () => getState().draw.current !== draw;
+export async function runDraw(draw: PendingDraw, store: Store): Promise<void> {
+  const { dispatch, getState } = store;
+  const hasFix = () => getUsableFix(getState()) !== null;
 
-  async function waitForFix(stage: DrawStage, timeoutMs: number) {
-    const isDone = () => hasEnded() || getUsableFix(getState()) !== null;
-    if (!isDone()) {
-      const completion = condition(isDone, timeoutMs);
-      dispatch(drawStageChanged({ drawId: draw.id, stage }));
-      await completion;
-    }
-    return hasEnded() ? null : getUsableFix(getState());
+  const locatingMs = await waitInStage(
+    draw,
+    store,
+    'locating',
+    hasFix,
+    DRAW_TIMEOUT_MS,
+  );
+  const isIndoors = !hasFix();
+  if (isIndoors) {
+    // Leaving a building often interrupts the connection.
+    const isReady = () => hasFix() && !selectIsOffline(getState());
+    await waitInStage(draw, store, 'indoors', isReady, INDOORS_TIMEOUT_MS);
   }
-
-  async function chooseBeforeDeadline(
-    origin: LocationFix,
-    elapsedMs: number,
-  ): Promise<PlaceChoice> {
-    const reason = elapsedMs > DRAW_TIMEOUT_MS / 2 ? 'slowFix' : 'service';
-    const deadline = condition(hasEnded, DRAW_TIMEOUT_MS - elapsedMs);
-    dispatch(drawStageChanged({ drawId: draw.id, stage: 'searching' }));
-    return Promise.race([
-      dispatch(choosePlace(draw, origin, signal)),
-      deadline.then(() => ({ failure: { reason } }) as const),
-    ]);
-  }
-
-  async function findOutcome(
-    origin: LocationFix,
-    elapsedMs: number,
-  ): Promise<ActiveDraw | DrawFailure> {
-    try {
-      const choice = await chooseBeforeDeadline(origin, elapsedMs);
-      return 'failure' in choice
-        ? choice.failure
-        : activateDraw(draw, choice, Date.now());
-    } catch (error) {
-      extra.reportError(error, 'runDraw');
-      return getFailure(error);
-    }
-  }
-
-  const startMs = Date.now();
-  const promptFix = await waitForFix('locating', DRAW_TIMEOUT_MS);
-  const origin =
-    promptFix ?? (await waitForFix('indoors', OUTDOOR_FIX_TIMEOUT_MS));
-  const outcome = origin
-    ? await findOutcome(origin, promptFix ? Date.now() - startMs : 0)
-    : ({ reason: 'noFix' } as const);
-  if (hasEnded()) {
+  if (hasEnded(draw, getState())) {
     return;
   }
 
-  if (!promptFix) {
+  const outcome = await findOutcome(draw, store, isIndoors ? 0 : locatingMs);
+  if (hasEnded(draw, getState())) {
+    return;
+  }
+  if (isIndoors) {
     dispatch(playHaptic('attention'));
   }
   dispatch('reason' in outcome ? failDraw(outcome) : startWalk(outcome));
+}
+
+/** Resolves to the time that it waited. Only time in the foreground counts, since no fix comes otherwise. */
+async function waitInStage(
+  draw: PendingDraw,
+  { condition, dispatch, getState }: Store,
+  stage: DrawStage,
+  isReady: () => boolean,
+  timeoutMs: number,
+): Promise<number> {
+  const isDone = () => hasEnded(draw, getState()) || isReady();
+  let waitedMs = 0;
+  while (waitedMs < timeoutMs && !isDone()) {
+    const startMs = Date.now();
+    dispatch(drawStageChanged({ drawId: draw.id, stage }));
+    await condition(isDone, WAIT_INTERVAL_MS);
+    if (selectCanReadLocation(getState())) {
+      // A suspended app's timer fires late.
+      waitedMs += Math.min(Date.now() - startMs, WAIT_INTERVAL_MS);
+    }
+  }
+  return waitedMs;
+}
+
+async function findOutcome(
+  draw: PendingDraw,
+  { condition, dispatch, extra, getState, signal }: Store,
+  elapsedMs: number,
+): Promise<ActiveDraw | DrawFailure> {
+  const origin = getUsableFix(getState());
+  if (!origin) {
+    return { reason: 'noFix' };
+  }
+  const reason = elapsedMs > DRAW_TIMEOUT_MS / 2 ? 'slowFix' : 'service';
+  const deadline = condition(
+    (_action, state) => hasEnded(draw, state),
+    DRAW_TIMEOUT_MS - elapsedMs,
+  );
+  dispatch(drawStageChanged({ drawId: draw.id, stage: 'searching' }));
+  try {
+    const choice = await Promise.race([
+      dispatch(choosePlace(draw, origin, signal)),
+      deadline.then(() => ({ failure: { reason } }) as const),
+    ]);
+    return 'failure' in choice
+      ? choice.failure
+      : activateDraw(draw, choice, Date.now());
+  } catch (error) {
+    extra.reportError(error, 'runDraw');
+    return getFailure(error);
+  }
+}
+
+function hasEnded(draw: PendingDraw, state: RootState): boolean {
+  return state.draw.current !== draw;
 }
 
 function getUsableFix({

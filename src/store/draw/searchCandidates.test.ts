@@ -12,10 +12,11 @@ import {
   storeVisits,
 } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
+import { advanceTime, resolveAfter } from '../../../test/timers';
 import { DAY_MS } from '../../domain/time';
 import { ApiError } from '../../services/api/apiError';
 import { RECORDS } from '../persistence/records';
-import { abandonDraw } from './drawThunks';
+import { abandonDraw, retryDraw, startDraw } from './drawThunks';
 
 const [placeA, placeB, placeC] = ['A', 'B', 'C'].map(id => buildPlace(id));
 
@@ -102,6 +103,34 @@ it.each([
   await launchStoreWithWalk(services);
 
   expect(readStoredDraw(services).state).toBe(expectedState);
+});
+
+it('uses the candidates of a slow search instead of missing the deadline', async () => {
+  services.api.searchPlaces.mockImplementation(() =>
+    resolveAfter(2600, buildSample([placeA, placeB])),
+  );
+  await launchStoreWithWalk(services);
+
+  await advanceTime(2600);
+
+  expect(readStoredDraw(services).state).toBe('active');
+});
+
+it('keeps a wider radius for a retry', async () => {
+  services.api.searchPlaces.mockRejectedValueOnce(
+    new ApiError('network_error'),
+  );
+  const store = await launchStore(services);
+  store.dispatch(startDraw({ radiusM: 1200 }));
+  await advanceTime();
+
+  store.dispatch(retryDraw());
+  await advanceTime();
+
+  expect(readStoredDraw(services)).toMatchObject({
+    state: 'active',
+    radiusM: 1200,
+  });
 });
 
 describe('a search area', () => {

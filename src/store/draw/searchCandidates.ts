@@ -10,18 +10,20 @@ import {
   pickSearchPoint,
 } from '../../domain/draw/searchAreas';
 import type { Coordinates } from '../../domain/geo/coordinates';
+import type { Place } from '../../domain/places/place';
 import { toIsoString } from '../../domain/time';
 import type {
   PlaceSearch,
   PlaceSearchResult,
 } from '../../services/api/placesApi';
 import type { AppThunk } from '../types';
-import { placesFound } from './drawSlice';
 import { areaSearched } from './searchAreasSlice';
 
 /** Each search is a paid request. */
 const MAX_SEARCH_COUNT = 4;
 const MIN_CANDIDATE_COUNT = 3;
+/** After this long one candidate is enough, which leaves time for its route. */
+const SLOW_SEARCH_MS = 2000;
 
 interface CandidateSearch {
   criteria: CandidateCriteria;
@@ -31,10 +33,16 @@ interface CandidateSearch {
   signal: AbortSignal;
 }
 
+interface CandidateSearchResult extends CandidateSelection {
+  /** What all the searches found. */
+  places: Place[];
+  lastResult: PlaceSearchResult;
+}
+
 /** Searches until there are enough candidates, a result is complete or the searches are used up. */
 export function searchCandidates(
   search: CandidateSearch,
-): AppThunk<Promise<CandidateSelection & { lastResult: PlaceSearchResult }>> {
+): AppThunk<Promise<CandidateSearchResult>> {
   return async (dispatch, _getState, { reportError }) => {
     const { criteria, signal } = search;
     let method: PlaceSearch['method'] = 'nearest';
@@ -52,7 +60,8 @@ export function searchCandidates(
       const preferredCount = selection.isRelaxed
         ? 0
         : selection.candidates.length;
-      if (preferredCount >= MIN_CANDIDATE_COUNT) {
+      const isSlow = Date.now() - criteria.nowMs > SLOW_SEARCH_MS;
+      if (preferredCount >= (isSlow ? 1 : MIN_CANDIDATE_COUNT)) {
         break;
       }
       method =
@@ -72,8 +81,7 @@ export function searchCandidates(
       selection = findCandidates(places, criteria);
     }
 
-    dispatch(placesFound({ places, foundAtMs: criteria.nowMs }));
-    return { ...selection, lastResult: result };
+    return { ...selection, places, lastResult: result };
   };
 }
 
@@ -107,7 +115,8 @@ function searchOnce(
       signal,
     );
 
-    if (result.coveredRadiusM !== undefined) {
+    // A fixed point is where the user stands, which must not be kept for months.
+    if (!fixedPoint && result.coveredRadiusM !== undefined) {
       dispatch(
         areaSearched({
           lat,

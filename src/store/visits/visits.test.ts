@@ -8,6 +8,7 @@ import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
 import {
   readStoredDraw,
   readStoredVisits,
+  storeRecord,
   storeVisits,
 } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
@@ -16,6 +17,7 @@ import { DAY_MS } from '../../domain/time';
 import { createPlaceVerdict } from '../../domain/visits/verdict';
 import { selectRevealedVisit } from '../draw/drawSelectors';
 import { rejectRevealedPlace } from '../draw/drawThunks';
+import { RECORDS } from '../persistence/records';
 import { verdictSet } from './verdictsSlice';
 import {
   clearVisitData,
@@ -93,6 +95,17 @@ it.each([
     expect(relaunchedStore.getState().verdicts).toHaveLength(expectedCount);
   },
 );
+
+it('keeps a verdict whose visits could not be read', async () => {
+  storeRecord(services, RECORDS.verdicts, [
+    createPlaceVerdict(placeA, 'loved'),
+  ]);
+  services.storage.getAllKeys.mockRejectedValueOnce(new Error('I/O error'));
+
+  const store = await launchStore(services);
+
+  expect(store.getState().verdicts).toHaveLength(1);
+});
 
 describe('clearing visit data', () => {
   async function clearData(store) {

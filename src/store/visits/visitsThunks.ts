@@ -2,7 +2,11 @@ import type { PlaceVerdict } from '../../domain/visits/verdict';
 import { noticeRaised } from '../noticeSlice';
 import { removeUnreadableVisitData } from '../persistence/backups';
 import type { AppThunk } from '../types';
-import { verdictRemoved, verdictSet } from './verdictsSlice';
+import {
+  selectVerdictsByPlaceId,
+  verdictRemoved,
+  verdictSet,
+} from './verdictsSlice';
 import {
   deletedVisitsPurged,
   photoRefreshFailed,
@@ -28,11 +32,19 @@ export function deleteVisit(visitId: string): AppThunk {
 /** Ends the chance to undo. A blocked place stays blocked without its visits. */
 export function purgeDeletedVisits(): AppThunk {
   return (dispatch, getState) => {
+    const deletedVisits = getState().visits.records.filter(
+      visit => visit.deleted,
+    );
     dispatch(deletedVisitsPurged());
-    const { verdicts, visits } = getState();
-    const visitedIds = new Set(visits.records.map(visit => visit.placeId));
-    for (const { placeId, verdict } of verdicts) {
-      if (verdict === 'loved' && !visitedIds.has(placeId)) {
+    const state = getState();
+    for (const { placeId } of deletedVisits) {
+      const hasOtherVisit = state.visits.records.some(
+        visit => visit.placeId === placeId,
+      );
+      if (
+        !hasOtherVisit &&
+        selectVerdictsByPlaceId(state).get(placeId) === 'loved'
+      ) {
         dispatch(verdictRemoved(placeId));
       }
     }

@@ -113,5 +113,6 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your visits are safe. If this keeps happening, please tell us.',
     endWalk: 'End the walk',
+    closeLunch: 'Close the last lunch',
   },
 };

@@ -118,5 +118,6 @@ export const common: typeof english = {
     title: '問題が発生しました',
     message: '履歴は残っています。続く場合はお知らせください。',
     endWalk: '案内を終了',
+    closeLunch: '前回のランチを閉じる',
   },
 };
