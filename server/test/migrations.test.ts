@@ -63,6 +63,23 @@ describe('a database at migration 003', () => {
     });
   });
 
+  it('ends Premium with the paid period if renewal was turned off before the upgrade', async () => {
+    const { id, periodEndMs } = await buySubscription('play_store', undefined, {
+      state: 'canceled',
+    });
+    const { databasePath } = createReleasedDatabase(
+      `UPDATE subscriptions SET store = 'play_store', id = '${id}', current_period_end = ${periodEndMs}`,
+    );
+    const app = await buildTestApp({ databasePath });
+
+    expect(
+      await getEntitlement(app, await signIn(app, RELEASED_EMAIL)),
+    ).toMatchObject({
+      premiumUntil: new Date(periodEndMs).toISOString(),
+      willRenew: false,
+    });
+  });
+
   it('gives a past-due subscription a grace period of 3 days', async () => {
     const { databasePath } = createReleasedDatabase(
       `UPDATE subscriptions SET status = 'past_due', current_period_end = ${Date.now() - DAY_MS}, checked_at = ${Date.now()}`,

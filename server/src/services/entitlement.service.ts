@@ -8,7 +8,10 @@ import { DAY_MS, MINUTE_MS } from '../time.js';
 import type { BillingService } from './billing.service.js';
 import { getPremiumUntilMs, toEntitlement } from './entitlement.js';
 
-/** Returns true if the period has ended and the store was not queried since, or not recently. */
+/**
+ * Returns true if the state is assumed, or if the period has ended and the store
+ * was not queried since, or not recently.
+ */
 function needsRefresh({
   status,
   periodEndMs,
@@ -19,7 +22,7 @@ function needsRefresh({
     periodEndMs !== null && checkedAtMs < periodEndMs
       ? periodEndMs
       : checkedAtMs + intervalMs;
-  return refreshAtMs <= Date.now();
+  return checkedAtMs === 0 || refreshAtMs <= Date.now();
 }
 
 export function createEntitlementService(

@@ -6,7 +6,7 @@ export interface Subscription extends SubscriptionState {
   store: Store;
   id: string;
   userId: string;
-  /** When the store request that returned this state was started. */
+  /** When the store request that returned this state was started, or 0 if the state is assumed. */
   checkedAtMs: number;
 }
 
