@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { chmodSync, readFileSync, statSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DATABASE_FILE_SUFFIXES, openDatabase } from '../src/db/database.js';
 import { createCountersRepository } from '../src/db/repositories/counters.repository.js';
@@ -56,6 +56,15 @@ describe('the database', () => {
     );
 
     expect(modes).toEqual([0o600, 0o600, 0o600]);
+  });
+
+  it('does not change the mode of a file that is not a database', async () => {
+    const path = writeTemporaryFile('other content');
+    chmodSync(path, 0o644);
+
+    await expect(openDatabase(path)).rejects.toThrow('not a database');
+
+    expect(statSync(path).mode & 0o777).toBe(0o644);
   });
 
   it('syncs commits to the disk, also after an unsynced write of a counter', async () => {

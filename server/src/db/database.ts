@@ -19,10 +19,11 @@ function restrictToOwner(databasePath: string): void {
 export async function openDatabase(path: string): Promise<Database> {
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   const database = new Sqlite(path);
+  // Throws for a file that is not a database, before its mode is changed.
+  database.pragma('journal_mode = WAL');
   if (!database.memory) {
     restrictToOwner(path);
   }
-  database.pragma('journal_mode = WAL');
   // Syncs each commit to the disk, so that a power failure loses none.
   database.pragma('synchronous = FULL');
   // Overwrites deleted rows with zeros.
