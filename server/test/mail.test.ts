@@ -51,6 +51,10 @@ describe('POST /auth/email', () => {
 
   it.each([
     [550, '5.7.1 Relaying denied'],
+    [550, 'relay not permitted'],
+    [550, 'Sender verify failed'],
+    [550, 'SMTP authentication required'],
+    [553, 'domain is not in rcpthosts (#5.7.1)'],
     [451, '4.3.0 Try again later'],
   ])(
     'returns 502 when the recipient is refused with %i %s',

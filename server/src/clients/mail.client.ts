@@ -4,8 +4,13 @@ import { callUpstream } from './upstream.js';
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const BAD_MAILBOX_REPLY = /^(501|550|551|553)\b/;
-// Enhanced status codes for a refused relay or sender, which the operator must correct.
-const CONFIGURATION_FAULT_REPLY = /^\d+[ -]5\.(7\.\d+|1\.[78])\b/;
+// A refused relay or sender, which the operator must correct.
+const CONFIGURATION_FAULT_REPLIES = [
+  // An enhanced status code, which qmail puts last.
+  /(^\d+[ -]|#)5\.(7\.\d+|1\.[78])\b/,
+  // Exim and others send no enhanced status code.
+  /relay(ing)? (not|denied)|sender verify|authentication (is )?required/i,
+];
 
 export interface MailConfig {
   smtpUrl: string;
@@ -36,7 +41,7 @@ function rethrowSmtpError(
   const isRecipientRejected =
     command === 'RCPT TO' &&
     BAD_MAILBOX_REPLY.test(response) &&
-    !CONFIGURATION_FAULT_REPLY.test(response);
+    !CONFIGURATION_FAULT_REPLIES.some(pattern => pattern.test(response));
   throw isRecipientRejected
     ? new ApiError('email_rejected', 'The SMTP server refused the recipient', {
         field: 'email',
