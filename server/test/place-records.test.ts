@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { getNearbyTypeFilter } from '../src/clients/google-maps/type-filters.js';
 import type { Place } from '../src/schemas/places.schemas.js';
 import { expectError, ORIGIN, requestPlaces } from './support/requests.js';
 import { buildAppWithGoogleStub } from './support/stubs.js';
@@ -118,6 +119,8 @@ describe('Places API records', () => {
     'catering_service',
     'pizza_delivery',
     'dessert_restaurant',
+    'bar',
+    'pub',
     'tailor',
     'church',
   ])('drops a %s that also has the type restaurant', async primaryType => {
@@ -126,10 +129,28 @@ describe('Places API records', () => {
     ).toEqual([]);
   });
 
-  it.each(['restaurant', 'food_court', 'bakery', 'newly_added_restaurant'])(
-    'keeps a %s',
-    async primaryType => {
-      expect(await readRecords({ primaryType })).toHaveLength(1);
+  it.each([
+    'restaurant',
+    'food_court',
+    'bakery',
+    'snack_bar',
+    'newly_added_restaurant',
+  ])('keeps a %s', async primaryType => {
+    expect(await readRecords({ primaryType })).toHaveLength(1);
+  });
+
+  it.each([
+    ['bar', 'bar_and_grill'],
+    ['pub', 'gastropub'],
+  ])(
+    'does not exclude the general type %s, which can match %s',
+    generalType => {
+      const { excludedPrimaryTypes } = getNearbyTypeFilter({
+        cuisines: [],
+        excludedCuisines: [],
+      });
+
+      expect(excludedPrimaryTypes).not.toContain(generalType);
     },
   );
 

@@ -109,10 +109,13 @@ export const DINING_TYPES = [
   ...getCuisineTypes(CUISINES).filter(type => !type.endsWith('_restaurant')),
 ];
 
-/** The commonest businesses that have a dining type although their main purpose is not meals. */
+/**
+ * The commonest businesses that have a dining type although their main purpose is not meals.
+ * Google's filter for a general primary type can match its more specific types, so `bar` and
+ * `pub` are omitted: they could exclude `bar_and_grill` and `gastropub`.
+ */
 export const NON_DINING_PRIMARY_TYPES = [
   'banquet_hall',
-  'bar',
   'bowling_alley',
   'butcher_shop',
   'cake_shop',
@@ -135,17 +138,19 @@ export const NON_DINING_PRIMARY_TYPES = [
   'night_club',
   'pastry_shop',
   'pizza_delivery',
-  'pub',
   'resort_hotel',
   'shopping_mall',
   'supermarket',
   'wine_bar',
 ];
 
+/** A snack bar is not searched for, so it is found only if it also has a type that serves meals. */
+const DINING_PRIMARY_TYPES = [...DINING_TYPES, 'snack_bar'];
+
 /** The allow-list: returns true if a business of `primaryType` mainly serves meals. */
 export function isDiningType(primaryType: string): boolean {
   return (
-    (DINING_TYPES.includes(primaryType) ||
+    (DINING_PRIMARY_TYPES.includes(primaryType) ||
       primaryType.endsWith('_restaurant')) &&
     !NON_DINING_PRIMARY_TYPES.includes(primaryType)
   );
