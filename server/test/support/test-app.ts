@@ -3,6 +3,7 @@ import { startFakes } from '../../dev/fakes.js';
 import { buildApp } from '../../src/app.js';
 import type { Config } from '../../src/config.js';
 import type { App } from '../../src/routes/types.js';
+import { compilersFactory } from './schema-compilers.js';
 
 /** Shared by the tests of one worker, and stopped with it. */
 export const fakes = await startFakes();
@@ -17,6 +18,7 @@ export async function buildTestApp(overrides?: Partial<Config>): Promise<App> {
     { ...fakes.config, ...overrides },
     { level: 'trace', stream },
   );
+  app.setSchemaController({ compilersFactory });
   onTestFinished(() => app.close());
   return app;
 }
