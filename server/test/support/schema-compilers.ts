@@ -1,9 +1,14 @@
-import { AjvCompiler } from '@fastify/ajv-compiler';
+import { AjvCompiler, type ValidatorFactory } from '@fastify/ajv-compiler';
 import {
   SerializerSelector,
   type Serializer,
   type SerializerFactory,
 } from '@fastify/fast-json-stringify-compiler';
+
+let compileValidator: ReturnType<ValidatorFactory> | undefined;
+
+const buildValidator: ValidatorFactory = (sharedSchemas, options) =>
+  (compileValidator ??= AjvCompiler()(sharedSchemas, options));
 
 const serializerBySchema = new Map<unknown, Serializer>();
 
@@ -22,6 +27,6 @@ const buildSerializer: SerializerFactory = (sharedSchemas, options) => {
  * Compiling schemas is most of the time that an app takes to start.
  */
 export const compilersFactory = {
-  buildValidator: AjvCompiler(),
+  buildValidator,
   buildSerializer,
 };
