@@ -1,6 +1,5 @@
 import { DESTINATION } from '../../../test/builders';
 import { launchStore, launchStoreWithWalk } from '../../../test/launchStore';
-import { getPoint } from '../../../test/routeBuilders';
 import { readStoredDraw, readStoredVisits } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { advanceTime } from '../../../test/timers';

@@ -33,8 +33,7 @@ type Store = ListenerEffectAPI<RootState, AppDispatch, AppServices>;
 
 /** Takes `draw` to 'active' or 'failed'. It stops if something else ends the draw first. */
 export async function runDraw(draw: PendingDraw, store: Store): Promise<void> {
-  const { dispatch, getState } = store;
-  const hasFix = () => getUsableFix(getState()) !== null;
+  const hasFix = () => getUsableFix(store.getState()) !== null;
 
   const locatingMs = await waitInStage(
     draw,
@@ -46,38 +45,38 @@ export async function runDraw(draw: PendingDraw, store: Store): Promise<void> {
   const isIndoors = !hasFix();
   if (isIndoors) {
     // Leaving a building often interrupts the connection.
-    const isReady = () => hasFix() && !selectIsOffline(getState());
+    const isReady = () => hasFix() && !selectIsOffline(store.getState());
     await waitInStage(draw, store, 'indoors', isReady, INDOORS_TIMEOUT_MS);
   }
-  if (hasEnded(draw, getState())) {
+  if (hasEnded(draw, store.getState())) {
     return;
   }
 
   const outcome = await findOutcome(draw, store, isIndoors ? 0 : locatingMs);
-  if (hasEnded(draw, getState())) {
+  if (hasEnded(draw, store.getState())) {
     return;
   }
   if (isIndoors) {
-    dispatch(playHaptic('attention'));
+    store.dispatch(playHaptic('attention'));
   }
-  dispatch('reason' in outcome ? failDraw(outcome) : startWalk(outcome));
+  store.dispatch('reason' in outcome ? failDraw(outcome) : startWalk(outcome));
 }
 
 /** Resolves to the time that it waited. Only time in the foreground counts, since no fix comes otherwise. */
 async function waitInStage(
   draw: PendingDraw,
-  { condition, dispatch, getState }: Store,
+  store: Store,
   stage: DrawStage,
   isReady: () => boolean,
   timeoutMs: number,
 ): Promise<number> {
-  const isDone = () => hasEnded(draw, getState()) || isReady();
+  const isDone = () => hasEnded(draw, store.getState()) || isReady();
   let waitedMs = 0;
   while (waitedMs < timeoutMs && !isDone()) {
     const startMs = Date.now();
-    dispatch(drawStageChanged({ drawId: draw.id, stage }));
-    await condition(isDone, WAIT_INTERVAL_MS);
-    if (selectCanReadLocation(getState())) {
+    store.dispatch(drawStageChanged({ drawId: draw.id, stage }));
+    await store.condition(isDone, WAIT_INTERVAL_MS);
+    if (selectCanReadLocation(store.getState())) {
       // A suspended app's timer fires late.
       waitedMs += Math.min(Date.now() - startMs, WAIT_INTERVAL_MS);
     }
@@ -87,29 +86,29 @@ async function waitInStage(
 
 async function findOutcome(
   draw: PendingDraw,
-  { condition, dispatch, extra, getState, signal }: Store,
+  store: Store,
   elapsedMs: number,
 ): Promise<ActiveDraw | DrawFailure> {
-  const origin = getUsableFix(getState());
+  const origin = getUsableFix(store.getState());
   if (!origin) {
     return { reason: 'noFix' };
   }
   const reason = elapsedMs > DRAW_TIMEOUT_MS / 2 ? 'slowFix' : 'service';
-  const deadline = condition(
+  const deadline = store.condition(
     (_action, state) => hasEnded(draw, state),
     DRAW_TIMEOUT_MS - elapsedMs,
   );
-  dispatch(drawStageChanged({ drawId: draw.id, stage: 'searching' }));
+  store.dispatch(drawStageChanged({ drawId: draw.id, stage: 'searching' }));
   try {
     const choice = await Promise.race([
-      dispatch(choosePlace(draw, origin, signal)),
+      store.dispatch(choosePlace(draw, origin, store.signal)),
       deadline.then(() => ({ failure: { reason } }) as const),
     ]);
     return 'failure' in choice
       ? choice.failure
       : activateDraw(draw, choice, Date.now());
   } catch (error) {
-    extra.reportError(error, 'runDraw');
+    store.extra.reportError(error, 'runDraw');
     return getFailure(error);
   }
 }
