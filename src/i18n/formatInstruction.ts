@@ -35,7 +35,11 @@ export function formatInstruction(
     headingDeg === null
       ? null
       : t(`directions.${getRelativeDirection(bearingDeg - headingDeg)}`);
-  const distance = formatter.formatRoundedDistance(distanceM);
+  // At the route's end, the screen shows the same distance below the compass.
+  const distance =
+    action === 'route_end'
+      ? formatter.formatDistance(distanceM)
+      : formatter.formatRoundedDistance(distanceM);
   const timing = t(
     distanceM < MAX_NOW_DISTANCE_M ? 'timing.now' : 'timing.ahead',
     { distance },

@@ -321,7 +321,7 @@ describe("with the pin 44 m beyond the route's end", () => {
     await moveTo(services, routeEnd);
 
     expect(
-      screen.getByText('Follow the arrow for the last 45 m'),
+      screen.getByText('Follow the arrow for the last 44 m'),
     ).toBeVisible();
   });
 

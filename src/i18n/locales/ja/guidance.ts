@@ -6,7 +6,7 @@ export const guidance: typeof english = {
     idleMessage: '抽選すると、矢印がお店まで案内します。',
     startDraw: '抽選する',
     unitAway: '{{unit}}先',
-    remaining: '道のり{{distance}} · {{duration}} · {{time}}着',
+    remaining: '道のり{{distance}} · {{duration}} · {{time}}',
     remainingLabel:
       '残りの道のり{{distance}}、{{duration}}、{{time}}に到着予定',
     updating: 'ルートを更新中…',
@@ -32,7 +32,7 @@ export const guidance: typeof english = {
     unlock: 'ロックを解除',
     slideToUnlock: 'スライドで解除',
     legend:
-      '短く2回：左\n長く1回：右\n小刻みに連続：道が違います\nゆっくり3回：画面を確認',
+      '短く2回：左\n長く1回：右\n小刻み：道が違います\nゆっくり3回：画面を確認',
     hapticsOverride: 'ポケットモードでは、設定がオフでも振動します。',
   },
   reroute: {
@@ -69,7 +69,7 @@ export const guidance: typeof english = {
   timing: { ahead: '{{distance}}先、', now: 'ここで' },
   instructions: {
     depart: '{{point}}へ進む',
-    turn_around: '引き返してください',
+    turn_around: '引き返す',
     return_to_route: 'ルートに戻る',
     approach: 'もうすぐ到着',
     route_end: 'ルートはここまで',
@@ -98,11 +98,11 @@ export const guidance: typeof english = {
     wayBack: '{{direction}}へ{{distance}}',
     place: 'お店は{{direction}}です',
     beyondRoute: '矢印の方向へあと{{distance}}',
-    followArrow: 'しばらく矢印の方向に進んでください',
+    followArrow: 'しばらく矢印の方向へ',
   },
   stairs: {
     before: 'この区間で階段を使います',
-    after: '次の区間に階段があります',
+    after: '次の区間に階段あり',
   },
   nextTiming: {
     ahead: '{{distance}}先で',
