@@ -3,7 +3,7 @@ import { getAngleBetweenDeg } from '../src/domain/geo/direction';
 import { getBearingDeg, getDistanceM } from '../src/domain/geo/geo';
 import { findPathToEnd, findPointsAhead, type Junction } from './streetMap';
 
-/** A turn that the screen puts this near is taken at the junction at hand. */
+/** A turn that the screen puts this near is taken at the current junction. */
 const MAX_TURN_DISTANCE_M = 10;
 
 /** A street is judged by where it leads within this distance. */

@@ -145,7 +145,11 @@ export function resumeGuidance(
 ): GuidanceState {
   return {
     ...state,
-    deviation: { ...state.deviation, offRouteSinceMs: null },
+    deviation: {
+      ...state.deviation,
+      offRouteSinceMs: null,
+      contraryFixCount: 0,
+    },
     isLatestFixInaccurate: false,
     awaitingFixSinceMs: nowMs,
     isSignalWeak: false,
