@@ -11,8 +11,7 @@ const IMMINENT_DISTANCE_M = 30;
 const MAX_MERGED_GAP_M = 10;
 
 /** What happens where one step ends and the next starts. */
-export type StepAction =
-  Exclude<Maneuver, 'depart'> | 'continue' | 'destination';
+type StepAction = Exclude<Maneuver, 'depart'> | 'continue' | 'destination';
 
 /** What the user does right away, whatever the step. */
 type ImmediateAction =
