@@ -1,10 +1,10 @@
+import type { Route } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../dev/preview/simulator/settings';
 import type { Coordinates } from '../../src/domain/geo/coordinates';
 import type { WalkingRoute } from '../../src/domain/guidance/route';
-import type { Schemas } from '../../src/services/api/types';
 import { buildRoute, getPoint } from '../../test/routeBuilders';
 import type { Preview } from '../support/preview';
-import { patchResponse } from './patchResponse';
+import { patchPlaces, patchResponse } from './patchResponse';
 import type { Tour } from './types';
 
 const START = DEFAULT_SETTINGS.position;
@@ -19,12 +19,14 @@ function buildTourRoute(): WalkingRoute {
     getPoint(-70, -100, START),
     ROUTE_END,
   ]);
-  route.steps[1]!.instruction += '\nTake the stairs';
+  route.steps[0]!.instruction = 'Head south on Library Way';
+  route.steps[1]!.instruction =
+    'Turn right onto Tram Crescent\nTake the stairs';
   return route;
 }
 
 async function launchWithPlaceAt(preview: Preview, position: Coordinates) {
-  await patchResponse<Schemas['Place'][]>(preview.page, '/places', places =>
+  await patchPlaces(preview.page, places =>
     places.map(place => ({ ...place, ...position })),
   );
   await patchResponse(preview.page, '/route', buildTourRoute);
@@ -86,9 +88,14 @@ const tourWrongTurns: Tour = async (preview, inspectState) => {
   await preview.panel.getByText('Start walk').waitFor();
   await inspectState('navigate-turn-around', instructions.turn_around);
 
-  await page.route('**/route?*', route => route.fulfill({ status: 502 }));
+  const pendingRequests: Route[] = [];
+  await page.route('**/route?*', route => pendingRequests.push(route));
   await preview.pressPanelButton('Go off route');
   await page.clock.fastForward(REROUTE_DELAY_MS);
+  await inspectState('navigate-rerouting', reroute.pending);
+  await Promise.all(
+    pendingRequests.map(route => route.fulfill({ status: 502 })),
+  );
   await inspectState('navigate-off-route', reroute.failed);
 
   await preview.setPanelSwitch('No compass', true);
