@@ -12,7 +12,7 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   fullyParallel: true,
-  workers: '100%',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
@@ -21,7 +21,13 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Each test's window would otherwise start a renderer for its address bar, and a spare one.
+      args: [
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
+      ],
+    },
   },
   projects: [
     {

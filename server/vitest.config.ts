@@ -7,7 +7,7 @@ export default defineConfig({
     reporters: ['dot'],
     // Each worker loads the app and starts the fakes once, not once per file.
     isolate: false,
-    maxWorkers: '100%',
+    maxWorkers: 2,
     // Tests that start a server process need this long on a busy machine.
     testTimeout: 60_000,
     expect: { poll: { interval: 10, timeout: 10_000 } },

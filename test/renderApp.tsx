@@ -5,6 +5,7 @@ import type { FakeReading } from '../dev/fakes/fakeLocation';
 import { App } from '../src/App';
 import { RECORDS } from '../src/store/persistence/records';
 import { DESTINATION } from './builders';
+import { launchStoreWithWalk } from './launchStore';
 import { storeSettings } from './storedData';
 import type { TestServices } from './testServices';
 import { advanceTime } from './timers';
@@ -50,9 +51,13 @@ export async function renderWalk(services: TestServices) {
   return app;
 }
 
+/** Walks without the screens, which is faster, and renders the app after the arrival. */
 export async function renderReveal(services: TestServices) {
-  await renderWalk(services);
-  await moveTo(services, DESTINATION);
+  const store = await launchStoreWithWalk(services);
+  services.location.setReading(DESTINATION);
+  await advanceTime();
+  store.killProcess();
+  await renderApp(services);
 }
 
 export async function relaunchApp(services: TestServices) {

@@ -26,7 +26,7 @@ const workletsPlugin: Plugin = {
       id: {
         include: /\.[jt]sx?$/,
         exclude:
-          /node_modules\/(?!react-native-(reanimated|gesture-handler|worklets)\/)/,
+          /node_modules\/(?!react-native-(gesture-handler|zoom-toolkit)\/)/,
       },
       code: /['"]worklet['"]|react-native-reanimated/,
     },

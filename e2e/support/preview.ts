@@ -2,9 +2,12 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { SimulatorSettings } from '../../dev/preview/simulator/settings';
 import type { Language } from '../../src/domain/language';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { en } from '../../src/i18n/locales/en';
 import { ja } from '../../src/i18n/locales/ja';
 import type { TabParamList } from '../../src/navigation/types';
+import { encodeRecord } from '../../src/store/persistence/recordFormat';
+import { RECORDS } from '../../src/store/persistence/records';
 
 /** Drives the app and the simulator panel as a user does. */
 export class Preview {
@@ -23,10 +26,8 @@ export class Preview {
 
   /** Opens a fresh install. The simulated user stands still unless `settings` says otherwise. */
   async launchApp(settings: Partial<SimulatorSettings> = {}) {
-    await this.page.addInitScript(
-      json => {
-        localStorage['simulator/settings'] ??= json;
-      },
+    await this.storeIfAbsent(
+      'simulator/settings',
       JSON.stringify({
         language: this.language,
         shouldAutoWalk: false,
@@ -37,8 +38,23 @@ export class Preview {
   }
 
   async launchToHome(settings: Partial<SimulatorSettings> = {}) {
+    await this.storeIfAbsent(
+      RECORDS.settings.key,
+      encodeRecord(RECORDS.settings, {
+        ...DEFAULT_SETTINGS,
+        onboardingDone: true,
+      }),
+    );
     await this.launchApp({ locationAccess: 'granted', ...settings });
-    await this.pressButton(this.text.location.allow);
+  }
+
+  private async storeIfAbsent(key: string, value: string) {
+    await this.page.addInitScript(
+      entry => {
+        localStorage[entry.key] ??= entry.value;
+      },
+      { key, value },
+    );
   }
 
   getButton(name: string | RegExp) {

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { WalkingRoute } from '../../src/domain/guidance/route';
 import { MINUTE_MS } from '../../src/domain/time';
 import { patchPlaces, patchResponse } from './patchResponse';
@@ -22,6 +23,13 @@ const tourLocationAccess: Tour = async (preview, inspectState) => {
   }
 };
 
+/** The draw counts a longer jump as time in the background. */
+async function advanceClock(page: Page, durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 1000) {
+    await page.clock.fastForward(1000);
+  }
+}
+
 const tourWeakSignal: Tour = async (preview, inspectState) => {
   const { common, drawFailure, drawStages, home } = preview.text;
   const { page } = preview;
@@ -29,14 +37,14 @@ const tourWeakSignal: Tour = async (preview, inspectState) => {
   await preview.launchToHome({ hasPoorAccuracy: true });
   await preview.pressButton(home.decide);
   await inspectState('draw-running', drawStages.locating);
-  await page.clock.fastForward(10_000);
+  await advanceClock(page, 10_000);
   await inspectState('draw-indoors', home.indoorsTitle);
-  await page.clock.fastForward(5 * MINUTE_MS);
+  await advanceClock(page, 5 * MINUTE_MS);
   await inspectState('draw-no-fix', drawFailure.noFix.title);
 
   await page.route('**/places?*', () => {});
   await preview.pressButton(common.tryAgain);
-  await page.clock.fastForward(5100);
+  await advanceClock(page, 6000);
   await preview.setPanelSwitch('Poor accuracy', false);
   await inspectState('draw-slow-fix', drawFailure.slowFix.title);
 };

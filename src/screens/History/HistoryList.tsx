@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,8 @@ export function HistoryList({ visits }: { visits: Visit[] }) {
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const [isLovedOnly, setIsLovedOnly] = useState(false);
-  const items = useHistoryItems(visits, useDeferredValue(query), isLovedOnly);
+  // Not deferred: FlashList updates its layout during render, and throws if that render is interrupted.
+  const items = useHistoryItems(visits, query, isLovedOnly);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
