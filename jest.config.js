@@ -10,23 +10,34 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-/** These need neither Flow nor the worklets plugin, and SWC transpiles them much faster than Babel. */
+/** These do not need the worklets plugin, and SWC transpiles them much faster than Babel. */
 const swcPackages = [
+  '@react-native/virtualized-lists',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'immer',
+  'react-native',
   'react-native-gesture-handler/lib',
   'react-native-(reanimated|screens|svg|toast-message|worklets)',
   'react-redux',
 ];
 
+const swcOptions = {
+  sourceMaps: false,
+  jsc: {
+    parser: { syntax: 'flow', jsx: true, components: true, enums: true },
+    transform: {
+      useDefineForClassFields: false,
+      react: { runtime: 'automatic' },
+    },
+  },
+};
+
 module.exports = {
   preset: '@react-native/jest-preset',
   // Every worker transpiles React Native again, and the other suites run concurrently.
   maxWorkers: 2,
-  // A worker with a larger heap takes longer to exit than Jest allows.
-  workerIdleMemoryLimit: '1GB',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: {
@@ -44,12 +55,7 @@ module.exports = {
   transform: {
     [`node_modules/(${swcPackages.join('|')})/.*\\.js$`]: [
       '@swc/jest',
-      { jsc: { parser: { syntax: 'ecmascript', jsx: true } } },
-    ],
-    // As with Metro's inline requires, a package loads when it is first used.
-    '\\.(js|tsx?)$': [
-      'babel-jest',
-      { presets: [['babel-preset-expo', { lazyImports: true }]] },
+      swcOptions,
     ],
   },
   transformIgnorePatterns: [

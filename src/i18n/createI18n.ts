@@ -9,11 +9,16 @@ declare module 'i18next' {
   }
 }
 
+const resources: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  ja: { translation: ja },
+};
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { en: { translation: en }, ja: { translation: ja } },
+    resources,
     initAsync: false,
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false },

@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   pressButton,
   pressControl,
-  relaunchApp,
   renderApp,
   returnToForeground,
   runInApp,
 } from '../../../test/renderApp';
 import { buildEntitlement } from '../../../test/accountBuilders';
+import { launchStoreWithWalk } from '../../../test/launchStore';
 import { storeAccount } from '../../../test/storedData';
 import { createTestServices } from '../../../test/testServices';
 import { DEFAULT_FILTERS } from '../../domain/draw/filters';
@@ -23,8 +23,8 @@ beforeEach(async () => {
 
 /** Restarts first, so that only saved filters count. */
 async function getFiltersOfNextDraw() {
-  await relaunchApp(services);
-  await pressButton('Decide lunch');
+  screen.unmount();
+  await launchStoreWithWalk(services);
   return services.api.searchPlaces.mock.lastCall[1];
 }
 
