@@ -9,12 +9,22 @@ declare global {
   }
 }
 
+/** The schemes differ only in color, so the other rules run once. */
+const PASSES: { colorScheme: 'light' | 'dark'; ruleIds?: string[] }[] = [
+  { colorScheme: 'light' },
+  { colorScheme: 'dark', ruleIds: ['color-contrast', 'link-in-text-block'] },
+];
+
 /** Runs in the browser. */
-async function findSeriousViolations(element: Element): Promise<string[]> {
+async function findSeriousViolations(
+  element: Element,
+  runOnly?: string[],
+): Promise<string[]> {
   // The status bar is the preview's drawing, whose color the app cannot set.
   const context = { include: element, exclude: '.status-bar' };
   const { violations } = await window.axe.run(context, {
     resultTypes: ['violations'],
+    runOnly,
   });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -26,7 +36,7 @@ test.beforeEach(({ page }) => page.addInitScript(axe.source));
 testEveryState(
   'axe finds no serious violation in',
   async ({ page, phone }, stateName) => {
-    for (const colorScheme of ['light', 'dark'] as const) {
+    for (const { colorScheme, ruleIds } of PASSES) {
       await page.emulateMedia({ colorScheme });
       // The app learns of the change in the next frame, and renders it by the one after.
       await page.evaluate(async () => {
@@ -36,7 +46,7 @@ testEveryState(
 
       expect
         .soft(
-          await phone.evaluate(findSeriousViolations),
+          await phone.evaluate(findSeriousViolations, ruleIds),
           `${stateName}, ${colorScheme}`,
         )
         .toEqual([]);

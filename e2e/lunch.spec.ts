@@ -7,6 +7,7 @@ test('a first-time visitor on a phone gets from launch to Reveal', async ({
   preview,
 }) => {
   await page.setViewportSize({ width: 390, height: 844 });
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.goto('/');
 
   await preview.pressButton('Allow location');

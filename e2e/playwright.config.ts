@@ -19,6 +19,8 @@ export default defineConfig({
     baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 1440, height: 1000 },
     locale: 'en-GB',
+    // Animating in software is slow. The first journey and motion.spec.ts turn it on.
+    reducedMotion: 'reduce',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -22,7 +22,6 @@ export function testEveryState(
 ): void {
   test.use({
     expectedError: /status of 50[23]|Invalid count value/,
-    reducedMotion: 'reduce',
   });
 
   for (const [tourName, runTour] of Object.entries(tours)) {

@@ -7,12 +7,13 @@ const SERVICE_ACCOUNT_EMAIL = 'publisher@lunchward.example';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const KEY_ID = 'fake-key';
 
+// One key pair serves both purposes and every instance, since generating an RSA key is slow.
+const { privateKey, publicKey } = generateKeyPairSync('rsa', {
+  modulusLength: 2048,
+});
+
 /** Exchanges a service account's assertion for `accessToken`, and signs Pub/Sub push tokens. */
 export async function startFakeGoogleOAuth() {
-  // One key pair serves both purposes, since generating an RSA key is slow.
-  const { privateKey, publicKey } = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-  });
   const accessToken = randomUUID();
 
   const { url, close } = await startLoopbackServer(app => {
