@@ -26,6 +26,11 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ς: 'σ',
 };
 
+const SPECIAL_LETTER_PATTERN = new RegExp(
+  `[${Object.keys(PLAIN_SPELLINGS).join('')}]`,
+  'g',
+);
+
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
@@ -38,19 +43,18 @@ const LETTER_RUN_PATTERN = /(?:[\p{L}\p{N}]\p{M}*)+/gu;
 
 /** Removes differences of case, character width, accents and kana script. */
 export function normalizeText(text: string): string {
-  const foldedText = text
+  return text
     .replace(TRADEMARK_PATTERN, '')
     .replace(INVISIBLE_PATTERN, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARK_PATTERN, '')
     .normalize('NFC')
-    .replace(HIRAGANA_PATTERN, toKatakana);
-
-  return Array.from(
-    foldedText,
-    character => PLAIN_SPELLINGS[character] ?? character,
-  ).join('');
+    .replace(HIRAGANA_PATTERN, toKatakana)
+    .replace(
+      SPECIAL_LETTER_PATTERN,
+      letter => PLAIN_SPELLINGS[letter] ?? letter,
+    );
 }
 
 /**

@@ -71,6 +71,8 @@ export function createFormatter(
     year: 'numeric',
   } as const;
 
+  // History's search names the category of every visit, for which `t` is too slow.
+  const categoryNames = t('categories', { returnObjects: true });
   const distanceFormatter = createDistanceFormatter(languageTag, units);
 
   function formatPriceLevel(level: number, currency = localCurrency): string {
@@ -133,7 +135,7 @@ export function createFormatter(
       const category = parseCategory(place.category);
       return category === 'restaurant' && place.categoryName
         ? place.categoryName
-        : t(`categories.${category}`);
+        : categoryNames[category];
     },
   };
 }

@@ -1,4 +1,11 @@
-import type { FastifyError, FastifyReply, onRequestHookHandler } from 'fastify';
+import { setTimeout } from 'node:timers/promises';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  onRequestHookHandler,
+  onSendAsyncHookHandler,
+} from 'fastify';
 import type { App } from '../../src/routes/types.js';
 import { generatedCity, type City } from '../city/city.js';
 import { renderPlacePhoto } from '../city/place-photo.js';
@@ -66,6 +73,8 @@ function sendMasked(reply: FastifyReply, validFields: string[], body: object) {
 }
 
 function registerRoutes(app: App, state: FakeGoogleState): void {
+  // A timer runs while the fake computes its response, so that this time is part of the latency.
+  const latencyTimers = new WeakMap<FastifyRequest, Promise<void>>();
   const onRequest: onRequestHookHandler = (request, reply, done) => {
     state.requestCount++;
     if (request.headers['x-goog-api-key'] !== API_KEY) {
@@ -78,9 +87,14 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
     } else if (state.failureMode === 'error') {
       sendError(reply, 'INTERNAL', 'Simulated failure');
     } else if (state.failureMode !== 'timeout') {
-      setTimeout(done, state.latencyMs);
+      latencyTimers.set(request, setTimeout(state.latencyMs));
+      done();
     }
   };
+  const onSend: onSendAsyncHookHandler = async request => {
+    await latencyTimers.get(request);
+  };
+  const hooks = { onRequest, onSend };
 
   app.setErrorHandler<FastifyError>((error, _request, reply) =>
     sendError(
@@ -92,7 +106,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
 
   app.post(
     '/v1/places::searchNearby',
-    { schema: searchNearbySchema, onRequest },
+    { schema: searchNearbySchema, ...hooks },
     (request, reply) => {
       if (hasConflictingTypes(request.body)) {
         return sendError(
@@ -110,7 +124,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
 
   app.post(
     '/v1/places::searchText',
-    { schema: searchTextSchema, onRequest },
+    { schema: searchTextSchema, ...hooks },
     (request, reply) => {
       const places = searchText(state.city, request.body).map(place =>
         toPlaceRecord(place, request.body.languageCode),
@@ -121,7 +135,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
 
   app.post(
     '/directions/v2::computeRoutes',
-    { schema: computeRoutesSchema, onRequest },
+    { schema: computeRoutesSchema, ...hooks },
     (request, reply) => {
       const { origin, destination, languageCode } = request.body;
       const route = createRouteRecord(
@@ -135,7 +149,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
 
   app.get(
     '/v1/places/:id',
-    { schema: placeDetailsSchema, onRequest },
+    { schema: placeDetailsSchema, ...hooks },
     (request, reply) => {
       const place = state.city.findPlace(request.params.id);
       return place
@@ -146,7 +160,7 @@ function registerRoutes(app: App, state: FakeGoogleState): void {
 
   app.get(
     '/v1/places/:id/photos/:index/media',
-    { schema: photoSchema, onRequest },
+    { schema: photoSchema, ...hooks },
     ({ params, query }, reply) => {
       const { id, index } = params;
       if (index >= (state.city.findPlace(id)?.photoCount ?? 0)) {

@@ -53,14 +53,18 @@ export function createVisitSearch(
   visits: Visit[],
   { formatCategory, formatMonth }: SearchFormatter,
 ): (query: string) => Visit[] {
-  // Formatting a date is slow on a phone.
-  const monthNames = new Map<number, string>();
+  // `visits` are sorted newest first, so each month is formatted once.
+  let month = { startMs: Infinity, name: '' };
   const entries = visits.map(visit => {
-    const monthMs = startOfMonth(visit.arrivedAt).getTime();
-    const monthName = monthNames.get(monthMs) ?? formatMonth(monthMs);
-    monthNames.set(monthMs, monthName);
+    const arrivedMs = Date.parse(visit.arrivedAt);
+    if (arrivedMs < month.startMs) {
+      month = {
+        startMs: startOfMonth(arrivedMs).getTime(),
+        name: formatMonth(arrivedMs),
+      };
+    }
     const { name, address } = visit.place;
-    const fields = [name, formatCategory(visit.place), address, monthName];
+    const fields = [name, formatCategory(visit.place), address, month.name];
     return { visit, text: toSearchText(fields.join(' ')) };
   });
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { DrawGate } from '../../components/draw/DrawGate';
@@ -23,7 +24,8 @@ import { WalkBackCard } from './WalkBackCard';
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWalking = useAppSelector(selectIsWalking);
+  // A new walk opens Navigate, which renders first.
+  const isWalking = useDeferredValue(useAppSelector(selectIsWalking));
   const isReadyToDraw = useAppSelector(selectIsReadyToDraw);
   const todaysLunch = useAppSelector(selectTodaysLunch);
   const unratedLunch = useAppSelector(selectLunchWithoutVerdict);
