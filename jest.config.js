@@ -50,7 +50,6 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  testEnvironment: '<rootDir>/test/environment.js',
   // The first test of a file also pays for transpiling React Native.
   testTimeout: 120_000,
   transform: {
