@@ -38,6 +38,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   // Every worker transpiles React Native again, and the other suites run concurrently.
   maxWorkers: 2,
+  // A worker that has grown larger takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '300MB',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: {
